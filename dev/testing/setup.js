@@ -1,0 +1,17 @@
+import {jest} from '@jest/globals';
+import {configure} from '@testing-library/react-native';
+
+// Each mock is the test set-up that the library ships.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock('react-native-localize', () => require('react-native-localize/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+configure({asyncUtilTimeout: 20000});
