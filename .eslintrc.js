@@ -80,7 +80,7 @@ module.exports = {
           {
             patterns: [
               {
-                group: ['**/services/*', 'axios'],
+                group: ['**/services/*', '!**/services/ApiError', 'axios'],
                 allowTypeImports: true,
                 message: 'A screen reaches the API through a hook.',
               },

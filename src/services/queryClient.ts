@@ -1,0 +1,69 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
+import {QueryClient} from '@tanstack/react-query';
+import type {
+  PersistedClient,
+  PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
+
+// Change this when a cached response changes shape; older caches are discarded.
+const CACHE_VERSION = '1';
+// Android cannot read a stored value larger than 2 MB.
+const MAX_PERSISTED_QUERY_COUNT = 60;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: 30_000,
+      gcTime: Infinity,
+      // The HTTP client already repeats a read once.
+      retry: false,
+      // Offline, a query without data fails instead of loading indefinitely.
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      refetchOnWindowFocus: 'always',
+    },
+    // Writes fail offline instead of being queued, and passwords in their
+    // variables leave memory with the screen.
+    mutations: {networkMode: 'always', gcTime: 0},
+  },
+});
+
+/** Keeps the most recently loaded queries, without the error of a failed refetch. */
+function serializeCache(client: PersistedClient): string {
+  const queries = [...client.clientState.queries]
+    .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt)
+    .slice(0, MAX_PERSISTED_QUERY_COUNT)
+    .map(query => ({
+      ...query,
+      state: {
+        ...query.state,
+        status: 'success',
+        error: null,
+        fetchFailureReason: null,
+        // Live updates are missed while the app is closed.
+        isInvalidated: true,
+      },
+    }));
+  return JSON.stringify({...client, clientState: {queries, mutations: []}});
+}
+
+export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
+  persister: createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: 'pennant.queries',
+    serialize: serializeCache,
+  }),
+  buster: CACHE_VERSION,
+  maxAge: Infinity,
+  dehydrateOptions: {
+    // The default drops a query whose last refetch failed.
+    shouldDehydrateQuery: query =>
+      query.state.data !== undefined && query.meta?.isPersisted !== false,
+  },
+};
+
+export async function clearQueryCache(): Promise<void> {
+  queryClient.clear();
+  await persistOptions.persister.removeClient();
+}

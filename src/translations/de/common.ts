@@ -1,0 +1,34 @@
+import type {common as english} from '../en/common';
+import type {Translation} from '../types';
+
+export const common: Translation<typeof english> = {
+  tabs: {
+    home: 'Start',
+    bookings: 'Buchen',
+    news: 'News',
+    newsWithUnread: 'News, {{count}} ungelesen',
+    club: 'Verein',
+    profile: 'Profil',
+  },
+  connection: {
+    offline: 'Offline',
+    unreachable: 'Keine Verbindung',
+    updated: 'Stand {{time}}',
+  },
+  recovery: {
+    title: 'Da ist etwas schiefgelaufen',
+    message:
+      'Deine Buchungen und Zahlungen sind sicher. Lade die App neu, um weiterzumachen.',
+    reload: 'App neu laden',
+  },
+  errors: {
+    network:
+      'Dein Verein ist gerade nicht erreichbar. Prüfe deine Verbindung und versuch es noch einmal.',
+    unknown: 'Das hat nicht geklappt. Bitte versuch es gleich noch einmal.',
+  },
+  apiErrors: {
+    not_found: 'Das ist nicht mehr verfügbar.',
+    rate_limited:
+      'Zu viele Versuche. Bitte warte ein paar Minuten und versuch es dann noch einmal.',
+  },
+};

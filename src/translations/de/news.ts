@@ -1,0 +1,6 @@
+import type {news as english} from '../en/news';
+import type {Translation} from '../types';
+
+export const news: Translation<typeof english> = {
+  apiErrors: {},
+};

@@ -1,0 +1,29 @@
+export const common = {
+  tabs: {
+    home: 'Home',
+    bookings: 'Bookings',
+    news: 'News',
+    newsWithUnread: 'News, {{count}} unread',
+    club: 'Club',
+    profile: 'Profile',
+  },
+  connection: {
+    offline: 'Offline',
+    unreachable: 'No connection',
+    updated: 'updated {{time}}',
+  },
+  recovery: {
+    title: 'Something went wrong',
+    message: 'Your bookings and payments are safe. Reload the app to carry on.',
+    reload: 'Reload the app',
+  },
+  errors: {
+    network:
+      'We can’t reach your club right now. Check your connection and try again.',
+    unknown: 'That didn’t work. Please try again in a moment.',
+  },
+  apiErrors: {
+    not_found: 'This is no longer available.',
+    rate_limited: 'Too many attempts. Please wait a few minutes and try again.',
+  },
+};
