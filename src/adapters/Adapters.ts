@@ -9,6 +9,7 @@ import type {PaymentSheet} from './PaymentSheet';
 import type {PdfViewer} from './PdfViewer';
 import type {PushChannel} from './PushChannel';
 import type {Sharing} from './Sharing';
+import type {SocketFactory} from './SocketFactory';
 import type {SplashScreen} from './SplashScreen';
 import type {WebViewer} from './WebViewer';
 
@@ -23,6 +24,7 @@ export interface Adapters {
   paymentSheet: PaymentSheet;
   pushChannel: PushChannel;
   sharing: Sharing;
+  socketFactory: SocketFactory;
   splashScreen: SplashScreen;
   DatePicker: DatePicker;
   PdfViewer: PdfViewer;

@@ -13,6 +13,9 @@ export interface LocalNotifications {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   openSystemSettings(): Promise<void>;
+  /** False where Android may delay reminders until the user allows exact alarms. */
+  canScheduleExactly(): Promise<boolean>;
+  openAlarmSettings(): Promise<void>;
   /** Creates or renames the Android channel of each kind. */
   configureChannels(channelNames: Record<PushKind, string>): Promise<void>;
   displayMessage(message: PushMessage): Promise<void>;

@@ -1,0 +1,1 @@
+export const PERMISSION_STORAGE_KEY = 'preview.notificationPermission';

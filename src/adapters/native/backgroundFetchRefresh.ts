@@ -1,0 +1,47 @@
+import BackgroundFetch from 'react-native-background-fetch';
+
+import type {BackgroundRefresh} from '../BackgroundRefresh';
+
+const MINIMUM_INTERVAL_MINUTES = 15;
+
+async function runTask(
+  task: () => Promise<void>,
+  taskId: string,
+): Promise<void> {
+  try {
+    await task();
+  } finally {
+    BackgroundFetch.finish(taskId);
+  }
+}
+
+export const backgroundFetchRefresh: BackgroundRefresh = {
+  async start(task) {
+    await BackgroundFetch.configure(
+      {
+        minimumFetchInterval: MINIMUM_INTERVAL_MINUTES,
+        requiredNetworkType: BackgroundFetch.NETWORK_TYPE_ANY,
+        stopOnTerminate: false,
+        startOnBoot: true,
+        enableHeadless: true,
+      },
+      taskId => runTask(task, taskId),
+      taskId => BackgroundFetch.finish(taskId),
+    );
+  },
+
+  async stop() {
+    await BackgroundFetch.stop();
+  },
+};
+
+/** Android runs `task` after the app was terminated, without mounting any component. */
+export function registerHeadlessRefresh(task: () => Promise<void>): void {
+  BackgroundFetch.registerHeadlessTask(async ({taskId, timeout}) => {
+    if (timeout) {
+      BackgroundFetch.finish(taskId);
+    } else {
+      await runTask(task, taskId);
+    }
+  });
+}

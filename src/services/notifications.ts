@@ -1,0 +1,46 @@
+import type {DevicePlatform} from '../adapters/DeviceInfo';
+import type {PushMessage, PushPrefs} from '../adapters/PushChannel';
+import {api} from './api';
+import type {Schemas} from './apiTypes';
+
+export function convertPushMessage({
+  ref_id: refId,
+  club_id: clubId,
+  ...fields
+}: Schemas['PushMessage']): PushMessage {
+  return {...fields, refId, clubId};
+}
+
+export async function saveDevice(
+  token: string,
+  platform: DevicePlatform,
+  prefs: PushPrefs,
+): Promise<void> {
+  await api.put('/me/devices/{token}', {
+    path: {token},
+    body: {platform, prefs},
+  });
+}
+
+export function deleteDevice(token: string): Promise<void> {
+  return api.delete('/me/devices/{token}', {path: {token}});
+}
+
+export async function listPendingMessages(
+  token: string,
+): Promise<PushMessage[]> {
+  const {items} = await api.get('/me/devices/{token}/messages', {
+    path: {token},
+  });
+  return items.map(convertPushMessage);
+}
+
+export function acknowledgeMessages(
+  token: string,
+  messageIds: string[],
+): Promise<void> {
+  return api.post('/me/devices/{token}/messages/acknowledge', {
+    path: {token},
+    body: {message_ids: messageIds},
+  });
+}
