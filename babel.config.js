@@ -13,6 +13,11 @@ module.exports = api => {
     ],
     // zod uses `export * as`, which the React Native preset does not transform.
     plugins: ['@babel/plugin-transform-export-namespace-from'],
-    overrides: [{test: './index.js', plugins: ['module:react-native-dotenv']}],
+    overrides: [
+      {
+        test: ['./index.js', './dev/index.js'],
+        plugins: [['module:react-native-dotenv', {allowUndefined: false}]],
+      },
+    ],
   };
 };

@@ -5,6 +5,8 @@ const {withNativeWind} = require('nativewind/metro');
 const serverDirectory = path.join(__dirname, 'server', path.sep);
 
 const config = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines API_PORT into dev/index.js.
+  cacheVersion: `api-port-${process.env.API_PORT}`,
   resolver: {
     // Watching the server's virtual environment exhausts the inotify limit.
     blockList: new RegExp(`^${serverDirectory.replace(/\W/g, '\\$&')}`),

@@ -2,6 +2,7 @@
 const {execFileSync} = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
+const {parseEnv} = require('node:util');
 
 const OUTPUT_DIRECTORY = 'build/bundles';
 const MAX_BYTECODE_BYTES = 7_000_000;
@@ -10,11 +11,16 @@ const HERMESC_BINARIES = {
   linux: 'linux64-bin/hermesc',
 };
 
+// A fresh clone has no .env; the example addresses are enough to check the build.
+const exampleConfig = fs.existsSync('.env')
+  ? {}
+  : parseEnv(fs.readFileSync('.env.example', 'utf8'));
+
 function runCommand(command, args) {
   execFileSync(command, args, {
     stdio: 'inherit',
     // Metro crashes under NODE_ENV=test, which CI may have set.
-    env: {...process.env, NODE_ENV: 'production'},
+    env: {...exampleConfig, ...process.env, NODE_ENV: 'production'},
   });
 }
 

@@ -11,6 +11,9 @@ const CACHE_VERSION = '1';
 // Android cannot read a stored value larger than 2 MB.
 const MAX_PERSISTED_QUERY_COUNT = 60;
 
+/** Starts the key of a query that belongs to no user. All other keys start with a user id. */
+export const PUBLIC_SCOPE = 'public';
+
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
@@ -63,7 +66,11 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   },
 };
 
-export async function clearQueryCache(): Promise<void> {
-  queryClient.clear();
-  await persistOptions.persister.removeClient();
+export async function clearUserQueries(): Promise<void> {
+  // Removing the stored cache first discards a pending write of the user's data.
+  const removal = persistOptions.persister.removeClient();
+  queryClient.removeQueries({
+    predicate: query => query.queryKey[0] !== PUBLIC_SCOPE,
+  });
+  await removal;
 }

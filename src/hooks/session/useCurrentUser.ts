@@ -1,0 +1,29 @@
+import {
+  queryOptions,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+
+import {getCurrentUser, updateCurrentUser} from '../../services/currentUser';
+import {useUserId} from './useClubScope';
+
+export function createCurrentUserQuery(userId: string) {
+  return queryOptions({queryKey: [userId, 'me'], queryFn: getCurrentUser});
+}
+
+export function useCurrentUserQuery() {
+  return useQuery(createCurrentUserQuery(useUserId()));
+}
+
+export function useUpdateCurrentUser() {
+  const queryClient = useQueryClient();
+  const {queryKey} = createCurrentUserQuery(useUserId());
+
+  return useMutation({
+    mutationFn: updateCurrentUser,
+    // A response that arrives after sign-out must not recreate the cache entry.
+    onSuccess: user =>
+      queryClient.setQueryData(queryKey, cachedUser => cachedUser && user),
+  });
+}

@@ -1,0 +1,7 @@
+export type ContentParamList = {
+  NewsDetail: {postId: string};
+  EventDetail: {eventId: string};
+  DocumentViewer: {documentId: string};
+};
+
+export const contentRoutes = <></>;

@@ -1,0 +1,6 @@
+export type NotificationParamList = {
+  NotificationSettings: undefined;
+  CalendarSync: undefined;
+};
+
+export const notificationRoutes = <></>;

@@ -1,0 +1,5 @@
+export type OnboardingParamList = {
+  Application: undefined;
+  ConfirmEmail: undefined;
+  SwitchClub: undefined;
+};

@@ -1,0 +1,32 @@
+import {api} from './api';
+import {ApiError} from './ApiError';
+import type {RequestOptions, ResponseBody} from './apiTypes';
+
+export type CurrentUser = ResponseBody<'get', '/me'>;
+export type OwnMembership = ResponseBody<'get', '/clubs/{club_id}/membership'>;
+
+export function getCurrentUser(): Promise<CurrentUser> {
+  return api.get('/me');
+}
+
+export function updateCurrentUser(
+  body: RequestOptions<'patch', '/me'>['body'],
+): Promise<CurrentUser> {
+  return api.patch('/me', {body});
+}
+
+/** Resolves with null if the user has never applied to the club. */
+export async function getOwnMembership(
+  clubId: string,
+): Promise<OwnMembership | null> {
+  try {
+    return await api.get('/clubs/{club_id}/membership', {
+      path: {club_id: clubId},
+    });
+  } catch (error) {
+    if (error instanceof ApiError && error.status === 404) {
+      return null;
+    }
+    throw error;
+  }
+}
