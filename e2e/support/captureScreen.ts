@@ -1,0 +1,73 @@
+import path from 'node:path';
+
+import AxeBuilder from '@axe-core/playwright';
+import {expect, type Page} from '@playwright/test';
+
+import {PROJECT_DIRECTORY} from './environment';
+
+interface Variant {
+  name: string;
+  colorScheme: 'light' | 'dark';
+  locale: string;
+  viewport: {width: number; height: number};
+}
+
+const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/screenshots');
+// Layout callbacks and image decoding finish without an event that a test could await.
+const SETTLE_DELAY_MS = 500;
+
+const LIGHT: Variant = {
+  name: 'light',
+  colorScheme: 'light',
+  locale: 'en-GB',
+  viewport: {width: 390, height: 844},
+};
+const DARK: Variant = {...LIGHT, name: 'dark', colorScheme: 'dark'};
+const GERMAN: Variant = {
+  ...LIGHT,
+  name: 'german',
+  locale: 'de-DE',
+  viewport: {width: 320, height: 640},
+};
+
+async function applyVariant(page: Page, variant: Variant): Promise<void> {
+  await page.emulateMedia({colorScheme: variant.colorScheme});
+  await page.setViewportSize(variant.viewport);
+  await page.evaluate(locale => {
+    Object.defineProperty(navigator, 'language', {
+      value: locale,
+      configurable: true,
+    });
+    // The app reads the device's locale again when it returns to the foreground.
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, variant.locale);
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+}
+
+async function listSeriousViolations(page: Page): Promise<string[]> {
+  const {violations} = await new AxeBuilder({page})
+    // Legacy mode skips frames, where uploaded HTML runs without JavaScript.
+    .setLegacyMode()
+    .options({resultTypes: ['violations'], iframes: false})
+    // A phone scrolls by touch, so its scroll views need no keyboard focus.
+    .disableRules(['scrollable-region-focusable'])
+    .analyze();
+  return violations
+    .filter(({impact}) => impact === 'serious' || impact === 'critical')
+    .flatMap(({id, nodes}) =>
+      nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`),
+    );
+}
+
+/** Saves the current state in every variant, and fails on serious accessibility findings. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  // LIGHT comes last, so that the test continues in English.
+  for (const variant of [DARK, GERMAN, LIGHT]) {
+    await applyVariant(page, variant);
+    const fileName = `${name}.${variant.name}.png`;
+    await page.screenshot({path: path.join(OUTPUT_DIRECTORY, fileName)});
+    if (variant !== GERMAN) {
+      expect.soft(await listSeriousViolations(page), fileName).toEqual([]);
+    }
+  }
+}
