@@ -1,0 +1,52 @@
+import {View} from 'react-native';
+
+import {getInitials} from '../formatters/names';
+import {joinClasses} from '../theme/joinClasses';
+import {toneFillClasses, type Tone} from '../theme/tones';
+import {Text, type TextVariant} from './Text';
+
+const sizes = {
+  small: {sizeClass: 'h-8 w-8', textVariant: 'caption'},
+  medium: {sizeClass: 'h-11 w-11', textVariant: 'label'},
+  large: {sizeClass: 'h-20 w-20', textVariant: 'title'},
+} satisfies Record<string, {sizeClass: string; textVariant: TextVariant}>;
+
+const AVATAR_TONES: Tone[] = ['info', 'warning', 'success', 'accent'];
+
+/** Hashes the name, so that a person has the same colour on every screen. */
+function getNameTone(name: string): Tone {
+  const hash = Array.from(name).reduce(
+    (sum, character) => sum + character.charCodeAt(0),
+    0,
+  );
+  return AVATAR_TONES[hash % AVATAR_TONES.length] ?? 'info';
+}
+
+interface AvatarProps {
+  /** The person's full name. */
+  name: string;
+  size?: keyof typeof sizes;
+}
+
+export function Avatar({name, size = 'medium'}: AvatarProps) {
+  const tone = getNameTone(name);
+  const {sizeClass, textVariant} = sizes[size];
+
+  return (
+    <View
+      aria-hidden
+      className={joinClasses(
+        'items-center justify-center rounded-full',
+        sizeClass,
+        toneFillClasses[tone],
+      )}>
+      <Text
+        variant={textVariant}
+        weight="semibold"
+        tone={tone}
+        allowFontScaling={false}>
+        {getInitials(name)}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+
+import type {Tone} from '../theme/tones';
+import {StatusMessage, type StatusMessageProps} from './EmptyState';
+import {Screen} from './Screen';
+import {ScrollContainer} from './ScrollContainer';
+import {useAnnouncement} from './useAnnouncement';
+
+interface ResultLayoutProps extends StatusMessageProps {
+  tone: Tone;
+  /** Buttons, at the bottom of the screen. */
+  actions: ReactNode;
+  /** Details, usually a ListGroup of DetailRow. */
+  children?: ReactNode;
+}
+
+/** A whole screen that reports an outcome and glows in its colour. */
+export function ResultLayout({
+  actions,
+  children,
+  ...messageProps
+}: ResultLayoutProps) {
+  useAnnouncement(messageProps.title);
+
+  return (
+    <Screen glowTone={messageProps.tone}>
+      <ScrollContainer>
+        <View className="pb-5 pt-12">
+          <StatusMessage {...messageProps} />
+        </View>
+        {children}
+        <View className="grow justify-end gap-2 pt-2">{actions}</View>
+      </ScrollContainer>
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import {createContext, useContext, type ReactNode} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {brandColors} from '../theme/colors';
+import {useTheme} from '../theme/ThemeProvider';
+import type {Tone} from '../theme/tones';
+import {Glow} from './Artwork';
+
+const MIN_TOP_INSET = 12;
+
+const statusGlowColors: Record<Tone, string> = {
+  neutral: brandColors.violet,
+  accent: brandColors.lime,
+  info: brandColors.violet,
+  success: brandColors.green,
+  warning: brandColors.orange,
+  error: brandColors.red,
+};
+
+/** The element that every screen shows above its header: the offline banner. */
+export const ScreenBannerContext = createContext<ReactNode>(null);
+
+interface ScreenProps {
+  /** Replaces the two corner glows with one glow in a status colour. */
+  glowTone?: Tone;
+  children?: ReactNode;
+}
+
+/** The root of every screen. Its scroll container adds the bottom inset. */
+export function Screen({glowTone, children}: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  const banner = useContext(ScreenBannerContext);
+  const opacity = useTheme().colorScheme === 'dark' ? 0.28 : 0.5;
+
+  return (
+    <View
+      className="flex-1 bg-background"
+      style={{
+        paddingTop: Math.max(insets.top, MIN_TOP_INSET),
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+      }}>
+      <View className="pointer-events-none absolute left-0 right-0 top-0 h-96">
+        {glowTone ? (
+          <Glow
+            color={statusGlowColors[glowTone]}
+            opacity={opacity}
+            x={50}
+            y={0}
+            radiusX={75}
+            radiusY={100}
+          />
+        ) : (
+          <>
+            <Glow
+              color={brandColors.violet}
+              opacity={opacity}
+              x={0}
+              y={0}
+              radiusX={72}
+              radiusY={60}
+            />
+            <Glow
+              color={brandColors.lime}
+              opacity={opacity}
+              x={96}
+              y={0}
+              radiusX={76}
+              radiusY={58}
+            />
+          </>
+        )}
+      </View>
+      {banner}
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,81 @@
+/** Colours of the logo, the glows and the QR code, equal in both schemes. */
+export const brandColors = {
+  black: '#1b1d21',
+  white: '#ffffff',
+  lime: '#bcdc64',
+  violet: '#a3a3f4',
+  indigo: '#7676ee',
+  green: '#37c976',
+  orange: '#ff9134',
+  red: '#fd504f',
+};
+
+const light = {
+  background: '#f4f4f5',
+  surface: '#ffffff',
+  card: 'rgba(255, 255, 255, 0.72)',
+  'card-border': '#ffffff',
+  muted: '#e9e9ec',
+  raised: '#ffffff',
+  divider: '#e4e4e8',
+  track: '#d4d4d8',
+  outline: '#85878c',
+  primary: '#16181b',
+  secondary: '#55575c',
+  inverse: brandColors.black,
+  'on-inverse': '#ffffff',
+  hero: brandColors.black,
+  highlight: brandColors.indigo,
+  accent: brandColors.lime,
+  'on-accent': '#16181b',
+  'accent-soft': '#eaf4cf',
+  'on-accent-soft': '#4f5d2a',
+  own: '#5454a9',
+  'on-own': '#ffffff',
+  info: '#5454a9',
+  'info-soft': '#e4e4fc',
+  success: '#1e6f41',
+  'success-soft': '#dcf5e7',
+  warning: '#8c501d',
+  'warning-soft': '#ffecd9',
+  error: '#b43938',
+  'error-soft': '#ffe3e3',
+};
+
+export type ColorName = keyof typeof light;
+export type Palette = Record<ColorName, string>;
+export type ColorScheme = 'light' | 'dark';
+
+const dark: Palette = {
+  background: '#16181b',
+  surface: '#232529',
+  card: 'rgba(35, 37, 41, 0.72)',
+  'card-border': '#2f3238',
+  muted: '#2a2d33',
+  raised: '#45484f',
+  divider: '#34373d',
+  track: '#45484f',
+  outline: '#85878c',
+  primary: '#ffffff',
+  secondary: '#aaabad',
+  inverse: '#ffffff',
+  'on-inverse': '#16181b',
+  hero: brandColors.black,
+  highlight: brandColors.violet,
+  accent: brandColors.lime,
+  'on-accent': '#16181b',
+  'accent-soft': '#323b1d',
+  'on-accent-soft': '#d2e897',
+  own: brandColors.violet,
+  'on-own': '#16181b',
+  info: '#b4b4f6',
+  'info-soft': '#2e2c55',
+  success: '#79dba3',
+  'success-soft': '#143a25',
+  warning: '#ffb577',
+  'warning-soft': '#43290f',
+  error: '#fe8a89',
+  'error-soft': '#461d1d',
+};
+
+export const palettes: Record<ColorScheme, Palette> = {light, dark};
