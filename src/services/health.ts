@@ -1,6 +1,14 @@
+import {useConnectionStore} from '../store/connectionStore';
 import {api} from './api';
 
-/** The HTTP client records in the connection store whether the API answered. */
-export async function probeServer(): Promise<void> {
-  await Promise.allSettled([api.get('/health')]);
+/** Resolves with whether the API answered, and records that in the connection store. */
+export async function probeServer(): Promise<boolean> {
+  try {
+    await api.get('/health');
+  } catch {
+    return false;
+  }
+  // An answer overrules a device that reports no network, as some do behind a VPN.
+  useConnectionStore.setState({isDeviceOnline: true});
+  return true;
 }

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
-import {QueryClient} from '@tanstack/react-query';
+import {type Query, QueryClient} from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientOptions,
@@ -32,6 +32,11 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** Unlike the library's default, this includes a query whose last refetch failed. */
+function isPersistedQuery(query: Query): boolean {
+  return query.state.data !== undefined && query.meta?.isPersisted !== false;
+}
+
 /** Keeps the most recently loaded queries, without the error of a failed refetch. */
 function serializeCache(client: PersistedClient): string {
   const queries = [...client.clientState.queries]
@@ -59,18 +64,27 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   }),
   buster: CACHE_VERSION,
   maxAge: Infinity,
-  dehydrateOptions: {
-    // The default drops a query whose last refetch failed.
-    shouldDehydrateQuery: query =>
-      query.state.data !== undefined && query.meta?.isPersisted !== false,
-  },
+  dehydrateOptions: {shouldDehydrateQuery: isPersistedQuery},
 };
+
+function isUserQuery(query: Query): boolean {
+  return query.queryKey[0] !== PUBLIC_SCOPE;
+}
+
+/** When the user's data was last loaded, in milliseconds since the Unix epoch. */
+export function getLastUpdateTime(): number | null {
+  const updateTimes = queryClient
+    .getQueryCache()
+    .findAll({
+      predicate: query => isUserQuery(query) && isPersistedQuery(query),
+    })
+    .map(query => query.state.dataUpdatedAt);
+  return updateTimes.length > 0 ? Math.max(...updateTimes) : null;
+}
 
 export async function clearUserQueries(): Promise<void> {
   // Removing the stored cache first discards a pending write of the user's data.
   const removal = persistOptions.persister.removeClient();
-  queryClient.removeQueries({
-    predicate: query => query.queryKey[0] !== PUBLIC_SCOPE,
-  });
+  queryClient.removeQueries({predicate: isUserQuery});
   await removal;
 }

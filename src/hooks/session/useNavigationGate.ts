@@ -8,7 +8,8 @@ import {createMembershipQuery} from './useMembership';
 
 /** Selects the set of screens that the root navigator offers. */
 export type NavigationGate =
-  | 'signedOut'
+  | 'clubPicker'
+  | 'signIn'
   | 'newPassword'
   | 'loading'
   | 'clubDeactivated'
@@ -29,7 +30,7 @@ export function useNavigationGate(): NavigationGate {
   const [membership] = useQueries({queries: scopes.map(createMembershipQuery)});
 
   if (scopes.length === 0) {
-    return 'signedOut';
+    return clubId === null ? 'clubPicker' : 'signIn';
   }
   if (onboardingStep !== null) {
     return onboardingStep;

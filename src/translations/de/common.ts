@@ -13,6 +13,7 @@ export const common: Translation<typeof english> = {
   connection: {
     offline: 'Offline',
     unreachable: 'Keine Verbindung',
+    retryFailed: 'Immer noch keine Verbindung',
     updated: 'Stand {{time}}',
   },
   recovery: {
@@ -20,6 +21,17 @@ export const common: Translation<typeof english> = {
     message:
       'Deine Buchungen und Zahlungen sind sicher. Lade die App neu, um weiterzumachen.',
     reload: 'App neu laden',
+  },
+  validation: {
+    firstNameRequired: 'Gib einen Vornamen ein.',
+    lastNameRequired: 'Gib einen Nachnamen ein.',
+    tooLong: 'Verwende höchstens {{count}} Zeichen.',
+    emailRequired: 'Gib deine E-Mail-Adresse ein.',
+    emailInvalid: 'Gib eine Adresse wie name@example.org ein.',
+    passwordRequired: 'Gib dein Passwort ein.',
+    passwordTooShort: 'Verwende mindestens {{count}} Zeichen.',
+    dateOfBirthRequired: 'Wähle ein Geburtsdatum.',
+    dateOfBirthInFuture: 'Das Geburtsdatum darf nicht in der Zukunft liegen.',
   },
   errors: {
     network:

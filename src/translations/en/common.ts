@@ -10,12 +10,24 @@ export const common = {
   connection: {
     offline: 'Offline',
     unreachable: 'No connection',
+    retryFailed: 'Still no connection',
     updated: 'updated {{time}}',
   },
   recovery: {
     title: 'Something went wrong',
     message: 'Your bookings and payments are safe. Reload the app to carry on.',
     reload: 'Reload the app',
+  },
+  validation: {
+    firstNameRequired: 'Enter a first name.',
+    lastNameRequired: 'Enter a last name.',
+    tooLong: 'Use at most {{count}} characters.',
+    emailRequired: 'Enter your e-mail address.',
+    emailInvalid: 'Enter an address like name@example.org.',
+    passwordRequired: 'Enter your password.',
+    passwordTooShort: 'Use at least {{count}} characters.',
+    dateOfBirthRequired: 'Choose a date of birth.',
+    dateOfBirthInFuture: 'The date of birth can’t be in the future.',
   },
   errors: {
     network:

@@ -1,0 +1,64 @@
+import {useIsRestoring} from '@tanstack/react-query';
+import {PersistQueryClientProvider} from '@tanstack/react-query-persist-client';
+import {useEffect, useState} from 'react';
+
+import type {Adapters} from './adapters/Adapters';
+import {AdaptersProvider} from './adapters/AdaptersContext';
+import {ScreenBannerContext} from './components/Screen';
+import type {AppConfig} from './config';
+import {ConfigContext} from './hooks/app/useConfig';
+import {useConnectionMonitor} from './hooks/connection/useConnectionMonitor';
+import {useSessionRestore} from './hooks/session/useSessionRestore';
+import {initializeApp} from './initializeApp';
+import {RootNavigator} from './navigation/RootNavigator';
+import {persistOptions, queryClient} from './services/queryClient';
+import {ConnectionBanner} from './shell/ConnectionBanner';
+import {ErrorBoundary} from './shell/ErrorBoundary';
+import {UiProviders} from './shell/UiProviders';
+
+interface AppProps {
+  adapters: Adapters;
+  config: AppConfig;
+}
+
+const connectionBanner = <ConnectionBanner />;
+
+function AppContent() {
+  const isRestoringCache = useIsRestoring();
+  useConnectionMonitor();
+  useSessionRestore();
+
+  return (
+    <ScreenBannerContext value={connectionBanner}>
+      {!isRestoringCache && <RootNavigator />}
+    </ScreenBannerContext>
+  );
+}
+
+/** The splash screen covers the app until the stores and the cache are restored. */
+export function App({adapters, config}: AppProps) {
+  const [isInitialized, setIsInitialized] = useState(false);
+
+  useEffect(() => {
+    void initializeApp(adapters, config).finally(() => setIsInitialized(true));
+  }, [adapters, config]);
+
+  if (!isInitialized) {
+    return null;
+  }
+  return (
+    <AdaptersProvider adapters={adapters}>
+      <ConfigContext value={config}>
+        <PersistQueryClientProvider
+          client={queryClient}
+          persistOptions={persistOptions}>
+          <UiProviders>
+            <ErrorBoundary>
+              <AppContent />
+            </ErrorBoundary>
+          </UiProviders>
+        </PersistQueryClientProvider>
+      </ConfigContext>
+    </AdaptersProvider>
+  );
+}
