@@ -2,5 +2,54 @@ import type {notifications as english} from '../en/notifications';
 import type {Translation} from '../types';
 
 export const notifications: Translation<typeof english> = {
+  title: 'Mitteilungen',
+  prefsLabel: 'Informiere mich über',
+  prefsHint:
+    'Die Einstellungen gelten auf diesem Handy für alle deine Vereine.',
+  prefs: {
+    bookings: {
+      title: 'Buchungen',
+      subtitle:
+        'Bestätigungen, Stornierungen und eine Erinnerung 2 Stunden vorher',
+    },
+    events: {
+      title: 'Termine',
+      subtitle: 'Neue Termine, Änderungen und Plätze von der Warteliste',
+    },
+    news: {
+      title: 'News',
+      subtitle: 'Beiträge aus deinem Verein und deinen Abteilungen',
+    },
+  },
+  systemSettings: 'Töne und Sperrbildschirm',
+  permission: {
+    undetermined: {
+      title: 'Nichts mehr verpassen',
+      message:
+        'Erlaube Mitteilungen, damit dich Erinnerungen und News auch bei geschlossener App erreichen.',
+      action: 'Mitteilungen erlauben',
+    },
+    denied: {
+      title: 'Mitteilungen sind aus',
+      message:
+        'Du siehst sie nur, solange Pennant geöffnet ist. Erlaube sie in den Einstellungen, damit wir dich rechtzeitig erinnern können.',
+      action: 'Einstellungen öffnen',
+    },
+  },
+  exactAlarms: {
+    title: 'Erinnerungen können sich verspäten',
+    message: 'Erlaube „Wecker und Erinnerungen“, damit sie pünktlich ankommen.',
+    action: 'Einstellungen öffnen',
+  },
+  reminder: {
+    title: 'Sollen wir dich erinnern?',
+    message:
+      'Wir melden uns 2 Stunden vor einer Buchung und wenn sie ausfällt.',
+    action: 'Erinnerungen einschalten',
+  },
+  banner: {
+    dismiss: 'Mitteilung schließen',
+    openSettings: 'Mitteilungen in den Einstellungen erlauben',
+  },
   apiErrors: {},
 };
