@@ -11,7 +11,7 @@ const sizes = {
   large: {sizeClass: 'h-20 w-20', textVariant: 'title'},
 } satisfies Record<string, {sizeClass: string; textVariant: TextVariant}>;
 
-const AVATAR_TONES: Tone[] = ['info', 'warning', 'success', 'accent'];
+const AVATAR_TONES: Tone[] = ['accent', 'info', 'warning', 'success'];
 
 /** Hashes the name, so that a person has the same colour on every screen. */
 function getNameTone(name: string): Tone {

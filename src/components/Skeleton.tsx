@@ -11,7 +11,7 @@ import {durationsMs} from '../theme/metrics';
 import {Card} from './Card';
 
 const pulseAnimation: CSSAnimationProperties = {
-  animationName: {from: {opacity: 1}, to: {opacity: 0.5}},
+  animationName: {from: {opacity: 1}, to: {opacity: 0.6}},
   animationDuration: durationsMs.pulse,
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',

@@ -76,8 +76,9 @@ function Tab({
       accessibilityLargeContentTitle={label}
       onPress={onPress}
       className={joinClasses(
-        'h-12 min-w-11 grow flex-row items-center justify-center rounded-full px-2',
+        'h-12 min-w-11 grow flex-row items-center justify-center rounded-full',
         isSelected && 'shrink bg-inverse',
+        isSelected && !isCompact ? 'px-4' : 'px-2',
       )}>
       <Icon
         name={icon}

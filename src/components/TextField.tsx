@@ -101,6 +101,5 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  // InputFrame draws the focus indicator.
-  input: {includeFontPadding: false, outlineStyle: 'solid', outlineWidth: 0},
+  input: {includeFontPadding: false},
 });

@@ -1,9 +1,11 @@
+import {useEffect} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
   type ToastConfigParams,
 } from 'react-native-toast-message';
+import {create} from 'zustand';
 
 import {shadows} from '../theme/metrics';
 import type {Tone} from '../theme/tones';
@@ -29,6 +31,12 @@ export function showToast(options: ToastOptions): void {
   Toast.show({type: 'themed', props: options});
 }
 
+const useToastStore = create(() => ({isVisible: false}));
+
+export function useIsToastVisible(): boolean {
+  return useToastStore(state => state.isVisible);
+}
+
 function ToastCard({
   title,
   message,
@@ -37,6 +45,11 @@ function ToastCard({
   onPress,
 }: ToastOptions) {
   useAnnouncement(message ? `${title}. ${message}` : title);
+
+  useEffect(() => {
+    useToastStore.setState({isVisible: true});
+    return () => useToastStore.setState({isVisible: false});
+  }, []);
 
   const handlePress = () => {
     Toast.hide();
