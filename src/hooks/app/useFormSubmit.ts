@@ -1,0 +1,46 @@
+import type {UseMutationResult} from '@tanstack/react-query';
+import type {FieldPath, FieldValues, UseFormReturn} from 'react-hook-form';
+
+import {getErrorCode} from '../../services/ApiError';
+import {useIsOffline} from '../connection/useIsOffline';
+import {useErrorMessage} from './useErrorMessage';
+
+interface SubmitOptions<Values extends FieldValues> {
+  /** The field at which an API error code is shown. */
+  errorFields?: Partial<Record<string, FieldPath<Values>>>;
+  onSuccess?: () => void;
+}
+
+/** Validates a form and sends it once. `formError` is a failure that no field shows. */
+export function useFormSubmit<Values extends FieldValues, Result>(
+  form: UseFormReturn<Values>,
+  mutation: UseMutationResult<Result, Error, NoInfer<Values>>,
+  {errorFields = {}, onSuccess}: SubmitOptions<Values> = {},
+): {submitForm: () => void; formError: Error | null} {
+  const getErrorMessage = useErrorMessage();
+  const isOffline = useIsOffline();
+
+  const findErrorField = (error: Error | null) =>
+    errorFields[getErrorCode(error) ?? ''];
+
+  const showFieldError = (error: Error) => {
+    const field = findErrorField(error);
+    if (field !== undefined) {
+      form.setError(field, {message: getErrorMessage(error)});
+    }
+  };
+
+  const submitForm = () => {
+    // The keyboard's return key submits even while the button is disabled.
+    if (!mutation.isPending && !isOffline) {
+      void form.handleSubmit(values =>
+        mutation.mutate(values, {onSuccess, onError: showFieldError}),
+      )();
+    }
+  };
+
+  return {
+    submitForm,
+    formError: findErrorField(mutation.error) ? null : mutation.error,
+  };
+}

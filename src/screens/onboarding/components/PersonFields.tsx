@@ -1,0 +1,47 @@
+import {useFormContext} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {FormDateField, FormTextField} from '../../../components/FormFields';
+import {getDeviceDate} from '../../../formatters/calendarDates';
+import type {PersonValues} from '../../../validation/onboarding';
+import {nextFieldProps} from './inputProps';
+
+// Starting the picker decades back saves most adults a long scroll.
+const INITIAL_DATE_OF_BIRTH = '1990-01-01';
+
+/** Name and date of birth, for the form of the surrounding FormProvider. */
+export function PersonFields() {
+  const {t} = useTranslation();
+  const {control, setFocus} = useFormContext<PersonValues>();
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="first_name"
+        label={t('onboarding.fields.firstName')}
+        autoComplete="given-name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        {...nextFieldProps}
+        onSubmitEditing={() => setFocus('last_name')}
+      />
+      <FormTextField
+        control={control}
+        name="last_name"
+        label={t('onboarding.fields.lastName')}
+        autoComplete="family-name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+      <FormDateField
+        control={control}
+        name="date_of_birth"
+        label={t('onboarding.fields.dateOfBirth')}
+        initialDate={INITIAL_DATE_OF_BIRTH}
+        maximumDate={getDeviceDate()}
+      />
+    </>
+  );
+}
