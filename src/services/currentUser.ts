@@ -5,6 +5,11 @@ import type {RequestOptions, ResponseBody} from './apiTypes';
 export type CurrentUser = ResponseBody<'get', '/me'>;
 export type OwnMembership = ResponseBody<'get', '/clubs/{club_id}/membership'>;
 
+export type Application = RequestOptions<
+  'post',
+  '/clubs/{club_id}/membership'
+>['body'];
+
 export function getCurrentUser(): Promise<CurrentUser> {
   return api.get('/me');
 }
@@ -29,4 +34,14 @@ export async function getOwnMembership(
     }
     throw error;
   }
+}
+
+export function sendApplication(
+  clubId: string,
+  body: Application,
+): Promise<OwnMembership> {
+  return api.post('/clubs/{club_id}/membership', {
+    path: {club_id: clubId},
+    body,
+  });
 }

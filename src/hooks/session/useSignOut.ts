@@ -3,21 +3,16 @@ import {useMutation} from '@tanstack/react-query';
 import {useAdapters} from '../../adapters/AdaptersContext';
 import {revokeSession} from '../../services/auth';
 import {endSession} from '../../services/session';
-import {useIsOffline} from '../connection/useIsOffline';
 
-/** Always succeeds: without a connection, it signs out on this device only. */
+/** Signs out at once, also offline. The server is told if it can be reached. */
 export function useSignOut() {
   const {pushChannel} = useAdapters();
-  const isOffline = useIsOffline();
 
   return useMutation({
-    mutationFn: async () => {
-      if (!isOffline) {
-        await Promise.allSettled([
-          pushChannel.unregister().finally(revokeSession),
-        ]);
-      }
-      await endSession();
+    mutationFn: () => {
+      // Both requests read their token before endSession removes it.
+      void Promise.allSettled([pushChannel.unregister(), revokeSession()]);
+      return endSession();
     },
   });
 }

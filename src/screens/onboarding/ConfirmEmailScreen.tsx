@@ -27,10 +27,10 @@ function ConfirmationForm({
 }) {
   const {t} = useTranslation();
   const requestCode = useRequestCode();
-  const confirmEmail = useConfirmEmail(email);
+  const confirmEmail = useConfirmEmail();
 
   const sendCode = requestCode.mutate;
-  useEffect(() => sendCode({email}), [email, sendCode]);
+  useEffect(() => sendCode(email), [email, sendCode]);
 
   const finishConfirmation = () => {
     showToast({title: t('onboarding.confirmEmail.confirmed')});

@@ -39,6 +39,13 @@ export const common: Translation<typeof english> = {
     unknown: 'Das hat nicht geklappt. Bitte versuch es gleich noch einmal.',
   },
   apiErrors: {
+    club_not_found: 'Diesen Verein gibt es bei Pennant nicht mehr.',
+    membership_not_active: 'Dafür brauchst du eine aktive Mitgliedschaft.',
+    membership_required: 'Das ist den Mitgliedern des Vereins vorbehalten.',
+    service_unavailable:
+      'Pennant ist kurz nicht erreichbar. Bitte versuch es gleich noch einmal.',
+    validation_failed:
+      'Einige Angaben wurden nicht angenommen. Bitte prüfe sie.',
     not_found: 'Das ist nicht mehr verfügbar.',
     rate_limited:
       'Zu viele Versuche. Bitte warte ein paar Minuten und versuch es dann noch einmal.',

@@ -110,7 +110,13 @@ export const onboarding: Translation<typeof english> = {
   apiErrors: {
     invalid_credentials: 'E-Mail oder Passwort ist falsch.',
     invalid_code:
-      'Dieser Code ist falsch oder abgelaufen. Prüfe ihn oder fordere einen neuen an.',
+      'Dieser Code stimmt nicht. Schau in die neueste E-Mail und versuch es noch einmal.',
+    code_expired: 'Dieser Code gilt nicht mehr. Lass dir einen neuen schicken.',
+    mail_unavailable:
+      'Wir konnten die E-Mail nicht senden. Bitte versuch es gleich noch einmal.',
+    invalid_token:
+      'Das hat zu lange gedauert. Bitte geh zurück und fang noch einmal an.',
+    email_not_verified: 'Bestätige zuerst deine E-Mail-Adresse.',
     email_taken:
       'Für diese Adresse gibt es schon ein Konto. Melde dich damit an.',
     club_inactive: 'Dieser Verein nutzt Pennant zurzeit nicht.',

@@ -35,6 +35,13 @@ export const common = {
     unknown: 'That didn’t work. Please try again in a moment.',
   },
   apiErrors: {
+    club_not_found: 'This club is no longer on Pennant.',
+    membership_not_active: 'This needs an active membership.',
+    membership_required: 'This is for members of the club.',
+    service_unavailable:
+      'Pennant is briefly unavailable. Please try again in a moment.',
+    validation_failed:
+      'Some of your details weren’t accepted. Please check them.',
     not_found: 'This is no longer available.',
     rate_limited: 'Too many attempts. Please wait a few minutes and try again.',
   },

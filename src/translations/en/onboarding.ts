@@ -106,7 +106,12 @@ export const onboarding = {
   apiErrors: {
     invalid_credentials: 'Wrong e-mail or password.',
     invalid_code:
-      'This code is wrong or has expired. Check it, or ask for a new one.',
+      'This code isn’t right. Check the latest e-mail and try again.',
+    code_expired: 'This code is no longer valid. Send yourself a new one.',
+    mail_unavailable:
+      'We couldn’t send the e-mail. Please try again in a moment.',
+    invalid_token: 'This took too long. Please go back and start again.',
+    email_not_verified: 'Confirm your e-mail address first.',
     email_taken:
       'There is already an account for this address. Sign in instead.',
     club_inactive: 'This club is not using Pennant at the moment.',

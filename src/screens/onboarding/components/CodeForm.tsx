@@ -52,13 +52,10 @@ export function CodeForm<Result>({
 
   const resendCode = () => {
     changeCode('');
-    requestCode.mutate(
-      {email},
-      {
-        onSuccess: () =>
-          showToast({icon: 'mail', title: t('onboarding.code.resent')}),
-      },
-    );
+    requestCode.mutate(email, {
+      onSuccess: () =>
+        showToast({icon: 'mail', title: t('onboarding.code.resent')}),
+    });
   };
 
   const verifyError = verifyCode.error

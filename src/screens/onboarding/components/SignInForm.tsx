@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import type {UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
@@ -23,6 +24,7 @@ export function SignInForm({form}: {form: UseFormReturn<SignInValues>}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
+  const [codePurpose, setCodePurpose] = useState<CodePurpose>();
   const signIn = useSignIn();
   const requestCode = useRequestCode();
   const {submitForm, formError} = useFormSubmit(form, signIn, {
@@ -38,16 +40,16 @@ export function SignInForm({form}: {form: UseFormReturn<SignInValues>}) {
     signIn.reset();
     form.clearErrors();
     if (await form.trigger('email', {shouldFocus: true})) {
-      const params = {email: form.getValues('email').trim(), purpose};
-      requestCode.mutate(params, {
-        onSuccess: () => navigation.navigate('EmailCode', params),
+      const email = form.getValues('email').trim();
+      setCodePurpose(purpose);
+      requestCode.mutate(email, {
+        onSuccess: () => navigation.navigate('EmailCode', {email, purpose}),
       });
     }
   };
 
   const getCodeButtonProps = (purpose: CodePurpose) => ({
-    isLoading:
-      requestCode.isPending && requestCode.variables.purpose === purpose,
+    isLoading: requestCode.isPending && codePurpose === purpose,
     disabled: isOffline || signIn.isPending || requestCode.isPending,
     onPress: () => sendCode(purpose),
   });

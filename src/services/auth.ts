@@ -1,0 +1,51 @@
+import {api} from './api';
+import type {Schemas} from './apiTypes';
+import {startSession} from './authorization';
+import {getSession} from './session';
+
+export async function signInWithPassword(
+  body: Schemas['LoginRequest'],
+): Promise<void> {
+  await startSession(await api.post('/auth/login', {body}));
+}
+
+export async function registerWithPassword(
+  body: Schemas['RegisterRequest'],
+): Promise<void> {
+  await startSession(await api.post('/auth/register', {body}));
+}
+
+export async function registerWithCode(
+  body: Schemas['CodeRegisterRequest'],
+): Promise<void> {
+  await startSession(await api.post('/auth/code/register', {body}));
+}
+
+export function requestCode(body: Schemas['CodeRequest']): Promise<void> {
+  return api.post('/auth/code/request', {body});
+}
+
+export function verifyCode(body: Schemas['CodeVerifyRequest']) {
+  return api.post('/auth/code/verify', {body});
+}
+
+export function confirmEmail(code: string): Promise<Schemas['UserResponse']> {
+  return api.post('/me/email/confirm', {body: {code}});
+}
+
+/** The server revokes every earlier token, so the session continues with the returned ones. */
+export async function changePassword(
+  body: Schemas['PasswordChangeRequest'],
+): Promise<void> {
+  await startSession(await api.put('/me/password', {body}));
+}
+
+/** Ends the session on the server, and with it the device's push registration. */
+export async function revokeSession(): Promise<void> {
+  const session = getSession();
+  if (session !== null) {
+    await api.post('/auth/logout', {
+      body: {refresh_token: session.refreshToken},
+    });
+  }
+}
