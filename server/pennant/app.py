@@ -1,0 +1,78 @@
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from typing import Any
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+from pydantic.json_schema import models_json_schema
+
+from pennant.auth.router import router as auth_router
+from pennant.clubs.router import router as clubs_router
+from pennant.core.context import AppContext, Integrations, create_context
+from pennant.core.error_handlers import register_error_handlers
+from pennant.core.health import router as health_router
+from pennant.core.schemas import ErrorResponse
+from pennant.core.settings import Settings
+from pennant.core.signals import listen_for_signals
+from pennant.jobs import create_scheduler
+from pennant.notifications.hub import SocketHub
+from pennant.notifications.router import router as devices_router
+from pennant.notifications.schemas import SOCKET_MESSAGE_MODELS
+from pennant.notifications.websocket import router as websocket_router
+
+ROUTERS = (
+    health_router,
+    auth_router,
+    clubs_router,
+    devices_router,
+    websocket_router,
+)
+
+
+class PennantApi(FastAPI):
+    def openapi(self) -> dict[str, Any]:
+        """Add the WebSocket's messages, which no route references, for the app's types."""
+        document = super().openapi()
+        _, socket_schemas = models_json_schema(
+            [(model, "serialization") for model in SOCKET_MESSAGE_MODELS],
+            ref_template="#/components/schemas/{model}",
+        )
+        document["components"]["schemas"].update(socket_schemas["$defs"])
+        return document
+
+
+@asynccontextmanager
+async def run_background_services(app: FastAPI) -> AsyncIterator[dict[str, SocketHub]]:
+    context: AppContext = app.state.context
+    hub = SocketHub(context.session_factory)
+    listener = asyncio.create_task(
+        listen_for_signals(
+            context.settings.database_url, hub.handle_listener_connect, hub.handle_signal
+        )
+    )
+    scheduler = create_scheduler(context)
+    scheduler.start()
+    try:
+        yield {"socket_hub": hub}
+    finally:
+        scheduler.shutdown()
+        listener.cancel()
+        await asyncio.wait([listener])
+        await context.engine.dispose()
+
+
+def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
+    app = PennantApi(
+        title="Pennant",
+        version="1.0.0",
+        lifespan=run_background_services,
+        responses={"4XX": {"model": ErrorResponse, "description": "Refused"}},
+        redoc_url=None,
+    )
+    app.state.context = create_context(settings, integrations)
+    app.add_middleware(GZipMiddleware, minimum_size=1024, compresslevel=4)
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

@@ -1,0 +1,32 @@
+"""The job schedule. Every worker runs every job, so each job claims its rows in the database."""
+
+from collections.abc import Awaitable, Callable
+from datetime import UTC, timedelta
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from pennant.auth.jobs import delete_expired_credentials
+from pennant.core.clock import get_current_time
+from pennant.core.context import AppContext
+from pennant.notifications.jobs import delete_expired_notifications, send_queued_emails
+
+JOB_INTERVALS: dict[Callable[[AppContext], Awaitable[None]], timedelta] = {
+    send_queued_emails: timedelta(seconds=5),
+    delete_expired_credentials: timedelta(hours=1),
+    delete_expired_notifications: timedelta(hours=1),
+}
+
+
+def create_scheduler(context: AppContext) -> AsyncIOScheduler:
+    scheduler = AsyncIOScheduler(timezone=UTC)
+    for job, interval in JOB_INTERVALS.items():
+        scheduler.add_job(
+            job,
+            "interval",
+            args=[context],
+            seconds=interval.total_seconds(),
+            # Running at start-up keeps frequent restarts from starving jobs with long intervals.
+            next_run_time=get_current_time(),
+            misfire_grace_time=None,
+        )
+    return scheduler
