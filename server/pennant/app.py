@@ -62,7 +62,8 @@ async def run_background_services(app: FastAPI) -> AsyncIterator[dict[str, Socke
         await context.engine.dispose()
 
 
-def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
+def create_api() -> FastAPI:
+    """Create the routes and middleware, which is enough to generate the OpenAPI document."""
     app = PennantApi(
         title="Pennant",
         version="1.0.0",
@@ -70,9 +71,14 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
         responses={"4XX": {"model": ErrorResponse, "description": "Refused"}},
         redoc_url=None,
     )
-    app.state.context = create_context(settings, integrations)
     app.add_middleware(GZipMiddleware, minimum_size=1024, compresslevel=4)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    return app
+
+
+def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
+    app = create_api()
+    app.state.context = create_context(settings, integrations)
     return app

@@ -36,7 +36,7 @@ PASSWORD_RESET_PERIOD = timedelta(minutes=15)
 
 
 async def insert_user(session: AsyncSession, email: str, fields: NewUserFields) -> User:
-    user = await session.scalar(
+    user: User | None = await session.scalar(
         insert(User)
         .values(email=email, **fields.model_dump(include=set(NewUserFields.model_fields)))
         .on_conflict_do_nothing()
@@ -50,9 +50,7 @@ async def insert_user(session: AsyncSession, email: str, fields: NewUserFields) 
 async def lock_user(session: AsyncSession, email: str) -> User | None:
     """Serialize sign-ins with password changes, so that no session outlives a revocation."""
     return await session.scalar(
-        select(User)
-        .where(User.email == email)
-        .with_for_update(key_share=True)
+        select(User).where(User.email == email).with_for_update(key_share=True)
     )
 
 

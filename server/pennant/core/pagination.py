@@ -20,7 +20,7 @@ MAX_PAGE_SIZE = 100
 
 ColumnsT = TypeVarTuple("ColumnsT")
 SortKey = tuple[Timestamp, UUID]
-sort_key_adapter = TypeAdapter(SortKey)
+sort_key_adapter: TypeAdapter[SortKey] = TypeAdapter(SortKey)
 
 
 class Page(ItemList[ItemT], Generic[ItemT]):

@@ -9,8 +9,8 @@ from sqlalchemy import ColumnElement, and_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pennant.auth.dependencies import AccessClaims
-from pennant.auth.sessions import SessionEndedError
 from pennant.auth.models import AuthSession
+from pennant.auth.sessions import SessionEndedError
 from pennant.auth.tokens import SessionClaims
 from pennant.clubs.models import Club
 from pennant.core.context import DatabaseSession

@@ -67,7 +67,7 @@ async def queue_push(
         )
         .join_from(DeviceToken, User)
         .where(User.id.in_(user_ids), DeviceToken.prefs[PREFERENCE_KEYS[push.kind]].as_boolean())
-        # FOR KEY SHARE skips a device that signs out meanwhile, which would violate the foreign key.
+        # FOR KEY SHARE skips a device that signs out meanwhile and would violate the foreign key.
         .with_for_update(of=DeviceToken, read=True, key_share=True)
     )
     columns = ["message_id", "device_token", "ref_id", "payload", "created_at", "expires_at"]

@@ -57,12 +57,22 @@ class PushMessage(ResponseModel):
 
 
 class SocketSubscribeMessage(RequestModel):
-    """The client's first and only message on /ws."""
+    """The client's first message on /ws."""
 
     access_token: Token
     club_id: UUID | None = None
     """Club-wide updates are sent only if the user has a membership in this club."""
     device_token: DeviceTokenValue | None = None
+
+
+class SocketPingMessage(RequestModel):
+    """A heartbeat: React Native's WebSocket does not expose the protocol's own pongs."""
+
+    type: Literal["ping"]
+
+
+class SocketPongMessage(ResponseModel):
+    type: Literal["pong"] = "pong"
 
 
 class SocketReadyMessage(ResponseModel):
@@ -84,6 +94,8 @@ class SocketPushMessage(ResponseModel):
 
 SOCKET_MESSAGE_MODELS = (
     SocketSubscribeMessage,
+    SocketPingMessage,
+    SocketPongMessage,
     SocketReadyMessage,
     SocketUpdateMessage,
     SocketPushMessage,

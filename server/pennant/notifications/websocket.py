@@ -2,9 +2,10 @@
 
 import asyncio
 from contextlib import suppress
+from typing import TypeVar
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, WebSocketException, status
-from pydantic import ValidationError
+from pydantic import BaseModel, ValidationError
 from sqlalchemy import select
 from sqlalchemy.exc import SQLAlchemyError
 
@@ -18,6 +19,8 @@ from pennant.notifications.devices import list_queued_messages
 from pennant.notifications.hub import CLOSE_CODE_UNAUTHORIZED, CloseFrame, SocketHub, Subscriber
 from pennant.notifications.schemas import (
     PushMessage,
+    SocketPingMessage,
+    SocketPongMessage,
     SocketPushMessage,
     SocketReadyMessage,
     SocketSubscribeMessage,
@@ -26,10 +29,12 @@ from pennant.notifications.schemas import (
 MAX_SOCKET_MESSAGE_BYTES = 4096
 SUBSCRIBE_TIMEOUT_SECONDS = 10
 
+MessageT = TypeVar("MessageT", bound=BaseModel)
+
 router = APIRouter()
 
 
-async def receive_subscription(websocket: WebSocket) -> SocketSubscribeMessage:
+async def receive_message(websocket: WebSocket, model: type[MessageT]) -> MessageT:
     event = await websocket.receive()
     if event["type"] == "websocket.disconnect":
         raise WebSocketDisconnect
@@ -37,7 +42,7 @@ async def receive_subscription(websocket: WebSocket) -> SocketSubscribeMessage:
     if len(text.encode()) > MAX_SOCKET_MESSAGE_BYTES:
         raise WebSocketException(status.WS_1009_MESSAGE_TOO_BIG)
     try:
-        return SocketSubscribeMessage.model_validate_json(text)
+        return model.model_validate_json(text)
     except ValidationError as error:
         raise WebSocketException(status.WS_1008_POLICY_VIOLATION, "invalid message") from error
 
@@ -67,15 +72,15 @@ async def send_frames(websocket: WebSocket, subscriber: Subscriber) -> None:
         await websocket.send_text(frame)
 
 
-async def wait_for_disconnect(websocket: WebSocket) -> None:
-    event = await websocket.receive()
-    if event["type"] != "websocket.disconnect":
-        raise WebSocketException(status.WS_1008_POLICY_VIOLATION, "unexpected message")
+async def answer_pings(websocket: WebSocket) -> None:
+    while True:
+        await receive_message(websocket, SocketPingMessage)
+        await websocket.send_text(SocketPongMessage().model_dump_json())
 
 
 async def stream_until_closed(websocket: WebSocket, subscriber: Subscriber) -> None:
     sender = asyncio.create_task(send_frames(websocket, subscriber))
-    receiver = asyncio.create_task(wait_for_disconnect(websocket))
+    receiver = asyncio.create_task(answer_pings(websocket))
     try:
         await asyncio.wait([sender, receiver], return_when=asyncio.FIRST_COMPLETED)
         await (receiver if receiver.done() else sender)
@@ -86,7 +91,7 @@ async def stream_until_closed(websocket: WebSocket, subscriber: Subscriber) -> N
 
 async def serve_subscription(websocket: WebSocket, context: AppContext, hub: SocketHub) -> None:
     async with asyncio.timeout(SUBSCRIBE_TIMEOUT_SECONDS):
-        subscription = await receive_subscription(websocket)
+        subscription = await receive_message(websocket, SocketSubscribeMessage)
         await hub.has_connected.wait()
     claims = decode_session_token(context.settings, "access", subscription.access_token)
 

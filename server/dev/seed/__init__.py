@@ -1,0 +1,32 @@
+"""Sample data, with dates relative to today."""
+
+from sqlalchemy import exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dev.accounts import Account, load_accounts
+from dev.seed.clubs import seed_club, seed_other_clubs
+from dev.seed.members import seed_members
+from dev.seed.sample_club import SampleClub
+from pennant.clubs.models import Club
+from pennant.core.context import AppContext
+
+SAMPLE_CLUB_NAME = "Tennisclub Blau-Weiß"
+
+
+async def seed_sample_club(
+    session: AsyncSession, context: AppContext, name: str, accounts: dict[str, Account]
+) -> SampleClub:
+    file_storage = context.integrations.file_storage
+    sample = await seed_club(session, file_storage, name)
+    await seed_members(session, sample, accounts)
+    return sample
+
+
+async def seed_empty_database(context: AppContext) -> None:
+    async with context.session_factory() as session:
+        if not await session.scalar(select(exists(Club))):
+            await seed_sample_club(session, context, SAMPLE_CLUB_NAME, load_accounts())
+            await seed_other_clubs(session, context.integrations.file_storage)
+            await session.commit()
+    # The pool's connections are bound to this event loop, and the server runs on another.
+    await context.engine.dispose()

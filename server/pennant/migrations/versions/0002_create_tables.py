@@ -1,0 +1,315 @@
+"""Create tables."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "clubs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("logo_key", sa.Text(), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("booking_window_days", sa.Integer(), nullable=False),
+        sa.Column("cancel_cutoff_hours", sa.Integer(), nullable=False),
+        sa.Column("max_active_bookings", sa.Integer(), nullable=False),
+        sa.Column("contact_email", sa.Text(), nullable=False),
+        sa.Column("postal_address", sa.Text(), nullable=True),
+        sa.Column("payment_account_id", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_clubs")),
+    )
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("request_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("email_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email_hash", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("email_verified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("first_name", sa.Text(), nullable=False),
+        sa.Column("last_name", sa.Text(), nullable=False),
+        sa.Column("date_of_birth", sa.Date(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("street", sa.Text(), nullable=True),
+        sa.Column("postcode", sa.Text(), nullable=True),
+        sa.Column("town", sa.Text(), nullable=True),
+        sa.Column(
+            "locale",
+            sa.Enum("en", "de", name="locale", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Text(), nullable=False),
+        sa.Column("generation", sa.Integer(), nullable=False),
+        sa.Column("rotated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("code_verified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "fee_plans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column(
+            "interval",
+            sa.Enum(
+                "monthly",
+                "quarterly",
+                "yearly",
+                name="billinginterval",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("family", sa.Boolean(), nullable=False),
+        sa.Column("is_default", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_fee_plans_club_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_fee_plans")),
+        sa.UniqueConstraint("club_id", "name", name=op.f("uq_fee_plans_club_id_name")),
+    )
+    op.create_index(
+        "uq_fee_plans_default",
+        "fee_plans",
+        ["club_id"],
+        unique=True,
+        postgresql_where=sa.text("is_default"),
+    )
+    op.create_table(
+        "persons",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Text(), nullable=True),
+        sa.Column("manager_user_id", sa.Text(), nullable=True),
+        sa.Column("first_name", sa.Text(), nullable=False),
+        sa.Column("last_name", sa.Text(), nullable=False),
+        sa.Column("date_of_birth", sa.Date(), nullable=True),
+        sa.Column(
+            "relation",
+            sa.Enum(
+                "self", "child", "partner", "other", name="relation", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_persons_club_id")),
+        sa.ForeignKeyConstraint(
+            ["manager_user_id"],
+            ["users.id"],
+            name=op.f("fk_persons_manager_user_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_persons_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_persons")),
+        sa.UniqueConstraint("user_id", "club_id", name=op.f("uq_persons_user_id_club_id")),
+    )
+    op.create_index(op.f("ix_persons_club_id"), "persons", ["club_id"], unique=False)
+    op.create_index(
+        op.f("ix_persons_manager_user_id_club_id"),
+        "persons",
+        ["manager_user_id", "club_id"],
+        unique=False,
+    )
+    op.create_table(
+        "queued_emails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("recipient_user_id", sa.Text(), nullable=True),
+        sa.Column("about_user_id", sa.Text(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["about_user_id"],
+            ["users.id"],
+            name=op.f("fk_queued_emails_about_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["recipient_user_id"],
+            ["users.id"],
+            name=op.f("fk_queued_emails_recipient_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_queued_emails")),
+    )
+    op.create_index(
+        op.f("ix_queued_emails_next_attempt_at"), "queued_emails", ["next_attempt_at"], unique=False
+    )
+    op.create_table(
+        "sections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_sections_club_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sections")),
+        sa.UniqueConstraint("club_id", "name", name=op.f("uq_sections_club_id_name")),
+    )
+    op.create_table(
+        "device_tokens",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Text(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("android", "ios", name="deviceplatform", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("prefs", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_device_tokens_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_device_tokens_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_device_tokens")),
+    )
+    op.create_index(
+        op.f("ix_device_tokens_session_id"), "device_tokens", ["session_id"], unique=False
+    )
+    op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
+    op.create_table(
+        "memberships",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "active",
+                "suspended",
+                "ended",
+                name="membershipstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "role",
+            sa.Enum("member", "admin", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("number", sa.Text(), nullable=True),
+        sa.Column("valid_until", sa.Date(), nullable=True),
+        sa.Column("billing_start_date", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_memberships_club_id")),
+        sa.ForeignKeyConstraint(
+            ["person_id"], ["persons.id"], name=op.f("fk_memberships_person_id")
+        ),
+        sa.ForeignKeyConstraint(["plan_id"], ["fee_plans.id"], name=op.f("fk_memberships_plan_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_memberships")),
+        sa.UniqueConstraint("club_id", "number", name=op.f("uq_memberships_club_id_number")),
+        sa.UniqueConstraint("person_id", name=op.f("uq_memberships_person_id")),
+    )
+    op.create_table(
+        "queued_pushes",
+        sa.Column("message_id", sa.Text(), nullable=False),
+        sa.Column("device_token", sa.Text(), nullable=False),
+        sa.Column("ref_id", sa.Uuid(), nullable=False),
+        sa.Column("payload", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_token"],
+            ["device_tokens.token"],
+            name=op.f("fk_queued_pushes_device_token"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("message_id", "device_token", name=op.f("pk_queued_pushes")),
+    )
+    op.create_index(
+        op.f("ix_queued_pushes_device_token"), "queued_pushes", ["device_token"], unique=False
+    )
+    op.create_index(op.f("ix_queued_pushes_ref_id"), "queued_pushes", ["ref_id"], unique=False)
+    op.create_table(
+        "section_memberships",
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("section_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["membership_id"],
+            ["memberships.id"],
+            name=op.f("fk_section_memberships_membership_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["section_id"], ["sections.id"], name=op.f("fk_section_memberships_section_id")
+        ),
+        sa.PrimaryKeyConstraint("membership_id", "section_id", name=op.f("pk_section_memberships")),
+    )
+    op.create_index(
+        op.f("ix_section_memberships_section_id"),
+        "section_memberships",
+        ["section_id"],
+        unique=False,
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_section_memberships_section_id"), table_name="section_memberships")
+    op.drop_table("section_memberships")
+    op.drop_index(op.f("ix_queued_pushes_ref_id"), table_name="queued_pushes")
+    op.drop_index(op.f("ix_queued_pushes_device_token"), table_name="queued_pushes")
+    op.drop_table("queued_pushes")
+    op.drop_table("memberships")
+    op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
+    op.drop_index(op.f("ix_device_tokens_session_id"), table_name="device_tokens")
+    op.drop_table("device_tokens")
+    op.drop_table("sections")
+    op.drop_index(op.f("ix_queued_emails_next_attempt_at"), table_name="queued_emails")
+    op.drop_table("queued_emails")
+    op.drop_index(op.f("ix_persons_manager_user_id_club_id"), table_name="persons")
+    op.drop_index(op.f("ix_persons_club_id"), table_name="persons")
+    op.drop_table("persons")
+    op.drop_index(
+        "uq_fee_plans_default", table_name="fee_plans", postgresql_where=sa.text("is_default")
+    )
+    op.drop_table("fee_plans")
+    op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
+    op.drop_table("users")
+    op.drop_table("sign_in_codes")
+    op.drop_table("rate_limit_counters")
+    op.drop_table("clubs")
