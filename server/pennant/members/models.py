@@ -1,12 +1,16 @@
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from pennant.auth.models import User
+from pennant.clubs.models import FeePlan, Section
 from pennant.core.clock import get_current_time
 from pennant.core.database import Base, UuidPrimaryKey
+
+ADULT_AGE = 18
 
 
 class Relation(StrEnum):
@@ -52,6 +56,29 @@ class Person(Base):
     def full_name(self) -> str:
         return f"{self.first_name} {self.last_name}".strip()
 
+    def is_adult_on(self, day: date) -> bool:
+        """Comparing calendar fields makes a person born on 29 February an adult on 1 March."""
+        born = self.date_of_birth
+        if born is None:
+            return False
+        return (day.year, day.month, day.day) >= (born.year + ADULT_AGE, born.month, born.day)
+
+    def assign_user(self, user: User) -> None:
+        """Make this the user's own Person, which mirrors their name and date of birth."""
+        self.user_id = user.id
+        self.manager_user_id = user.id
+        self.relation = Relation.SELF
+        self.first_name = user.first_name
+        self.last_name = user.last_name
+        self.date_of_birth = user.date_of_birth
+
+    def anonymize(self) -> None:
+        self.user_id = None
+        self.manager_user_id = None
+        self.first_name = ""
+        self.last_name = ""
+        self.date_of_birth = None
+
 
 class Membership(Base):
     """A person has one membership row; a new application after `ended` reuses it."""
@@ -71,6 +98,40 @@ class Membership(Base):
     number: Mapped[str | None]
     valid_until: Mapped[date | None]
     billing_start_date: Mapped[date | None]
+    # The last day of the last billed period, also for a plan of 0 and a covered dependant.
+    billed_until: Mapped[date | None]
+    # Replaces plan_id once the billed period is over. No period is billed while it is set.
+    next_plan_id: Mapped[UUID | None] = mapped_column(ForeignKey("fee_plans.id"))
+    # The last day, set by a notice or by the end itself. No later period is billed.
+    ends_on: Mapped[date | None]
+
+    person: Mapped[Person] = relationship(viewonly=True, lazy="raise")
+    plan: Mapped[FeePlan] = relationship(foreign_keys=plan_id, viewonly=True, lazy="raise")
+    next_plan: Mapped[FeePlan | None] = relationship(
+        foreign_keys=next_plan_id, viewonly=True, lazy="raise"
+    )
+    sections: Mapped[list[Section]] = relationship(
+        secondary="section_memberships", order_by=Section.name, viewonly=True, lazy="raise"
+    )
+    change_request: Mapped["ChangeRequest | None"] = relationship(viewonly=True, lazy="raise")
+
+    @property
+    def upcoming_plan_id(self) -> UUID:
+        return self.next_plan_id or self.plan_id
+
+    @property
+    def first_unbilled_date(self) -> date | None:
+        """The start of the next billing period; None before the first approval."""
+        if self.billing_start_date is None or self.billed_until is None:
+            return self.billing_start_date
+        return max(self.billing_start_date, self.billed_until + timedelta(days=1))
+
+    def is_billed_on(self, day: date) -> bool:
+        """Days before billing_start_date count as billed: the club settled them elsewhere."""
+        return self.first_unbilled_date is not None and day < self.first_unbilled_date
+
+    def get_earliest_end_date(self, today: date) -> date:
+        return max(today, (self.first_unbilled_date or today) - timedelta(days=1))
 
 
 class SectionMembership(Base):
@@ -81,4 +142,30 @@ class SectionMembership(Base):
     )
     section_id: Mapped[UUID] = mapped_column(
         ForeignKey("sections.id"), primary_key=True, index=True
+    )
+
+
+class ChangeRequest(Base):
+    """A member's open request for another plan or other sections. The decision deletes it."""
+
+    __tablename__ = "change_requests"
+
+    id: Mapped[UuidPrimaryKey]
+    membership_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"), unique=True)
+    plan_id: Mapped[UUID] = mapped_column(ForeignKey("fee_plans.id"))
+
+    plan: Mapped[FeePlan] = relationship(viewonly=True, lazy="raise")
+    sections: Mapped[list[Section]] = relationship(
+        secondary="change_request_sections", order_by=Section.name, lazy="raise"
+    )
+
+
+class ChangeRequestSection(Base):
+    __tablename__ = "change_request_sections"
+
+    change_request_id: Mapped[UUID] = mapped_column(
+        ForeignKey("change_requests.id", ondelete="CASCADE"), primary_key=True
+    )
+    section_id: Mapped[UUID] = mapped_column(
+        ForeignKey("sections.id", ondelete="CASCADE"), primary_key=True
     )

@@ -235,7 +235,13 @@ def upgrade() -> None:
         sa.Column("number", sa.Text(), nullable=True),
         sa.Column("valid_until", sa.Date(), nullable=True),
         sa.Column("billing_start_date", sa.Date(), nullable=True),
+        sa.Column("billed_until", sa.Date(), nullable=True),
+        sa.Column("next_plan_id", sa.Uuid(), nullable=True),
+        sa.Column("ends_on", sa.Date(), nullable=True),
         sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_memberships_club_id")),
+        sa.ForeignKeyConstraint(
+            ["next_plan_id"], ["fee_plans.id"], name=op.f("fk_memberships_next_plan_id")
+        ),
         sa.ForeignKeyConstraint(
             ["person_id"], ["persons.id"], name=op.f("fk_memberships_person_id")
         ),
@@ -243,6 +249,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_memberships")),
         sa.UniqueConstraint("club_id", "number", name=op.f("uq_memberships_club_id_number")),
         sa.UniqueConstraint("person_id", name=op.f("uq_memberships_person_id")),
+    )
+    op.create_table(
+        "change_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["membership_id"], ["memberships.id"], name=op.f("fk_change_requests_membership_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["plan_id"], ["fee_plans.id"], name=op.f("fk_change_requests_plan_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_change_requests")),
+        sa.UniqueConstraint("membership_id", name=op.f("uq_change_requests_membership_id")),
     )
     op.create_table(
         "queued_pushes",
@@ -285,14 +305,36 @@ def upgrade() -> None:
         ["section_id"],
         unique=False,
     )
+    op.create_table(
+        "change_request_sections",
+        sa.Column("change_request_id", sa.Uuid(), nullable=False),
+        sa.Column("section_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["change_request_id"],
+            ["change_requests.id"],
+            name=op.f("fk_change_request_sections_change_request_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["section_id"],
+            ["sections.id"],
+            name=op.f("fk_change_request_sections_section_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "change_request_id", "section_id", name=op.f("pk_change_request_sections")
+        ),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("change_request_sections")
     op.drop_index(op.f("ix_section_memberships_section_id"), table_name="section_memberships")
     op.drop_table("section_memberships")
     op.drop_index(op.f("ix_queued_pushes_ref_id"), table_name="queued_pushes")
     op.drop_index(op.f("ix_queued_pushes_device_token"), table_name="queued_pushes")
     op.drop_table("queued_pushes")
+    op.drop_table("change_requests")
     op.drop_table("memberships")
     op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
     op.drop_index(op.f("ix_device_tokens_session_id"), table_name="device_tokens")
