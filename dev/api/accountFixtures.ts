@@ -1,6 +1,6 @@
 import type {Schemas} from '../../src/services/apiTypes';
 import type {Club} from '../../src/services/clubs';
-import type {CurrentUser} from '../../src/services/currentUser';
+import type {CurrentUser, OwnMembership} from '../../src/services/currentUser';
 import type {Session} from '../../src/store/sessionStore';
 
 export const CLUB_ID = 'club-1';
@@ -73,6 +73,29 @@ export function createUser(overrides: Partial<CurrentUser> = {}): CurrentUser {
     postcode: null,
     town: null,
     locale: 'en',
+    ...overrides,
+  };
+}
+
+export function createMembership(
+  overrides: Partial<OwnMembership> = {},
+): OwnMembership {
+  const {plans, sections} = createClub();
+  return {
+    id: 'membership-anna',
+    person_id: 'person-anna',
+    first_name: 'Anna',
+    last_name: 'Keller',
+    status: 'active',
+    role: 'member',
+    number: '00412',
+    valid_until: '2027-12-31',
+    plan: plans[1],
+    sections: [sections[0]],
+    change_request: null,
+    scheduled_change: null,
+    earliest_end_date: '2027-12-31',
+    ends_on: null,
     ...overrides,
   };
 }

@@ -7,14 +7,12 @@ const projectDirectory = path.resolve(__dirname, '../..');
 // Packages that publish JSX, Flow or worklets.
 const TRANSPILED_PACKAGES = [
   '@gorhom',
-  'react-native-calendars',
   'react-native-confirmation-code-field',
   'react-native-css-interop',
   'react-native-gesture-handler',
   'react-native-keyboard-controller',
   'react-native-qrcode-svg',
   'react-native-reanimated',
-  'react-native-swipe-gestures',
   'react-native-toast-message',
   'react-native-worklets',
 ];

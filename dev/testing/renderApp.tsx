@@ -3,7 +3,7 @@ import {CommonActions} from '@react-navigation/native';
 import {dehydrate} from '@tanstack/react-query';
 import {
   act,
-  cleanup,
+  cleanupAsync,
   render,
   userEvent,
   waitFor,
@@ -44,15 +44,15 @@ interface RenderOptions {
 
 const TAB_NAMES = ['Home', 'Bookings', 'News', 'Club', 'Profile'];
 
-function stopApp(): void {
-  cleanup();
+async function stopApp(): Promise<void> {
+  await cleanupAsync();
   queryClient.clear();
   useSessionStore.setState(useSessionStore.getInitialState());
   useConnectionStore.setState(useConnectionStore.getInitialState());
 }
 
 afterEach(async () => {
-  stopApp();
+  await stopApp();
   useClubStore.setState(useClubStore.getInitialState());
   useSettingsStore.setState(useSettingsStore.getInitialState());
   await persistOptions.persister.removeClient();
@@ -113,7 +113,7 @@ export async function renderApp({
         queries.length,
       );
     });
-    stopApp();
+    await stopApp();
     await startApp(server, adapters, route);
   }
 

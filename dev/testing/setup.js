@@ -1,4 +1,4 @@
-import {jest} from '@jest/globals';
+import {beforeEach, jest} from '@jest/globals';
 import {configure} from '@testing-library/react-native';
 
 // Each mock is the test set-up that the library ships.
@@ -14,3 +14,9 @@ jest.mock(
 );
 
 configure({asyncUtilTimeout: 20000});
+
+// The app runs on real timers, so libraries update state between a test's
+// steps. Tests wait for results with findBy and waitFor instead of act().
+beforeEach(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});

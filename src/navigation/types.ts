@@ -12,7 +12,7 @@ export type TabParamList = {
   Home: undefined;
   Bookings: undefined;
   News: undefined;
-  Club: undefined;
+  Club: {view?: 'events' | 'calendar' | 'documents'} | undefined;
   Profile: undefined;
 };
 

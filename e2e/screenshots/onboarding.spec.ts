@@ -1,0 +1,75 @@
+import {captureScreen} from '../support/captureScreen';
+import {test} from '../support/fixtures';
+import {
+  createEmailAddress,
+  enterMailedCode,
+  fillField,
+  fillPersonFields,
+  openSignIn,
+  registerAccount,
+  searchClubs,
+  sendApplication,
+  signIn,
+} from '../support/onboardingSteps';
+
+const CLUB_NAME = 'Tennisclub Blau-Weiß';
+
+test('club picker', async ({page, context}) => {
+  await page.goto('/');
+  await page.getByText('Find your club').waitFor();
+  await captureScreen(page, 'onboarding-start');
+
+  await searchClubs(page, 'Ten');
+  await page.getByText(CLUB_NAME).first().waitFor();
+  await captureScreen(page, 'onboarding-club-results');
+
+  await searchClubs(page, 'Curling');
+  await page.getByText('No club found.').waitFor();
+  await captureScreen(page, 'onboarding-club-empty');
+
+  await context.setOffline(true);
+  await searchClubs(page, 'Padel');
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'onboarding-club-offline');
+});
+
+test('sign-in', async ({page, club}) => {
+  const {email} = club.accounts.member;
+  await openSignIn(page, CLUB_NAME);
+  await signIn(page, {email, password: 'incorrect'});
+  await page.getByText('Wrong e-mail or password.').waitFor();
+  await captureScreen(page, 'onboarding-sign-in');
+
+  await page.getByRole('button', {name: 'Forgot your password?'}).click();
+  await fillField(page, 'Six-digit code', '482');
+  await captureScreen(page, 'onboarding-code');
+
+  await enterMailedCode(page, email);
+  await page.getByRole('heading', {name: 'Choose a new password'}).waitFor();
+  await captureScreen(page, 'onboarding-new-password');
+});
+
+test('registration by code', async ({page}) => {
+  const email = createEmailAddress();
+  await openSignIn(page, CLUB_NAME);
+  await fillField(page, 'E-mail', email);
+  await page.getByRole('button', {name: 'E-mail me a code'}).click();
+  await enterMailedCode(page, email);
+  await fillPersonFields(page);
+  await captureScreen(page, 'onboarding-complete-profile');
+});
+
+test('application', async ({page}) => {
+  await openSignIn(page, CLUB_NAME);
+  await page.getByRole('tab', {name: 'Register'}).click();
+  await page.getByRole('button', {name: 'Create account'}).click();
+  await captureScreen(page, 'onboarding-register');
+
+  await registerAccount(page, createEmailAddress());
+  await page.getByText('Join the club').waitFor();
+  await captureScreen(page, 'onboarding-application');
+
+  await sendApplication(page);
+  await page.getByRole('heading', {name: 'Confirm your e-mail'}).waitFor();
+  await captureScreen(page, 'onboarding-confirm-email');
+});
