@@ -9,6 +9,7 @@ from pydantic import SecretStr
 from dev.database import get_database_name
 from dev.fake_mailer import ConsoleMailer
 from dev.fake_payment_provider import FakePaymentProvider
+from dev.payment_router import create_payment_router
 from dev.router import create_dev_router
 from pennant.app import create_app
 from pennant.core.context import Integrations
@@ -33,6 +34,7 @@ def create_dev_app(settings: Settings) -> FastAPI:
 
     app = create_app(settings, Integrations(mailer, payment_provider, file_storage))
     app.include_router(create_dev_router(mailer))
+    app.include_router(create_payment_router(payment_provider))
     # The browser preview is served from another origin.
     app.add_middleware(
         CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"]

@@ -15,16 +15,20 @@ from pennant.core.health import router as health_router
 from pennant.core.schemas import ErrorResponse
 from pennant.core.settings import Settings
 from pennant.core.signals import listen_for_signals
+from pennant.dues.router import router as dues_router
 from pennant.jobs import create_scheduler
 from pennant.notifications.hub import SocketHub
 from pennant.notifications.router import router as devices_router
 from pennant.notifications.schemas import SOCKET_MESSAGE_MODELS
 from pennant.notifications.websocket import router as websocket_router
+from pennant.payments.router import router as payments_router
 
 ROUTERS = (
     health_router,
     auth_router,
     clubs_router,
+    dues_router,
+    payments_router,
     devices_router,
     websocket_router,
 )

@@ -8,10 +8,15 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from pennant.auth.jobs import delete_expired_credentials
 from pennant.core.clock import get_current_time
 from pennant.core.context import AppContext
+from pennant.dues.jobs import generate_periodic_dues
 from pennant.notifications.jobs import delete_expired_notifications, send_queued_emails
+from pennant.payments.jobs import cancel_intents, send_refunds
 
 JOB_INTERVALS: dict[Callable[[AppContext], Awaitable[None]], timedelta] = {
     send_queued_emails: timedelta(seconds=5),
+    send_refunds: timedelta(seconds=5),
+    cancel_intents: timedelta(seconds=5),
+    generate_periodic_dues: timedelta(hours=1),
     delete_expired_credentials: timedelta(hours=1),
     delete_expired_notifications: timedelta(hours=1),
 }

@@ -22,6 +22,7 @@ EVENT_KINDS = {
     # Either dispute event counts only if the dispute's status is `lost`.
     "charge.dispute.created": ProviderEventKind.PAYMENT_REVERSED,
     "charge.dispute.closed": ProviderEventKind.PAYMENT_REVERSED,
+    "refund.created": ProviderEventKind.REFUND_UPDATED,
     "refund.updated": ProviderEventKind.REFUND_UPDATED,
     "refund.failed": ProviderEventKind.REFUND_UPDATED,
 }

@@ -28,6 +28,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_clubs")),
     )
     op.create_table(
+        "provider_accounts",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("reconciled_until", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_provider_accounts")),
+    )
+    op.create_index(
+        op.f("ix_provider_accounts_next_attempt_at"),
+        "provider_accounts",
+        ["next_attempt_at"],
+        unique=False,
+    )
+    op.create_table(
         "rate_limit_counters",
         sa.Column("key_hash", sa.Text(), nullable=False),
         sa.Column("request_count", sa.Integer(), nullable=False),
@@ -173,6 +186,15 @@ def upgrade() -> None:
         op.f("ix_queued_emails_next_attempt_at"), "queued_emails", ["next_attempt_at"], unique=False
     )
     op.create_table(
+        "receipt_counters",
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("last_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_receipt_counters_club_id")
+        ),
+        sa.PrimaryKeyConstraint("club_id", name=op.f("pk_receipt_counters")),
+    )
+    op.create_table(
         "sections",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("club_id", sa.Uuid(), nullable=False),
@@ -251,6 +273,93 @@ def upgrade() -> None:
         sa.UniqueConstraint("person_id", name=op.f("uq_memberships_person_id")),
     )
     op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum("due", "booking", name="paymentpurpose", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("reference_id", sa.Uuid(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("payer_user_id", sa.Text(), nullable=True),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("account_id", sa.Text(), nullable=False),
+        sa.Column("intent_id", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "incomplete",
+                "submitted",
+                "settling",
+                "failed",
+                "succeeded",
+                "cancelled",
+                name="paymentstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "failure_reason",
+            sa.Enum(
+                "card_declined",
+                "card_expired",
+                "insufficient_funds",
+                "authentication_failed",
+                "debit_failed",
+                "other",
+                name="paymentfailurereason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("last_event_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("cancel_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reversed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("receipt_number", sa.Integer(), nullable=True),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("payer_name", sa.Text(), nullable=True),
+        sa.Column("person_name", sa.Text(), nullable=True),
+        sa.Column("period_start", sa.Date(), nullable=True),
+        sa.Column("period_end", sa.Date(), nullable=True),
+        sa.Column("service_start", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("amount_cents > 0", name=op.f("ck_payments_positive_amount")),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_payments_club_id")),
+        sa.ForeignKeyConstraint(
+            ["payer_user_id"],
+            ["users.id"],
+            name=op.f("fk_payments_payer_user_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(["person_id"], ["persons.id"], name=op.f("fk_payments_person_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+        sa.UniqueConstraint(
+            "club_id", "receipt_number", name=op.f("uq_payments_club_id_receipt_number")
+        ),
+        sa.UniqueConstraint("intent_id", name=op.f("uq_payments_intent_id")),
+    )
+    op.create_index(
+        op.f("ix_payments_next_attempt_at"), "payments", ["next_attempt_at"], unique=False
+    )
+    op.create_index(op.f("ix_payments_payer_user_id"), "payments", ["payer_user_id"], unique=False)
+    op.create_index(op.f("ix_payments_person_id"), "payments", ["person_id"], unique=False)
+    op.create_index(op.f("ix_payments_reference_id"), "payments", ["reference_id"], unique=False)
+    op.create_index(
+        "uq_payments_live_reference",
+        "payments",
+        ["reference_id"],
+        unique=True,
+        postgresql_where=sa.text("status NOT IN ('succeeded', 'cancelled')"),
+    )
+    op.create_table(
         "change_requests",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("membership_id", sa.Uuid(), nullable=False),
@@ -263,6 +372,85 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_change_requests")),
         sa.UniqueConstraint("membership_id", name=op.f("uq_change_requests_membership_id")),
+    )
+    op.create_table(
+        "dues",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("period_start", sa.Date(), nullable=True),
+        sa.Column("period_end", sa.Date(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "processing",
+                "paid",
+                "failed",
+                name="duestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("payment_intent_id", sa.Text(), nullable=True),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "void_reason",
+            sa.Enum("cash", "waiver", "cancelled", name="voidreason", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("reversed_payment_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("amount_cents > 0", name=op.f("ck_dues_positive_amount")),
+        sa.CheckConstraint(
+            "paid_at IS NULL OR voided_at IS NULL", name=op.f("ck_dues_not_paid_and_voided")
+        ),
+        sa.ForeignKeyConstraint(
+            ["membership_id"], ["memberships.id"], name=op.f("fk_dues_membership_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reversed_payment_id"], ["payments.id"], name=op.f("fk_dues_reversed_payment_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_dues")),
+        sa.UniqueConstraint("reversed_payment_id", name=op.f("uq_dues_reversed_payment_id")),
+    )
+    op.create_index(op.f("ix_dues_membership_id"), "dues", ["membership_id"], unique=False)
+    op.create_index(
+        "uq_dues_membership_period",
+        "dues",
+        ["membership_id", "period_start"],
+        unique=True,
+        postgresql_where=sa.text("reversed_payment_id IS NULL"),
+    )
+    op.create_table(
+        "provider_events",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "payment_processing",
+                "payment_succeeded",
+                "payment_failed",
+                "payment_cancelled",
+                "payment_reversed",
+                "refund_updated",
+                name="providereventkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_provider_events_payment_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_provider_events")),
     )
     op.create_table(
         "queued_pushes",
@@ -284,6 +472,29 @@ def upgrade() -> None:
         op.f("ix_queued_pushes_device_token"), "queued_pushes", ["device_token"], unique=False
     )
     op.create_index(op.f("ix_queued_pushes_ref_id"), "queued_pushes", ["ref_id"], unique=False)
+    op.create_table(
+        "refunds",
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "succeeded", "failed", name="refundstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=False),
+        sa.Column("provider_refund_id", sa.Text(), nullable=True),
+        sa.Column("failure_code", sa.Text(), nullable=True),
+        sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_refunds_payment_id")
+        ),
+        sa.PrimaryKeyConstraint("payment_id", name=op.f("pk_refunds")),
+    )
+    op.create_index(
+        op.f("ix_refunds_next_attempt_at"), "refunds", ["next_attempt_at"], unique=False
+    )
     op.create_table(
         "section_memberships",
         sa.Column("membership_id", sa.Uuid(), nullable=False),
@@ -331,15 +542,36 @@ def downgrade() -> None:
     op.drop_table("change_request_sections")
     op.drop_index(op.f("ix_section_memberships_section_id"), table_name="section_memberships")
     op.drop_table("section_memberships")
+    op.drop_index(op.f("ix_refunds_next_attempt_at"), table_name="refunds")
+    op.drop_table("refunds")
     op.drop_index(op.f("ix_queued_pushes_ref_id"), table_name="queued_pushes")
     op.drop_index(op.f("ix_queued_pushes_device_token"), table_name="queued_pushes")
     op.drop_table("queued_pushes")
+    op.drop_table("provider_events")
+    op.drop_index(
+        "uq_dues_membership_period",
+        table_name="dues",
+        postgresql_where=sa.text("reversed_payment_id IS NULL"),
+    )
+    op.drop_index(op.f("ix_dues_membership_id"), table_name="dues")
+    op.drop_table("dues")
     op.drop_table("change_requests")
+    op.drop_index(
+        "uq_payments_live_reference",
+        table_name="payments",
+        postgresql_where=sa.text("status NOT IN ('succeeded', 'cancelled')"),
+    )
+    op.drop_index(op.f("ix_payments_reference_id"), table_name="payments")
+    op.drop_index(op.f("ix_payments_person_id"), table_name="payments")
+    op.drop_index(op.f("ix_payments_payer_user_id"), table_name="payments")
+    op.drop_index(op.f("ix_payments_next_attempt_at"), table_name="payments")
+    op.drop_table("payments")
     op.drop_table("memberships")
     op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
     op.drop_index(op.f("ix_device_tokens_session_id"), table_name="device_tokens")
     op.drop_table("device_tokens")
     op.drop_table("sections")
+    op.drop_table("receipt_counters")
     op.drop_index(op.f("ix_queued_emails_next_attempt_at"), table_name="queued_emails")
     op.drop_table("queued_emails")
     op.drop_index(op.f("ix_persons_manager_user_id_club_id"), table_name="persons")
@@ -354,4 +586,6 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_table("sign_in_codes")
     op.drop_table("rate_limit_counters")
+    op.drop_index(op.f("ix_provider_accounts_next_attempt_at"), table_name="provider_accounts")
+    op.drop_table("provider_accounts")
     op.drop_table("clubs")

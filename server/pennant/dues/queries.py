@@ -1,0 +1,171 @@
+"""Reads dues together with their person and payment."""
+
+from uuid import UUID
+
+from sqlalchemy import Select, exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pennant.clubs.models import Club
+from pennant.core.errors import NotFoundError
+from pennant.core.pagination import PageRequest, build_page, paginate_query
+from pennant.dues.models import UNPAID_CONDITION, Due, DueStatus
+from pennant.dues.schemas import (
+    DueResponse,
+    DueState,
+    DueSummary,
+    FamilyDuePage,
+    FamilyDueResponse,
+    OutstandingDues,
+)
+from pennant.members.models import Membership, Person
+from pennant.members.scope import MemberScope
+from pennant.payments.models import IN_PROGRESS_STATUSES, Payment, PaymentStatus
+from pennant.payments.schemas import PaymentSummary
+from pennant.payments.service import get_payment_summaries
+
+DUES_QUERY = select(Due, Person).join_from(Due, Membership).join(Person)
+PAYMENT_IN_PROGRESS_CONDITION = exists().where(
+    Payment.reference_id == Due.id, Payment.status.in_(IN_PROGRESS_STATUSES)
+)
+OUTSTANDING_STATES = (DueState.OPEN, DueState.NOT_COMPLETED, DueState.FAILED)
+STATES_BY_PAYMENT_STATUS = {
+    PaymentStatus.SUBMITTED: DueState.DEBIT_SUBMITTED,
+    PaymentStatus.SETTLING: DueState.SETTLING,
+    # The success was committed between the read of the due and the read of its payment.
+    PaymentStatus.SUCCEEDED: DueState.SETTLING,
+}
+STATES_BY_DUE_STATUS = {
+    DueStatus.OPEN: DueState.OPEN,
+    DueStatus.PROCESSING: DueState.NOT_COMPLETED,
+    DueStatus.FAILED: DueState.FAILED,
+    DueStatus.PAID: DueState.PAID,
+}
+
+
+class DueNotFoundError(NotFoundError):
+    def __init__(self, due_id: UUID) -> None:
+        super().__init__("due_not_found", f"due_id={due_id} does not exist")
+
+
+async def list_family_dues(
+    session: AsyncSession, scope: MemberScope, page_request: PageRequest
+) -> FamilyDuePage:
+    family_query = DUES_QUERY.where(scope.family_condition)
+    unpaid_rows = await _load_rows(
+        session, family_query.where(UNPAID_CONDITION).order_by(Due.due_date, Due.id)
+    )
+    history_query = family_query.where(
+        # A due that was paid since the first query must not be listed twice.
+        ~UNPAID_CONDITION,
+        Due.id.not_in([due.id for due, _ in unpaid_rows]),
+    )
+    history_rows = await _load_rows(
+        session, paginate_query(history_query, page_request, Due.created_at, Due.id)
+    )
+    history_page = build_page(
+        history_rows, page_request, lambda row: (row[0].created_at, row[0].id)
+    )
+    dues = await _build_responses(session, scope.club, [*unpaid_rows, *history_page.items])
+    page_dues = dues[len(unpaid_rows) :] if page_request.cursor else dues
+    return FamilyDuePage(
+        items=[_add_permissions(due, scope) for due in page_dues],
+        next_cursor=history_page.next_cursor,
+        outstanding_cents=sum(due.amount_cents for due in dues if due.is_outstanding),
+        currency=scope.club.currency,
+    )
+
+
+async def get_family_due(
+    session: AsyncSession, scope: MemberScope, due_id: UUID
+) -> FamilyDueResponse:
+    query = DUES_QUERY.where(scope.family_condition, Due.id == due_id)
+    dues = await load_dues(session, scope.club, query)
+    if not dues:
+        raise DueNotFoundError(due_id)
+    return _add_permissions(dues[0], scope)
+
+
+async def get_outstanding_dues(session: AsyncSession, scope: MemberScope) -> OutstandingDues | None:
+    query = (
+        select(Due)
+        .join(Membership)
+        .join(Person)
+        .where(scope.family_condition, UNPAID_CONDITION, ~PAYMENT_IN_PROGRESS_CONDITION)
+        .order_by(Due.due_date, Due.id)
+    )
+    dues = (await session.scalars(query)).all()
+    if not dues:
+        return None
+    return OutstandingDues(
+        total_cents=sum(due.amount_cents for due in dues),
+        currency=scope.club.currency,
+        count=len(dues),
+        can_pay=_is_payment_allowed(scope),
+        earliest_due=DueSummary.model_validate(dues[0]),
+    )
+
+
+async def load_dues(
+    session: AsyncSession, club: Club, query: Select[Due, Person]
+) -> list[DueResponse]:
+    """Run `query`, a narrowed DUES_QUERY, within `club`."""
+    rows = await _load_rows(session, query.where(Membership.club_id == club.id))
+    return await _build_responses(session, club, rows)
+
+
+async def _load_rows(session: AsyncSession, query: Select[Due, Person]) -> list[tuple[Due, Person]]:
+    return [(due, person) for due, person in await session.execute(query)]
+
+
+async def _build_responses(
+    session: AsyncSession, club: Club, rows: list[tuple[Due, Person]]
+) -> list[DueResponse]:
+    payments = await get_payment_summaries(session, [due.id for due, _ in rows])
+    return [_build_response(club, due, person, payments.get(due.id)) for due, person in rows]
+
+
+def _build_response(
+    club: Club, due: Due, person: Person, payment: PaymentSummary | None
+) -> DueResponse:
+    state = _get_state(due, payment)
+    return DueResponse(
+        id=due.id,
+        club_id=club.id,
+        membership_id=due.membership_id,
+        person_id=person.id,
+        first_name=person.first_name,
+        last_name=person.last_name,
+        is_dependant=person.user_id is None,
+        title=due.title,
+        amount_cents=due.amount_cents,
+        currency=club.currency,
+        due_date=due.due_date,
+        period_start=due.period_start,
+        period_end=due.period_end,
+        status=due.status,
+        state=state,
+        is_outstanding=state in OUTSTANDING_STATES,
+        is_replacement=due.reversed_payment_id is not None,
+        payment_intent_id=due.payment_intent_id,
+        created_at=club.to_local_time(due.created_at),
+        paid_at=club.to_local_time(due.paid_at) if due.paid_at else None,
+        voided_at=club.to_local_time(due.voided_at) if due.voided_at else None,
+        void_reason=due.void_reason,
+        payment=payment,
+    )
+
+
+def _get_state(due: Due, payment: PaymentSummary | None) -> DueState:
+    if due.voided_at:
+        return DueState.VOIDED
+    if due.is_unpaid and payment and payment.status in STATES_BY_PAYMENT_STATUS:
+        return STATES_BY_PAYMENT_STATUS[payment.status]
+    return STATES_BY_DUE_STATUS[due.status]
+
+
+def _add_permissions(due: DueResponse, scope: MemberScope) -> FamilyDueResponse:
+    return FamilyDueResponse(**dict(due), can_pay=due.is_outstanding and _is_payment_allowed(scope))
+
+
+def _is_payment_allowed(scope: MemberScope) -> bool:
+    return scope.is_active and scope.club.accepts_payments
