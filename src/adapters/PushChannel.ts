@@ -5,8 +5,11 @@ export type PushKind = 'booking' | 'event' | 'news';
 /** The item that a notification opens. */
 export interface PushTarget {
   kind: PushKind;
+  /** The booking, event or post; for a slot alert, the resource. */
   refId: string;
   clubId: string;
+  /** Set only for a slot alert. */
+  slotStart?: string;
 }
 
 export interface PushMessage extends PushTarget {

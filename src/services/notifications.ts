@@ -1,4 +1,5 @@
 import type {DevicePlatform} from '../adapters/DeviceInfo';
+import type {Reminder} from '../adapters/LocalNotifications';
 import type {PushMessage, PushPrefs} from '../adapters/PushChannel';
 import {api} from './api';
 import type {Schemas} from './apiTypes';
@@ -6,9 +7,10 @@ import type {Schemas} from './apiTypes';
 export function convertPushMessage({
   ref_id: refId,
   club_id: clubId,
+  slot_start: slotStart,
   ...fields
 }: Schemas['PushMessage']): PushMessage {
-  return {...fields, refId, clubId};
+  return {...fields, refId, clubId, ...(slotStart && {slotStart})};
 }
 
 export async function saveDevice(
@@ -43,4 +45,13 @@ export function acknowledgeMessages(
     path: {token},
     body: {message_ids: messageIds},
   });
+}
+
+/** The upcoming booking reminders of all the user's clubs. */
+export async function listReminders(): Promise<Reminder[]> {
+  const {items} = await api.get('/me/reminders');
+  return items.map(item => ({
+    message: convertPushMessage(item.message),
+    timestamp: Date.parse(item.remind_at),
+  }));
 }

@@ -18,3 +18,7 @@ export function dismissPushBanner(messageId: string): void {
     messages: messages.filter(({id}) => id !== messageId),
   }));
 }
+
+export function clearPushBanners(): void {
+  usePushBannerStore.setState({messages: []});
+}

@@ -7,8 +7,4 @@ export class InMemoryBackgroundRefresh implements BackgroundRefresh {
   async start(task: () => Promise<void>): Promise<void> {
     this.task = task;
   }
-
-  async stop(): Promise<void> {
-    this.task = null;
-  }
 }

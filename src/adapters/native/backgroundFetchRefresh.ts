@@ -17,6 +17,7 @@ async function runTask(
 
 export const backgroundFetchRefresh: BackgroundRefresh = {
   async start(task) {
+    // configure rejects if the user has turned off background refresh in iOS's settings.
     await BackgroundFetch.configure(
       {
         minimumFetchInterval: MINIMUM_INTERVAL_MINUTES,
@@ -27,11 +28,7 @@ export const backgroundFetchRefresh: BackgroundRefresh = {
       },
       taskId => runTask(task, taskId),
       taskId => BackgroundFetch.finish(taskId),
-    );
-  },
-
-  async stop() {
-    await BackgroundFetch.stop();
+    ).catch(() => undefined);
   },
 };
 

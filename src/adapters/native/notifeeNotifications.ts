@@ -26,11 +26,8 @@ const pushTargetSchema = z.object({
   kind: z.enum(['booking', 'event', 'news']),
   refId: z.string(),
   clubId: z.string(),
+  slotStart: z.string().optional(),
 });
-
-function parseTarget(notification?: Notification): PushTarget | null {
-  return pushTargetSchema.safeParse(notification?.data).data ?? null;
-}
 
 // notifee renders a notification's text as HTML on Android, and verbatim on iOS.
 function escapeText(text: string): string {
@@ -83,12 +80,21 @@ async function canScheduleExactly(): Promise<boolean> {
 
 /** Call once, while the bundle loads: notifee needs its background handler by then. */
 export function createNotifeeNotifications(): LocalNotifications {
-  const pressEmitter = createEmitter<PushTarget>();
+  const pressEmitter = createEmitter<Notification | undefined>();
+  let lastPressedId: string | undefined;
+
+  // The tap that starts the app is reported twice: as an event and as the initial notification.
+  function consumeTarget(notification?: Notification): PushTarget | null {
+    if (notification === undefined || notification.id === lastPressedId) {
+      return null;
+    }
+    lastPressedId = notification.id;
+    return pushTargetSchema.safeParse(notification.data).data ?? null;
+  }
 
   async function handleEvent({type, detail}: Event): Promise<void> {
-    const target = parseTarget(detail.notification);
-    if (type === EventType.PRESS && target) {
-      pressEmitter.emit(target);
+    if (type === EventType.PRESS) {
+      pressEmitter.emit(detail.notification);
     }
   }
   notifee.onForegroundEvent(handleEvent);
@@ -147,9 +153,15 @@ export function createNotifeeNotifications(): LocalNotifications {
 
     async getInitialTarget() {
       const initialNotification = await notifee.getInitialNotification();
-      return parseTarget(initialNotification?.notification);
+      return consumeTarget(initialNotification?.notification);
     },
 
-    onPress: pressEmitter.subscribe,
+    onPress: listener =>
+      pressEmitter.subscribe(notification => {
+        const target = consumeTarget(notification);
+        if (target) {
+          listener(target);
+        }
+      }),
   };
 }

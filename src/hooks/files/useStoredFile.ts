@@ -22,7 +22,10 @@ function createFileKey(
 }
 
 /** The query for a file on disk, with its download `progress` from 0 to 1. */
-export function useStoredFile(remoteFile: RemoteFile) {
+export function useStoredFile(
+  remoteFile: RemoteFile,
+  {enabled}: {enabled?: boolean} = {},
+) {
   const {fileStore} = useAdapters();
   const queryClient = useQueryClient();
   const scope = useClubScope();
@@ -38,6 +41,7 @@ export function useStoredFile(remoteFile: RemoteFile) {
       });
       return file;
     },
+    enabled,
     // Offline, the result may have been an older version.
     refetchOnReconnect: 'always',
   });

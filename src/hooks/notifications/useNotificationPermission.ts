@@ -1,4 +1,4 @@
-import {useMutation, useQuery} from '@tanstack/react-query';
+import {useQuery} from '@tanstack/react-query';
 
 import {useAdapters} from '../../adapters/AdaptersContext';
 
@@ -15,19 +15,15 @@ export function useNotificationPermission() {
     meta: {isPersisted: false},
   });
 
-  // The system shows its dialog only once; after that, only its settings can grant the permission.
-  const {mutate} = useMutation({
-    mutationFn: async () => {
-      await (data?.permission === 'undetermined'
-        ? localNotifications.requestPermission()
-        : localNotifications.openSystemSettings());
-      await refetch();
-    },
-  });
+  async function requestPermission(): Promise<void> {
+    await localNotifications.requestPermission();
+    await refetch();
+  }
 
   return {
     ...data,
-    enableNotifications: () => mutate(),
+    requestPermission,
+    openSystemSettings: () => localNotifications.openSystemSettings(),
     openAlarmSettings: () => localNotifications.openAlarmSettings(),
   };
 }

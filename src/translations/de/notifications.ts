@@ -22,24 +22,21 @@ export const notifications: Translation<typeof english> = {
     },
   },
   systemSettings: 'Töne und Sperrbildschirm',
-  permission: {
-    undetermined: {
-      title: 'Nichts mehr verpassen',
-      message:
-        'Erlaube Mitteilungen, damit dich Erinnerungen und News auch bei geschlossener App erreichen.',
-      action: 'Mitteilungen erlauben',
-    },
-    denied: {
-      title: 'Mitteilungen sind aus',
-      message:
-        'Du siehst sie nur, solange Pennant geöffnet ist. Erlaube sie in den Einstellungen, damit wir dich rechtzeitig erinnern können.',
-      action: 'Einstellungen öffnen',
-    },
+  openSettings: 'Einstellungen öffnen',
+  request: {
+    title: 'Nichts mehr verpassen',
+    message:
+      'Erlaube Mitteilungen, damit dich Erinnerungen und News auch bei geschlossener App erreichen.',
+    action: 'Mitteilungen erlauben',
+  },
+  denied: {
+    title: 'Mitteilungen sind aus',
+    message:
+      'Du siehst sie nur, solange Pennant geöffnet ist. Erlaube sie in den Einstellungen, damit wir dich rechtzeitig erinnern können.',
   },
   exactAlarms: {
     title: 'Erinnerungen können sich verspäten',
     message: 'Erlaube „Wecker und Erinnerungen“, damit sie pünktlich ankommen.',
-    action: 'Einstellungen öffnen',
   },
   reminder: {
     title: 'Sollen wir dich erinnern?',
@@ -48,6 +45,7 @@ export const notifications: Translation<typeof english> = {
     action: 'Erinnerungen einschalten',
   },
   banner: {
+    label: 'Mitteilung',
     dismiss: 'Mitteilung schließen',
     openSettings: 'Mitteilungen in den Einstellungen erlauben',
   },

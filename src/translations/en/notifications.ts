@@ -17,24 +17,21 @@ export const notifications = {
     },
   },
   systemSettings: 'Sounds and lock screen',
-  permission: {
-    undetermined: {
-      title: 'Don’t miss a thing',
-      message:
-        'Allow notifications to get reminders and club news when Pennant is closed.',
-      action: 'Allow notifications',
-    },
-    denied: {
-      title: 'Notifications are off',
-      message:
-        'You only see messages while Pennant is open. Allow notifications in your phone’s settings to get reminders on time.',
-      action: 'Open settings',
-    },
+  openSettings: 'Open settings',
+  request: {
+    title: 'Don’t miss a thing',
+    message:
+      'Allow notifications to get reminders and club news when Pennant is closed.',
+    action: 'Allow notifications',
+  },
+  denied: {
+    title: 'Notifications are off',
+    message:
+      'You only see messages while Pennant is open. Allow notifications in your phone’s settings to get reminders on time.',
   },
   exactAlarms: {
     title: 'Reminders may be late',
     message: 'Allow “Alarms & reminders” so that they arrive on the minute.',
-    action: 'Open settings',
   },
   reminder: {
     title: 'Want a reminder?',
@@ -42,6 +39,7 @@ export const notifications = {
     action: 'Turn on reminders',
   },
   banner: {
+    label: 'Notification',
     dismiss: 'Dismiss notification',
     openSettings: 'Turn on notifications in settings',
   },

@@ -6,7 +6,7 @@ import {PermissionCard} from './PermissionCard';
 /** Asks for the permission right after a booking. Renders nothing once the member has decided. */
 export function ReminderPermissionCard() {
   const {t} = useTranslation();
-  const {permission, enableNotifications} = useNotificationPermission();
+  const {permission, requestPermission} = useNotificationPermission();
 
   if (permission !== 'undetermined') {
     return null;
@@ -19,7 +19,7 @@ export function ReminderPermissionCard() {
       action={{
         label: t('notifications.reminder.action'),
         variant: 'secondary',
-        onPress: enableNotifications,
+        onPress: requestPermission,
       }}
     />
   );
