@@ -7,11 +7,14 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.json_schema import models_json_schema
 
+from pennant.api_docs.page import API_DESCRIPTION, mount_docs_page
 from pennant.auth.router import router as auth_router
 from pennant.clubs.router import router as clubs_router
+from pennant.core.body_limits import BodyLimitMiddleware
 from pennant.core.context import AppContext, Integrations, create_context
 from pennant.core.error_handlers import register_error_handlers
 from pennant.core.health import router as health_router
+from pennant.core.logs import RequestLogMiddleware
 from pennant.core.schemas import ErrorResponse
 from pennant.core.settings import Settings
 from pennant.core.signals import listen_for_signals
@@ -71,14 +74,19 @@ def create_api() -> FastAPI:
     app = PennantApi(
         title="Pennant",
         version="1.0.0",
+        description=API_DESCRIPTION,
         lifespan=run_background_services,
         responses={"4XX": {"model": ErrorResponse, "description": "Refused"}},
+        docs_url=None,
         redoc_url=None,
     )
     app.add_middleware(GZipMiddleware, minimum_size=1024, compresslevel=4)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    mount_docs_page(app)
     return app
 
 

@@ -9,7 +9,9 @@ from sqlalchemy.exc import InterfaceError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
+from pennant.core.body_limits import BodyTooLargeError
 from pennant.core.errors import ApiError, UnauthorizedError
+from pennant.core.logs import current_request_id
 
 logger = logging.getLogger(__name__)
 
@@ -33,6 +35,10 @@ def register_error_handlers(app: FastAPI) -> None:
         code = HTTPStatus(error.status_code).name.lower()
         return build_error_response(error.status_code, code, error.detail, error.headers)
 
+    @app.exception_handler(BodyTooLargeError)
+    async def handle_oversized_body(request: Request, error: BodyTooLargeError) -> JSONResponse:
+        return build_error_response(error.status_code, "payload_too_large", error.detail)
+
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(
         request: Request, error: RequestValidationError
@@ -55,4 +61,6 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
-        return build_error_response(500, "internal_error", "unhandled server exception")
+        # This response is sent from outside RequestLogMiddleware, which adds the header to others.
+        headers = {"X-Request-ID": current_request_id.get()}
+        return build_error_response(500, "internal_error", "unhandled server exception", headers)
