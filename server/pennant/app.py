@@ -9,6 +9,8 @@ from pydantic.json_schema import models_json_schema
 
 from pennant.api_docs.page import API_DESCRIPTION, mount_docs_page
 from pennant.auth.router import router as auth_router
+from pennant.bookings.router import reminders_router
+from pennant.bookings.router import router as bookings_router
 from pennant.clubs.router import router as clubs_router
 from pennant.core.body_limits import BodyLimitMiddleware
 from pennant.core.context import AppContext, Integrations, create_context
@@ -25,14 +27,18 @@ from pennant.notifications.router import router as devices_router
 from pennant.notifications.schemas import SOCKET_MESSAGE_MODELS
 from pennant.notifications.websocket import router as websocket_router
 from pennant.payments.router import router as payments_router
+from pennant.webhooks.router import router as webhooks_router
 
 ROUTERS = (
     health_router,
+    bookings_router,
     auth_router,
     clubs_router,
     dues_router,
     payments_router,
     devices_router,
+    reminders_router,
+    webhooks_router,
     websocket_router,
 )
 

@@ -6,6 +6,7 @@ from datetime import UTC, timedelta
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from pennant.auth.jobs import delete_expired_credentials
+from pennant.bookings.jobs import delete_past_alerts, expire_holds, send_reminders
 from pennant.core.clock import get_current_time
 from pennant.core.context import AppContext
 from pennant.dues.jobs import generate_periodic_dues
@@ -16,6 +17,9 @@ JOB_INTERVALS: dict[Callable[[AppContext], Awaitable[None]], timedelta] = {
     send_queued_emails: timedelta(seconds=5),
     send_refunds: timedelta(seconds=5),
     cancel_intents: timedelta(seconds=5),
+    expire_holds: timedelta(seconds=5),
+    send_reminders: timedelta(seconds=30),
+    delete_past_alerts: timedelta(hours=1),
     generate_periodic_dues: timedelta(hours=1),
     delete_expired_credentials: timedelta(hours=1),
     delete_expired_notifications: timedelta(hours=1),

@@ -4,6 +4,7 @@ from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.accounts import Account, load_accounts
+from dev.seed.bookings import seed_bookings, seed_empty_courts
 from dev.seed.clubs import seed_club, seed_other_clubs
 from dev.seed.members import seed_members
 from dev.seed.sample_club import SampleClub
@@ -19,6 +20,7 @@ async def seed_sample_club(
     file_storage = context.integrations.file_storage
     sample = await seed_club(session, file_storage, name)
     await seed_members(session, sample, accounts)
+    await seed_bookings(session, sample)
     return sample
 
 
@@ -26,7 +28,8 @@ async def seed_empty_database(context: AppContext) -> None:
     async with context.session_factory() as session:
         if not await session.scalar(select(exists(Club))):
             await seed_sample_club(session, context, SAMPLE_CLUB_NAME, load_accounts())
-            await seed_other_clubs(session, context.integrations.file_storage)
+            for other_club in await seed_other_clubs(session, context.integrations.file_storage):
+                seed_empty_courts(session, other_club)
             await session.commit()
     # The pool's connections are bound to this event loop, and the server runs on another.
     await context.engine.dispose()

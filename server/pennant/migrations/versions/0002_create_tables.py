@@ -360,6 +360,109 @@ def upgrade() -> None:
         postgresql_where=sa.text("status NOT IN ('succeeded', 'cancelled')"),
     )
     op.create_table(
+        "resources",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("section_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("slot_minutes", sa.Integer(), nullable=False),
+        sa.Column("open_from", sa.Time(), nullable=False),
+        sa.Column("open_to", sa.Time(), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column("blocked", sa.Boolean(), nullable=False),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_resources_club_id")),
+        sa.ForeignKeyConstraint(
+            ["section_id"], ["sections.id"], name=op.f("fk_resources_section_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_resources")),
+    )
+    op.create_index(op.f("ix_resources_club_id"), "resources", ["club_id"], unique=False)
+    op.create_table(
+        "bookings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("resource_id", sa.Uuid(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("booked_by", sa.Text(), nullable=True),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "awaiting_payment",
+                "confirmed",
+                "cancelled",
+                "expired",
+                name="bookingstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column("hold_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("remind_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_reminder_pending", sa.Boolean(), nullable=False),
+        sa.Column(
+            "cancellation_reason",
+            sa.Enum(
+                "member_request",
+                "resource_blocked",
+                "membership_ended",
+                name="cancellationreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        postgresql.ExcludeConstraint(
+            (sa.column("resource_id"), "="),
+            (sa.literal_column('tstzrange(start, "end")'), "&&"),
+            where=sa.text("status IN ('confirmed', 'awaiting_payment')"),
+            using="gist",
+            name="ex_bookings_overlap",
+        ),
+        sa.CheckConstraint(
+            "(status = 'awaiting_payment') = (hold_expires_at IS NOT NULL)",
+            name=op.f("ck_bookings_hold_expiry"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["booked_by"], ["users.id"], name=op.f("fk_bookings_booked_by"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_bookings_club_id")),
+        sa.ForeignKeyConstraint(["person_id"], ["persons.id"], name=op.f("fk_bookings_person_id")),
+        sa.ForeignKeyConstraint(
+            ["resource_id"], ["resources.id"], name=op.f("fk_bookings_resource_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),
+        sa.UniqueConstraint(
+            "booked_by", "request_id", name=op.f("uq_bookings_booked_by_request_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_bookings_hold_expires_at"),
+        "bookings",
+        ["hold_expires_at"],
+        unique=False,
+        postgresql_where=sa.text("hold_expires_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_bookings_person_id_start"), "bookings", ["person_id", "start"], unique=False
+    )
+    op.create_index(
+        op.f("ix_bookings_remind_at"),
+        "bookings",
+        ["remind_at"],
+        unique=False,
+        postgresql_where=sa.text("is_reminder_pending"),
+    )
+    op.create_index(
+        op.f("ix_bookings_resource_id_end"), "bookings", ["resource_id", "end"], unique=False
+    )
+    op.create_table(
         "change_requests",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("membership_id", sa.Uuid(), nullable=False),
@@ -496,6 +599,31 @@ def upgrade() -> None:
         op.f("ix_refunds_next_attempt_at"), "refunds", ["next_attempt_at"], unique=False
     )
     op.create_table(
+        "resource_blocks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("series_id", sa.Uuid(), nullable=False),
+        sa.Column("resource_id", sa.Uuid(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["resource_id"],
+            ["resources.id"],
+            name=op.f("fk_resource_blocks_resource_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_resource_blocks")),
+    )
+    op.create_index(
+        op.f("ix_resource_blocks_resource_id_end"),
+        "resource_blocks",
+        ["resource_id", "end"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_resource_blocks_series_id"), "resource_blocks", ["series_id"], unique=False
+    )
+    op.create_table(
         "section_memberships",
         sa.Column("membership_id", sa.Uuid(), nullable=False),
         sa.Column("section_id", sa.Uuid(), nullable=False),
@@ -516,6 +644,38 @@ def upgrade() -> None:
         ["section_id"],
         unique=False,
     )
+    op.create_table(
+        "slot_alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("resource_id", sa.Uuid(), nullable=False),
+        sa.Column("section_id", sa.Uuid(), nullable=True),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["person_id"], ["persons.id"], name=op.f("fk_slot_alerts_person_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["resource_id"],
+            ["resources.id"],
+            name=op.f("fk_slot_alerts_resource_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["section_id"],
+            ["sections.id"],
+            name=op.f("fk_slot_alerts_section_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_slot_alerts")),
+        sa.UniqueConstraint(
+            "person_id",
+            "start",
+            "resource_id",
+            name=op.f("uq_slot_alerts_person_id_start_resource_id"),
+        ),
+    )
+    op.create_index(op.f("ix_slot_alerts_start"), "slot_alerts", ["start"], unique=False)
     op.create_table(
         "change_request_sections",
         sa.Column("change_request_id", sa.Uuid(), nullable=False),
@@ -540,8 +700,13 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("change_request_sections")
+    op.drop_index(op.f("ix_slot_alerts_start"), table_name="slot_alerts")
+    op.drop_table("slot_alerts")
     op.drop_index(op.f("ix_section_memberships_section_id"), table_name="section_memberships")
     op.drop_table("section_memberships")
+    op.drop_index(op.f("ix_resource_blocks_series_id"), table_name="resource_blocks")
+    op.drop_index(op.f("ix_resource_blocks_resource_id_end"), table_name="resource_blocks")
+    op.drop_table("resource_blocks")
     op.drop_index(op.f("ix_refunds_next_attempt_at"), table_name="refunds")
     op.drop_table("refunds")
     op.drop_index(op.f("ix_queued_pushes_ref_id"), table_name="queued_pushes")
@@ -556,6 +721,21 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_dues_membership_id"), table_name="dues")
     op.drop_table("dues")
     op.drop_table("change_requests")
+    op.drop_index(op.f("ix_bookings_resource_id_end"), table_name="bookings")
+    op.drop_index(
+        op.f("ix_bookings_remind_at"),
+        table_name="bookings",
+        postgresql_where=sa.text("is_reminder_pending"),
+    )
+    op.drop_index(op.f("ix_bookings_person_id_start"), table_name="bookings")
+    op.drop_index(
+        op.f("ix_bookings_hold_expires_at"),
+        table_name="bookings",
+        postgresql_where=sa.text("hold_expires_at IS NOT NULL"),
+    )
+    op.drop_table("bookings")
+    op.drop_index(op.f("ix_resources_club_id"), table_name="resources")
+    op.drop_table("resources")
     op.drop_index(
         "uq_payments_live_reference",
         table_name="payments",

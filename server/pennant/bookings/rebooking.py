@@ -1,0 +1,77 @@
+"""Suggests the next free slot with an earlier booking's resource, weekday and time."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pennant.bookings.models import Booking
+from pennant.bookings.occupancy import is_slot_free, list_occupancies
+from pennant.bookings.queries import (
+    CURRENT_TIME,
+    FAMILY_BOOKING_QUERY,
+    IS_CONFIRMED,
+    get_family_booking,
+    get_family_parameters,
+)
+from pennant.bookings.schemas import RebookingSuggestion
+from pennant.bookings.slots import Period, combine_club_time, find_slot, get_booking_window
+from pennant.clubs.models import Club
+from pennant.members.scope import MemberScope
+
+DAYS_PER_WEEK = 7
+
+LATEST_BOOKING_QUERY = (
+    FAMILY_BOOKING_QUERY.where(IS_CONFIRMED, Booking.end <= CURRENT_TIME)
+    .order_by(Booking.start.desc())
+    .limit(1)
+)
+
+
+async def get_rebooking_suggestion(
+    session: AsyncSession, scope: MemberScope, booking_id: UUID
+) -> RebookingSuggestion | None:
+    booking = await get_family_booking(session, scope, booking_id)
+    return await _find_suggestion(session, scope, booking)
+
+
+async def get_latest_rebooking_suggestion(
+    session: AsyncSession, scope: MemberScope
+) -> RebookingSuggestion | None:
+    """Return the suggestion for the family's most recently completed booking."""
+    booking = await session.scalar(LATEST_BOOKING_QUERY, get_family_parameters(scope))
+    return await _find_suggestion(session, scope, booking) if booking else None
+
+
+async def _find_suggestion(
+    session: AsyncSession, scope: MemberScope, booking: Booking
+) -> RebookingSuggestion | None:
+    club, resource = scope.club, booking.resource
+    slots = _list_weekly_slots(club, booking)
+    if not scope.is_active or resource.blocked or not slots:
+        return None
+    period = Period(slots[0].start, slots[-1].end)
+    occupancies = await list_occupancies(session, [resource.id], period)
+    for slot in slots:
+        if is_slot_free(slot, occupancies):
+            return RebookingSuggestion(
+                resource_id=resource.id,
+                resource_name=resource.name,
+                start=club.to_local_time(slot.start),
+                end=club.to_local_time(slot.end),
+            )
+    return None
+
+
+def _list_weekly_slots(club: Club, booking: Booking) -> list[Period]:
+    """Return the slots in the booking window with the booking's weekday and wall-clock time."""
+    window = get_booking_window(club)
+    today = club.get_current_date()
+    local_start = club.to_local_time(booking.start)
+    first_offset = (local_start.weekday() - today.weekday()) % DAYS_PER_WEEK
+    starts = (
+        combine_club_time(club, today + timedelta(days=offset), local_start.time())
+        for offset in range(first_offset, club.booking_window_days + 1, DAYS_PER_WEEK)
+    )
+    slots = (find_slot(club, booking.resource, start) for start in starts if start in window)
+    return [slot for slot in slots if slot]
