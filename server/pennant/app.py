@@ -7,6 +7,8 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.json_schema import models_json_schema
 
+from pennant.account.router import router as account_router
+from pennant.admin.members.router import router as admin_members_router
 from pennant.api_docs.page import API_DESCRIPTION, mount_docs_page
 from pennant.auth.router import router as auth_router
 from pennant.bookings.router import reminders_router
@@ -21,6 +23,8 @@ from pennant.core.schemas import ErrorResponse
 from pennant.core.settings import Settings
 from pennant.core.signals import listen_for_signals
 from pennant.dues.router import router as dues_router
+from pennant.family.dependants_router import router as dependants_router
+from pennant.family.membership_router import router as membership_router
 from pennant.jobs import create_scheduler
 from pennant.notifications.hub import SocketHub
 from pennant.notifications.router import router as devices_router
@@ -33,13 +37,17 @@ ROUTERS = (
     health_router,
     bookings_router,
     auth_router,
+    account_router,
     clubs_router,
+    membership_router,
+    dependants_router,
     dues_router,
     payments_router,
     devices_router,
     reminders_router,
     webhooks_router,
     websocket_router,
+    admin_members_router,
 )
 
 

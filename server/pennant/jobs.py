@@ -10,6 +10,7 @@ from pennant.bookings.jobs import delete_past_alerts, expire_holds, send_reminde
 from pennant.core.clock import get_current_time
 from pennant.core.context import AppContext
 from pennant.dues.jobs import generate_periodic_dues
+from pennant.family.jobs import apply_membership_changes
 from pennant.notifications.jobs import delete_expired_notifications, send_queued_emails
 from pennant.payments.jobs import cancel_intents, send_refunds
 
@@ -21,6 +22,7 @@ JOB_INTERVALS: dict[Callable[[AppContext], Awaitable[None]], timedelta] = {
     send_reminders: timedelta(seconds=30),
     delete_past_alerts: timedelta(hours=1),
     generate_periodic_dues: timedelta(hours=1),
+    apply_membership_changes: timedelta(minutes=5),
     delete_expired_credentials: timedelta(hours=1),
     delete_expired_notifications: timedelta(hours=1),
 }

@@ -230,6 +230,19 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
     op.create_table(
+        "invitations",
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["person_id"], ["persons.id"], name=op.f("fk_invitations_person_id")
+        ),
+        sa.PrimaryKeyConstraint("person_id", name=op.f("pk_invitations")),
+    )
+    op.create_index(op.f("ix_invitations_email"), "invitations", ["email"], unique=False)
+    op.create_table(
         "memberships",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("person_id", sa.Uuid(), nullable=False),
@@ -747,6 +760,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_payments_next_attempt_at"), table_name="payments")
     op.drop_table("payments")
     op.drop_table("memberships")
+    op.drop_index(op.f("ix_invitations_email"), table_name="invitations")
+    op.drop_table("invitations")
     op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
     op.drop_index(op.f("ix_device_tokens_session_id"), table_name="device_tokens")
     op.drop_table("device_tokens")

@@ -1,0 +1,138 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pennant.auth.models import User
+from pennant.clubs.models import Club
+from pennant.core.errors import ConflictError, ForbiddenError
+from pennant.family.applications import create_member, submit_application
+from pennant.family.invitations import build_valid_invitation_condition
+from pennant.family.models import Invitation
+from pennant.family.notifications import publish_family_update
+from pennant.family.plans import get_new_dependant_plan
+from pennant.family.schemas import DependantRequest, DependantResponse, InvitationResponse
+from pennant.members.family import Family, Member, PersonNotFoundError, lock_family
+from pennant.members.models import Membership, MembershipStatus, Person, Relation
+from pennant.members.responses import MEMBERSHIP_DETAILS_QUERY, build_membership_response
+from pennant.members.scope import MemberScope, require_active_status
+from pennant.members.service import get_section_ids
+
+MAX_PENDING_DEPENDANTS = 5
+
+
+def build_dependant_response(
+    club: Club, membership: Membership, invitation: Invitation | None
+) -> DependantResponse:
+    person = membership.person
+    return DependantResponse(
+        id=person.id,
+        first_name=person.first_name,
+        last_name=person.last_name,
+        date_of_birth=person.date_of_birth,
+        relation=person.relation.value,
+        membership=build_membership_response(club, membership),
+        can_be_invited=person.is_adult_on(club.get_current_date()),
+        invitation=invitation
+        and InvitationResponse(
+            email=invitation.email, expires_at=club.to_local_time(invitation.expires_at)
+        ),
+    )
+
+
+async def list_dependants(
+    session: AsyncSession, scope: MemberScope, *conditions: ColumnElement[bool]
+) -> list[DependantResponse]:
+    rows = await session.execute(
+        MEMBERSHIP_DETAILS_QUERY.add_columns(Invitation)
+        .outerjoin(
+            Invitation, and_(Invitation.person_id == Person.id, build_valid_invitation_condition())
+        )
+        .where(
+            scope.family_condition,
+            Person.user_id.is_(None),
+            Membership.status != MembershipStatus.ENDED,
+            *conditions,
+        )
+        .order_by(Person.date_of_birth, Person.first_name, Person.id)
+    )
+    return [
+        build_dependant_response(scope.club, membership, invitation)
+        for membership, invitation in rows.unique()
+    ]
+
+
+async def get_dependant(
+    session: AsyncSession, scope: MemberScope, person_id: UUID
+) -> DependantResponse:
+    dependants = await list_dependants(session, scope, Person.id == person_id)
+    if not dependants:
+        raise PersonNotFoundError(person_id)
+    return dependants[0]
+
+
+def find_same_person(members: list[Member], request: DependantRequest) -> Member | None:
+    full_name = f"{request.first_name} {request.last_name}".casefold()
+    for member in members:
+        person = member.person
+        if (person.full_name.casefold(), person.date_of_birth) == (
+            full_name,
+            request.date_of_birth,
+        ):
+            return member
+    return None
+
+
+def set_personal_data(person: Person, request: DependantRequest) -> None:
+    person.first_name = request.first_name
+    person.last_name = request.last_name
+    person.date_of_birth = request.date_of_birth
+    person.relation = Relation(request.relation)
+
+
+async def validate_new_dependant(
+    session: AsyncSession, family: Family, request: DependantRequest
+) -> None:
+    user = await session.get_one(User, family.user_id)
+    if not user.is_email_verified:
+        raise ForbiddenError("email_not_verified", "adding a dependant needs a verified email")
+    if find_same_person([family.manager, *family.current_dependants], request):
+        raise ConflictError(
+            "dependant_exists", "a family member already has this name and date_of_birth"
+        )
+    statuses = [dependant.membership.status for dependant in family.dependants]
+    if statuses.count(MembershipStatus.PENDING) >= MAX_PENDING_DEPENDANTS:
+        raise ConflictError(
+            "pending_dependant_limit_reached",
+            f"a manager has at most {MAX_PENDING_DEPENDANTS} pending dependants",
+        )
+
+
+async def add_dependant(
+    session: AsyncSession, scope: MemberScope, request: DependantRequest
+) -> DependantResponse:
+    family = await lock_family(session, scope.club, scope.user_id)
+    # The lock refreshes scope.membership, which the board may have ended meanwhile.
+    require_active_status(scope)
+    await validate_new_dependant(session, family, request)
+    plan = await get_new_dependant_plan(session, family)
+
+    # A former dependant who returns keeps their Person, number and history.
+    if dependant := find_same_person(family.dependants, request):
+        set_personal_data(dependant.person, request)
+    else:
+        person = Person(club_id=scope.club.id, manager_user_id=scope.user_id)
+        set_personal_data(person, request)
+        dependant = await create_member(session, person, plan)
+    section_ids = await get_section_ids(session, scope.membership)
+    await submit_application(session, family, dependant, plan, section_ids)
+    return await get_dependant(session, scope, dependant.person.id)
+
+
+async def update_dependant(
+    session: AsyncSession, scope: MemberScope, person_id: UUID, request: DependantRequest
+) -> DependantResponse:
+    family = await lock_family(session, scope.club, scope.user_id)
+    set_personal_data(family.get_current_dependant(person_id).person, request)
+    publish_family_update(session, family)
+    return await get_dependant(session, scope, person_id)

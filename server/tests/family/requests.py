@@ -1,0 +1,72 @@
+"""The membership requests that several test modules send."""
+
+MIA = {
+    "first_name": "Mia",
+    "last_name": "Keller",
+    "date_of_birth": "2015-06-02",
+    "relation": "child",
+}
+
+
+async def send_request(client, member, method, path, body=None):
+    """Send a request as `member` to `path` below their club."""
+    url = f"/clubs/{member.club_id}{path}"
+    return await client.request(method, url, json=body, headers=member.auth_headers)
+
+
+def build_selection(plan, sections=()):
+    return {"plan_id": str(plan.id), "section_ids": [str(section.id) for section in sections]}
+
+
+async def send_application(client, applicant, plan, sections=()):
+    url = f"/clubs/{plan.club_id}/membership"
+    return await client.post(
+        url, json=build_selection(plan, sections), headers=applicant.auth_headers
+    )
+
+
+async def get_membership(client, member):
+    return (await send_request(client, member, "GET", "/membership")).json()
+
+
+async def list_dependants(client, manager):
+    return (await send_request(client, manager, "GET", "/dependants")).json()["items"]
+
+
+async def add_dependant(client, manager, **values):
+    return await send_request(client, manager, "POST", "/dependants", MIA | values)
+
+
+async def request_change(client, manager, member, plan, sections=()):
+    path = f"/memberships/{member.membership.id}/change-request"
+    return await send_request(client, manager, "PUT", path, build_selection(plan, sections))
+
+
+async def request_termination(client, manager, member):
+    path = f"/memberships/{member.membership.id}/termination"
+    return await send_request(client, manager, "PUT", path)
+
+
+async def update_member(client, admin, member, **body):
+    return await send_request(
+        client, admin, "PATCH", f"/admin/members/{member.membership.id}", body
+    )
+
+
+async def change_status(client, admin, member, action):
+    path = f"/admin/members/{member.membership.id}/{action}"
+    return await send_request(client, admin, "POST", path)
+
+
+async def approve_application(client, admin, member, **body):
+    path = f"/admin/applications/{member.membership.id}/approve"
+    return await send_request(client, admin, "POST", path, body)
+
+
+async def reject_application(client, admin, member):
+    path = f"/admin/applications/{member.membership.id}/reject"
+    return await send_request(client, admin, "POST", path)
+
+
+def get_error(response):
+    return response.status_code, response.json()["code"]
