@@ -8,6 +8,7 @@ import {name as appName} from './app.json';
 import {nativeAdapters} from './src/adapters/native/nativeAdapters';
 import {App} from './src/App';
 import {requireHttpsUrl} from './src/config';
+import {registerHeadlessTask} from './src/registerHeadlessTask';
 
 const config = {
   apiUrl: requireHttpsUrl('API_URL', API_URL),
@@ -20,3 +21,4 @@ function ReleaseApp() {
 }
 
 AppRegistry.registerComponent(appName, () => ReleaseApp);
+registerHeadlessTask(nativeAdapters, config);

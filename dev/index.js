@@ -5,8 +5,9 @@ import {AppRegistry, TurboModuleRegistry} from 'react-native';
 
 import {name as appName} from '../app.json';
 import {nativeAdapters} from '../src/adapters/native/nativeAdapters';
-import {App} from '../src/App';
+import {registerHeadlessTask} from '../src/registerHeadlessTask';
 import {createDevConfig} from './config';
+import {createDevApp} from './createDevApp';
 
 // The dev API runs beside Metro, whose host the emulator or device has reached.
 const {scriptURL} =
@@ -16,8 +17,7 @@ const config = createDevConfig(
   `http://${metroHost}:${process.env.API_PORT ?? 8000}`,
 );
 
-function DebugApp() {
-  return <App adapters={nativeAdapters} config={config} />;
-}
+const DebugApp = createDevApp(nativeAdapters, config);
 
 AppRegistry.registerComponent(appName, () => DebugApp);
+registerHeadlessTask(nativeAdapters, config);

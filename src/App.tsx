@@ -8,13 +8,14 @@ import {ScreenBannerContext} from './components/Screen';
 import type {AppConfig} from './config';
 import {ConfigContext} from './hooks/app/useConfig';
 import {useConnectionMonitor} from './hooks/connection/useConnectionMonitor';
-import {useSessionRestore} from './hooks/session/useSessionRestore';
 import {initializeApp} from './initializeApp';
 import {RootNavigator} from './navigation/RootNavigator';
 import {persistOptions, queryClient} from './services/queryClient';
 import {ConnectionBanner} from './shell/ConnectionBanner';
 import {ErrorBoundary} from './shell/ErrorBoundary';
 import {UiProviders} from './shell/UiProviders';
+import {UserLocaleSync} from './shell/UserLocaleSync';
+import {useSessionStore} from './store/sessionStore';
 
 interface AppProps {
   adapters: Adapters;
@@ -25,12 +26,16 @@ const connectionBanner = <ConnectionBanner />;
 
 function AppContent() {
   const isRestoringCache = useIsRestoring();
+  const isSignedIn = useSessionStore(state => state.session !== null);
   useConnectionMonitor();
-  useSessionRestore();
 
+  if (isRestoringCache) {
+    return null;
+  }
   return (
     <ScreenBannerContext value={connectionBanner}>
-      {!isRestoringCache && <RootNavigator />}
+      <RootNavigator />
+      {isSignedIn && <UserLocaleSync />}
     </ScreenBannerContext>
   );
 }

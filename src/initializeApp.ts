@@ -2,7 +2,7 @@ import type {Adapters} from './adapters/Adapters';
 import type {AppConfig} from './config';
 import {configureHttpClient} from './services/httpClient';
 import {clearUserQueries} from './services/queryClient';
-import {configureSession, endSession, restoreSession} from './services/session';
+import {configureSession, restoreSession} from './services/session';
 import {useClubStore} from './store/clubStore';
 import {useSettingsStore} from './store/settingsStore';
 import {i18n} from './translations/i18n';
@@ -29,14 +29,6 @@ export async function initializeApp(
     useSettingsStore.persist.rehydrate(),
     restoreSession(),
   ]);
-
-  // The iOS keychain outlives the app, so a reinstall would find old tokens.
-  const isFirstLaunch =
-    useClubStore.persist.hasHydrated() &&
-    useClubStore.getState().clubId === null;
-  if (isFirstLaunch) {
-    await endSession();
-  }
 
   await i18n.changeLanguage(
     resolveLanguage(

@@ -3,19 +3,14 @@ import './preview.css';
 
 import {AppRegistry} from 'react-native';
 
-import {App} from '../../src/App';
-import {ScriptedPaymentSheet} from '../adapters/memory/ScriptedPaymentSheet';
 import {previewAdapters} from '../adapters/preview/previewAdapters';
 import {createDevConfig} from '../config';
+import {createDevApp} from '../createDevApp';
 
 const config = createDevConfig(
   `http://${location.hostname}:${process.env.API_PORT}`,
 );
-const adapters = {...previewAdapters, paymentSheet: new ScriptedPaymentSheet()};
-
-function PreviewApp() {
-  return <App adapters={adapters} config={config} />;
-}
+const PreviewApp = createDevApp(previewAdapters, config);
 
 const rootTag = document.createElement('div');
 rootTag.id = 'root';

@@ -27,7 +27,7 @@ const GERMAN: Variant = {
   ...LIGHT,
   name: 'german',
   locale: 'de-DE',
-  viewport: {width: 320, height: 640},
+  viewport: {width: 320, height: 720},
 };
 
 async function applyVariant(page: Page, variant: Variant): Promise<void> {

@@ -7,7 +7,7 @@ import {
   type NavigationGate,
   useNavigationGate,
 } from '../hooks/session/useNavigationGate';
-import {SignedInTasks} from '../shell/SignedInTasks';
+import {PushAndLiveUpdates} from '../shell/PushAndLiveUpdates';
 import {useClubStore} from '../store/clubStore';
 import {useSessionStore} from '../store/sessionStore';
 import {useNavigationTheme} from '../theme/useNavigationTheme';
@@ -101,8 +101,8 @@ export function RootNavigator() {
             {routesByGate[gate]}
           </Stack.Group>
         </Stack.Navigator>
-        {userId !== undefined && <SignedInTasks key={userId} />}
       </BottomSheetModalProvider>
+      <PushAndLiveUpdates />
     </NavigationContainer>
   );
 }

@@ -20,8 +20,7 @@ export function getSession(): Session | null {
 }
 
 export async function restoreSession(): Promise<void> {
-  // The iOS keychain is unreadable while the phone is locked. The stored
-  // session stays untouched, and the next foreground event tries again.
+  // Unreadable storage, as after a reset of the Android keystore, means signing in again.
   const storedSession = await options.credentialStore
     .getItem(SESSION_KEY)
     .catch(() => null);

@@ -19,7 +19,7 @@ export const onboarding: Translation<typeof english> = {
     },
     fees: {
       title: 'Beiträge bezahlen',
-      message: 'Für dich und deine Familie, mit Beleg.',
+      message: 'Per Karte oder Lastschrift.',
     },
     news: {
       title: 'Nichts verpassen',

@@ -12,11 +12,11 @@ export const onboarding = {
   features: {
     bookings: {
       title: 'Book in two taps',
-      message: 'See at a glance which courts are free.',
+      message: 'See free courts at a glance.',
     },
     fees: {
       title: 'Pay your fees',
-      message: 'For you and your family, with receipts.',
+      message: 'By card or direct debit.',
     },
     news: {
       title: 'Miss nothing',
@@ -45,7 +45,7 @@ export const onboarding = {
     resetPassword:
       'We sent a code to {{email}}. Enter it, then choose a new password.',
     label: 'Six-digit code',
-    hint: 'Valid for 10 minutes. Nothing there? Look in your spam folder.',
+    hint: 'Valid for 10 minutes. Check your spam folder too.',
     incomplete: 'Enter all six digits.',
     resend: 'Send a new code',
     resent: 'A new code is on its way',

@@ -1,11 +1,14 @@
 import {useEffect} from 'react';
 
-import {useLocale} from '../app/useLocale';
-import {useIsOffline} from '../connection/useIsOffline';
-import {useCurrentUserQuery, useUpdateCurrentUser} from './useCurrentUser';
+import {useLocale} from '../hooks/app/useLocale';
+import {useIsOffline} from '../hooks/connection/useIsOffline';
+import {
+  useCurrentUserQuery,
+  useUpdateCurrentUser,
+} from '../hooks/session/useCurrentUser';
 
 /** Keeps `User.locale`, the language of e-mail and push, equal to the app's language. */
-export function useUserLocaleSync(): void {
+export function UserLocaleSync() {
   const {language} = useLocale();
   const isOffline = useIsOffline();
   const userLocale = useCurrentUserQuery().data?.locale;
@@ -16,4 +19,6 @@ export function useUserLocaleSync(): void {
       updateUser({locale: language});
     }
   }, [isOffline, language, updateUser, userLocale]);
+
+  return null;
 }

@@ -1,0 +1,108 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {useAdapters} from '../../adapters/AdaptersContext';
+import type {StoredFile} from '../../adapters/FileStore';
+import {Button} from '../../components/Button';
+import {ErrorState} from '../../components/ErrorState';
+import {BackHeader} from '../../components/Header';
+import {Notice} from '../../components/Notice';
+import {Screen} from '../../components/Screen';
+import {ScreenFooter, ScrollContainer} from '../../components/ScrollContainer';
+import {Skeleton, SkeletonBlock} from '../../components/Skeleton';
+import {showToast} from '../../components/Toast';
+import {useErrorMessage} from '../../hooks/app/useErrorMessage';
+import {usePaymentQuery} from '../../hooks/payments/usePaymentQueries';
+import {useReceiptFile} from '../../hooks/payments/useReceiptFile';
+import type {RootScreenProps} from '../../navigation/types';
+import type {Payment} from '../../services/payments';
+import {PaymentAdjustmentNotice} from './components/PaymentAdjustmentNotice';
+
+function ReceiptPlaceholder({
+  error,
+  onRetry,
+}: {
+  error: Error | null;
+  onRetry: () => void;
+}) {
+  const getErrorMessage = useErrorMessage();
+
+  return (
+    <ScrollContainer>
+      {error ? (
+        <ErrorState message={getErrorMessage(error)} onRetry={onRetry} />
+      ) : (
+        <Skeleton>
+          <SkeletonBlock className="h-[480px] rounded-2xl" />
+        </Skeleton>
+      )}
+    </ScrollContainer>
+  );
+}
+
+function ReceiptDocument({payment}: {payment: Payment}) {
+  const {t} = useTranslation();
+  const {PdfViewer, sharing} = useAdapters();
+  const {data: file, error, refetch} = useReceiptFile(payment);
+  const [unreadableFile, setUnreadableFile] = useState<StoredFile>();
+
+  if (file === undefined) {
+    return <ReceiptPlaceholder error={error} onRetry={refetch} />;
+  }
+
+  const shareReceipt = () =>
+    sharing
+      .shareFile(file)
+      .catch(() =>
+        showToast({tone: 'error', title: t('common.errors.unknown')}),
+      );
+
+  return (
+    <>
+      <View className="gap-3.5 px-5">
+        <PaymentAdjustmentNotice payment={payment} />
+        {file === unreadableFile && (
+          <Notice tone="error" message={t('payments.receipt.unreadable')} />
+        )}
+      </View>
+      <View className="flex-1">
+        <PdfViewer
+          key={file.uri}
+          uri={file.uri}
+          accessibilityLabel={t('payments.receipt.document', {
+            number: payment.receipt_number,
+          })}
+          onError={() => setUnreadableFile(file)}
+        />
+      </View>
+      <ScreenFooter>
+        <Button
+          icon="share"
+          label={t('payments.receipt.share')}
+          onPress={shareReceipt}
+        />
+      </ScreenFooter>
+    </>
+  );
+}
+
+export function ReceiptScreen({route}: RootScreenProps<'Receipt'>) {
+  const {t} = useTranslation();
+  const {
+    data: payment,
+    error,
+    refetch,
+  } = usePaymentQuery(route.params.paymentId);
+
+  return (
+    <Screen>
+      <BackHeader title={t('payments.receipt.title')} />
+      {payment ? (
+        <ReceiptDocument payment={payment} />
+      ) : (
+        <ReceiptPlaceholder error={error} onRetry={refetch} />
+      )}
+    </Screen>
+  );
+}
