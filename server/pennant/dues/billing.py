@@ -1,84 +1,84 @@
 """Creates periodic dues. `Membership.billed_until` only advances, so no day is billed twice."""
 
 from collections.abc import Collection
+from datetime import date
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pennant.dues.families import (
+from pennant.dues.coverage import (
     APPROVED_STATUSES,
-    BilledMember,
-    Family,
+    Coverage,
     extend_validity,
-    list_covered_memberships,
-    lock_families,
-    publish_family_update,
+    lock_coverage,
+    publish_member_update,
 )
 from pennant.dues.models import Due
-from pennant.dues.periods import Period, get_next_period
-from pennant.members.models import MembershipStatus
+from pennant.dues.periods import Period, generate_periods
+from pennant.members.models import Membership, MembershipStatus, Person
 from pennant.notifications.schemas import LiveTopic
 
 
 async def generate_dues(session: AsyncSession, membership_ids: Collection[UUID]) -> None:
-    """Bill every period that has started, for these memberships and their families."""
-    for family in await lock_families(session, membership_ids):
-        for member in family:
-            if member.membership.status in APPROVED_STATUSES and not member.has_family_cover:
-                _bill_member(session, family, member)
-                _advance_covered_memberships(family, member)
+    """Bill every period that has started. With several ids, the caller has locked their family."""
+    for membership_id in membership_ids:
+        coverage = await lock_coverage(session, membership_id)
+        has_family_cover = coverage.plan.family and coverage.member.is_dependant
+        if coverage.member.membership.status in APPROVED_STATUSES and not has_family_cover:
+            await _bill_started_periods(session, coverage)
     await session.flush()
 
 
-def _bill_member(session: AsyncSession, family: Family, member: BilledMember) -> None:
-    is_billable = member.club.active and member.membership.status == MembershipStatus.ACTIVE
-    while period := _find_started_period(family, member):
-        if is_billable:
-            _bill_period(session, family, member, period)
-        elif period.end >= member.club.get_current_date():
+async def _bill_started_periods(session: AsyncSession, coverage: Coverage) -> None:
+    membership = coverage.member.membership
+    # A scheduled plan change sets the price of the next period, so it must be applied first.
+    if membership.next_plan_id:
+        return
+    last_start = await _get_last_start_date(session, coverage)
+    for period in generate_periods(membership, coverage.plan.interval, last_start):
+        if coverage.club.active and membership.status == MembershipStatus.ACTIVE:
+            _bill_period(session, coverage, period)
+        elif period.end >= coverage.club.get_current_date():
             # A period that ends while billing is paused is skipped. This one can still be billed.
             return
-        member.membership.billed_until = period.end
+        _advance_billed_until(coverage, period)
 
 
-def _find_started_period(family: Family, member: BilledMember) -> Period | None:
-    membership = member.membership
-    # A scheduled plan change sets the price of the next period, so it must be applied first.
-    if membership.billing_start_date is None or membership.next_plan_id:
-        return None
-    period = get_next_period(
-        membership.billing_start_date, membership.billed_until, member.plan.interval
+async def _get_last_start_date(session: AsyncSession, coverage: Coverage) -> date:
+    """No period starts after today, or after the member's or their manager's notice ends."""
+    manager_ends_on = await session.scalar(
+        select(Membership.ends_on)
+        .join(Person)
+        .where(
+            Person.user_id == coverage.member.person.manager_user_id,
+            Person.club_id == coverage.club.id,
+        )
     )
-    last_start_dates = [
-        member.club.get_current_date(),
-        membership.ends_on,
-        *(relative.membership.ends_on for relative in family if relative.is_manager),
-    ]
-    return period if period.start <= min(filter(None, last_start_dates)) else None
+    ends_on = coverage.member.membership.ends_on
+    return min(filter(None, [coverage.club.get_current_date(), ends_on, manager_ends_on]))
 
 
-def _bill_period(
-    session: AsyncSession, family: Family, member: BilledMember, period: Period
-) -> None:
-    if member.plan.amount_cents == 0:
-        extend_validity(session, family, member, period.end)
+def _bill_period(session: AsyncSession, coverage: Coverage, period: Period) -> None:
+    if coverage.plan.amount_cents == 0:
+        extend_validity(session, coverage, period.end)
         return
     session.add(
         Due(
-            membership_id=member.membership.id,
-            title=member.plan.name,
-            amount_cents=member.plan.amount_cents,
+            membership_id=coverage.member.membership.id,
+            title=coverage.plan.name,
+            amount_cents=coverage.plan.amount_cents,
             due_date=period.start,
             period_start=period.start,
             period_end=period.end,
         )
     )
-    publish_family_update(session, member, LiveTopic.DUES)
+    publish_member_update(session, coverage.member, LiveTopic.DUES)
 
 
-def _advance_covered_memberships(family: Family, member: BilledMember) -> None:
-    """A dependant who later loses family cover is billed from the end of the covered period."""
-    if billed_until := member.membership.billed_until:
-        for membership in list_covered_memberships(family, member):
-            if membership.next_plan_id is None and membership.ends_on is None:
-                membership.billed_until = max(membership.billed_until or billed_until, billed_until)
+def _advance_billed_until(coverage: Coverage, period: Period) -> None:
+    for membership in coverage.memberships:
+        # Advancing would postpone a dependant's own plan change or notice.
+        ends_earlier = membership.ends_on is not None and membership.ends_on < period.start
+        if membership.next_plan_id is None and not ends_earlier:
+            membership.billed_until = max(membership.billed_until or period.end, period.end)

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pennant.auth.models import User
 from pennant.clubs.models import Club
 from pennant.core.errors import ApiError
-from pennant.dues.families import publish_family_update
+from pennant.dues.coverage import publish_member_update
 from pennant.dues.queries import get_family_due
 from pennant.dues.schemas import FamilyDueResponse
 from pennant.dues.service import lock_due, require_unpaid, sync_due_status
@@ -29,7 +29,7 @@ async def start_due_payment(
     request = PaymentRequest(
         club=scope.club,
         payer=payer,
-        person=locked.member.person,
+        person=locked.coverage.member.person,
         purpose=PaymentPurpose.DUE,
         reference_id=due_id,
         amount_cents=locked.due.amount_cents,
@@ -68,5 +68,5 @@ async def _commit_due_status(session: AsyncSession, due_id: UUID) -> None:
     await session.commit()
     locked = await lock_due(session, due_id)
     await sync_due_status(session, locked.due)
-    publish_family_update(session, locked.member, LiveTopic.DUES)
+    publish_member_update(session, locked.coverage.member, LiveTopic.DUES)
     await session.commit()

@@ -3,7 +3,7 @@ from sqlalchemy import or_, select
 from pennant.clubs.models import Club
 from pennant.core.context import AppContext
 from pennant.dues.billing import generate_dues
-from pennant.dues.families import APPROVED_STATUSES
+from pennant.dues.coverage import APPROVED_STATUSES
 from pennant.members.models import Membership
 
 
@@ -26,6 +26,6 @@ async def _bill_club(context: AppContext, club: Club) -> None:
     async with context.session_factory() as session:
         membership_ids = (await session.scalars(query)).all()
     for membership_id in membership_ids:
-        # One transaction per family keeps its locks short.
+        # One transaction per membership keeps its locks short.
         async with context.session_factory.begin() as session:
             await generate_dues(session, [membership_id])

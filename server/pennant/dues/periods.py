@@ -1,16 +1,17 @@
+from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date, timedelta
 
 from dateutil.relativedelta import relativedelta
 
 from pennant.clubs.models import BillingInterval
+from pennant.members.models import Membership
 
 MONTH_COUNTS = {
     BillingInterval.MONTHLY: 1,
     BillingInterval.QUARTERLY: 3,
     BillingInterval.YEARLY: 12,
 }
-ONE_DAY = timedelta(days=1)
 
 
 @dataclass(frozen=True)
@@ -21,12 +22,18 @@ class Period:
     end: date
 
 
-def get_next_period(
-    billing_start_date: date, billed_until: date | None, interval: BillingInterval
-) -> Period:
-    start = max(billing_start_date, billed_until + ONE_DAY) if billed_until else billing_start_date
+def generate_periods(
+    membership: Membership, interval: BillingInterval, last_start: date
+) -> Iterator[Period]:
+    """Yield the membership's unbilled periods that start on or before `last_start`."""
+    start = membership.first_unbilled_date
+    if start is None or membership.billing_start_date is None:
+        return
     # After 31 January and 28 February comes 31 March: a start that a short month moved returns to
     # the day of billing_start_date. Any other start, as after family cover, keeps its own day.
-    is_aligned = start == start + relativedelta(day=billing_start_date.day)
-    day = billing_start_date.day if is_aligned else start.day
-    return Period(start, start + relativedelta(months=MONTH_COUNTS[interval], day=day) - ONE_DAY)
+    billing_day = membership.billing_start_date.day
+    day = billing_day if start == start + relativedelta(day=billing_day) else start.day
+    while start <= last_start:
+        next_start = start + relativedelta(months=MONTH_COUNTS[interval], day=day)
+        yield Period(start, next_start - timedelta(days=1))
+        start = next_start

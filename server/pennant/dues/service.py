@@ -11,13 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pennant.clubs.models import Club
 from pennant.core.clock import get_current_time
 from pennant.core.errors import ConflictError
-from pennant.dues.families import (
-    BilledMember,
-    Family,
-    extend_validity,
-    lock_families,
-    publish_family_update,
-)
+from pennant.dues.coverage import Coverage, extend_validity, lock_coverage, publish_member_update
 from pennant.dues.models import UNPAID_CONDITION, Due, DueStatus, VoidReason
 from pennant.members.models import Membership
 from pennant.notifications.schemas import LiveTopic
@@ -28,20 +22,14 @@ from pennant.payments.service import lock_live_payment, request_intent_cancellat
 @dataclass(frozen=True)
 class LockedDue:
     due: Due
-    member: BilledMember
-    family: Family
+    coverage: Coverage
 
 
 async def lock_due(session: AsyncSession, due_id: UUID) -> LockedDue:
     due = await session.get_one(Due, due_id)
-    families = await lock_families(session, [due.membership_id])
+    coverage = await lock_coverage(session, due.membership_id)
     await session.refresh(due, with_for_update=True)
-    return next(
-        LockedDue(due, member, family)
-        for family in families
-        for member in family
-        if member.membership.id == due.membership_id
-    )
+    return LockedDue(due, coverage)
 
 
 def require_unpaid(due: Due) -> None:
@@ -85,7 +73,7 @@ async def void_due(session: AsyncSession, due_id: UUID, reason: VoidReason) -> N
     await _void_dues(session, [locked.due], reason)
     if reason is not VoidReason.CANCELLED:
         _settle_period(session, locked)
-    publish_family_update(session, locked.member, LiveTopic.DUES)
+    publish_member_update(session, locked.coverage.member, LiveTopic.DUES)
 
 
 async def void_unpaid_dues(session: AsyncSession, membership_ids: Collection[UUID]) -> list[Due]:
@@ -130,4 +118,4 @@ async def _void_dues(session: AsyncSession, dues: Sequence[Due], reason: VoidRea
 
 def _settle_period(session: AsyncSession, locked: LockedDue) -> None:
     if locked.due.period_end:
-        extend_validity(session, locked.family, locked.member, locked.due.period_end)
+        extend_validity(session, locked.coverage, locked.due.period_end)
