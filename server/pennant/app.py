@@ -8,6 +8,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.json_schema import models_json_schema
 
 from pennant.account.router import router as account_router
+from pennant.admin.dues import router as admin_dues_router
 from pennant.admin.members.router import router as admin_members_router
 from pennant.api_docs.page import API_DESCRIPTION, mount_docs_page
 from pennant.auth.router import router as auth_router
@@ -48,6 +49,7 @@ ROUTERS = (
     webhooks_router,
     websocket_router,
     admin_members_router,
+    admin_dues_router,
 )
 
 

@@ -13,6 +13,7 @@ from pennant.dues.jobs import generate_periodic_dues
 from pennant.family.jobs import apply_membership_changes
 from pennant.notifications.jobs import delete_expired_notifications, send_queued_emails
 from pennant.payments.jobs import cancel_intents, send_refunds
+from pennant.webhooks.jobs import reconcile_events
 
 JOB_INTERVALS: dict[Callable[[AppContext], Awaitable[None]], timedelta] = {
     send_queued_emails: timedelta(seconds=5),
@@ -21,6 +22,7 @@ JOB_INTERVALS: dict[Callable[[AppContext], Awaitable[None]], timedelta] = {
     expire_holds: timedelta(seconds=5),
     send_reminders: timedelta(seconds=30),
     delete_past_alerts: timedelta(hours=1),
+    reconcile_events: timedelta(minutes=1),
     generate_periodic_dues: timedelta(hours=1),
     apply_membership_changes: timedelta(minutes=5),
     delete_expired_credentials: timedelta(hours=1),

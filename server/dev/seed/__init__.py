@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.accounts import Account, load_accounts
 from dev.seed.bookings import seed_bookings, seed_empty_courts
 from dev.seed.clubs import seed_club, seed_other_clubs
+from dev.seed.dues import seed_dues
 from dev.seed.members import seed_members
 from dev.seed.sample_club import SampleClub
 from pennant.clubs.models import Club
@@ -21,6 +22,7 @@ async def seed_sample_club(
     sample = await seed_club(session, file_storage, name)
     await seed_members(session, sample, accounts)
     await seed_bookings(session, sample)
+    await seed_dues(session, sample)
     return sample
 
 

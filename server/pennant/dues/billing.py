@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pennant.clubs.models import FeePlan
 from pennant.dues.coverage import (
     APPROVED_STATUSES,
     Coverage,
@@ -28,6 +29,17 @@ async def generate_dues(session: AsyncSession, membership_ids: Collection[UUID])
         if coverage.member.membership.status in APPROVED_STATUSES and not has_family_cover:
             await _bill_started_periods(session, coverage)
     await session.flush()
+
+
+def build_periodic_due(membership: Membership, plan: FeePlan, period: Period) -> Due:
+    return Due(
+        membership_id=membership.id,
+        title=plan.name,
+        amount_cents=plan.amount_cents,
+        due_date=period.start,
+        period_start=period.start,
+        period_end=period.end,
+    )
 
 
 async def _bill_started_periods(session: AsyncSession, coverage: Coverage) -> None:
@@ -63,16 +75,7 @@ def _bill_period(session: AsyncSession, coverage: Coverage, period: Period) -> N
     if coverage.plan.amount_cents == 0:
         extend_validity(session, coverage, period.end)
         return
-    session.add(
-        Due(
-            membership_id=coverage.member.membership.id,
-            title=coverage.plan.name,
-            amount_cents=coverage.plan.amount_cents,
-            due_date=period.start,
-            period_start=period.start,
-            period_end=period.end,
-        )
-    )
+    session.add(build_periodic_due(coverage.member.membership, coverage.plan, period))
     publish_member_update(session, coverage.member, LiveTopic.DUES)
 
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, exists, select
+from sqlalchemy import ColumnElement, Select, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pennant.clubs.models import Club
@@ -24,7 +24,7 @@ from pennant.payments.schemas import PaymentSummary
 from pennant.payments.service import get_payment_summaries
 
 DUES_QUERY = select(Due, Person).join_from(Due, Membership).join(Person)
-PAYMENT_IN_PROGRESS_CONDITION = exists().where(
+OUTSTANDING_CONDITION = UNPAID_CONDITION & ~exists().where(
     Payment.reference_id == Due.id, Payment.status.in_(IN_PROGRESS_STATUSES)
 )
 OUTSTANDING_STATES = (DueState.OPEN, DueState.NOT_COMPLETED, DueState.FAILED)
@@ -40,11 +40,6 @@ STATES_BY_DUE_STATUS = {
     DueStatus.FAILED: DueState.FAILED,
     DueStatus.PAID: DueState.PAID,
 }
-
-
-class DueNotFoundError(NotFoundError):
-    def __init__(self, due_id: UUID) -> None:
-        super().__init__("due_not_found", f"due_id={due_id} does not exist")
 
 
 async def list_family_dues(
@@ -78,11 +73,18 @@ async def list_family_dues(
 async def get_family_due(
     session: AsyncSession, scope: MemberScope, due_id: UUID
 ) -> FamilyDueResponse:
-    query = DUES_QUERY.where(scope.family_condition, Due.id == due_id)
-    dues = await load_dues(session, scope.club, query)
+    return _add_permissions(
+        await get_due(session, scope.club, due_id, scope.family_condition), scope
+    )
+
+
+async def get_due(
+    session: AsyncSession, club: Club, due_id: UUID, *conditions: ColumnElement[bool]
+) -> DueResponse:
+    dues = await load_dues(session, club, DUES_QUERY.where(Due.id == due_id, *conditions))
     if not dues:
-        raise DueNotFoundError(due_id)
-    return _add_permissions(dues[0], scope)
+        raise NotFoundError("due_not_found", f"due_id={due_id} does not exist")
+    return dues[0]
 
 
 async def get_outstanding_dues(session: AsyncSession, scope: MemberScope) -> OutstandingDues | None:
@@ -90,7 +92,7 @@ async def get_outstanding_dues(session: AsyncSession, scope: MemberScope) -> Out
         select(Due)
         .join(Membership)
         .join(Person)
-        .where(scope.family_condition, UNPAID_CONDITION, ~PAYMENT_IN_PROGRESS_CONDITION)
+        .where(scope.family_condition, OUTSTANDING_CONDITION)
         .order_by(Due.due_date, Due.id)
     )
     dues = (await session.scalars(query)).all()

@@ -11,6 +11,7 @@ from pydantic import BaseModel, ValidationError
 
 from pennant.integrations.payment_provider import (
     IntentRequest,
+    IntentStatus,
     ProviderEvent,
     ProviderIntent,
     ProviderRefund,
@@ -76,7 +77,13 @@ class StripePaymentProvider:
 
     async def get_intent(self, account_id: str, intent_id: str) -> ProviderIntent:
         request = self._client.build_request("GET", f"/payment_intents/{intent_id}")
-        response = await self._send_request(account_id, request)
+        try:
+            response = await self._send_request(account_id, request)
+        except ProviderRefusedError as error:
+            if error.code != "resource_missing":
+                raise
+            # After the switch from test keys to live keys, earlier intents cannot be paid.
+            return ProviderIntent(id=intent_id, client_secret="", status=IntentStatus.CANCELLED)
         return _parse_response(response, StripeIntent).to_intent()
 
     async def cancel_intent(self, account_id: str, intent_id: str) -> ProviderIntent:

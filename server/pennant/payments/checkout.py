@@ -90,7 +90,7 @@ async def start_payment(
         intent = await _fetch_intent(provider, payment, request)
     except PaymentProviderError as error:
         logger.warning("payment_id=%s was not started: %s", payment.id, error)
-        await _discard_unusable_payment(session, payment.id, error)
+        await _discard_unusable_payment(session, request.club, payment.id, error)
         raise PaymentUnavailableError(str(error)) from error
 
     await _store_intent(session, payment, intent)
@@ -185,16 +185,18 @@ async def _fetch_intent(
 
 
 async def _discard_unusable_payment(
-    session: AsyncSession, payment_id: UUID, error: PaymentProviderError
+    session: AsyncSession, club: Club, payment_id: UUID, error: PaymentProviderError
 ) -> None:
     """Make the next attempt use a new payment if this one would only fail again.
 
-    The provider replays an error for the same idempotency key, and keeps refusing an intent to
-    which the platform has lost access.
+    The provider replays an error for the same idempotency key, and keeps refusing calls on a
+    former account that the club has disconnected.
     """
     payment = await lock_payment(session, payment_id)
-    is_unusable = payment.intent_id is None or isinstance(error, ProviderRefusedError)
-    if is_unusable and payment.status in PAYABLE_STATUSES:
+    is_disconnected = (
+        isinstance(error, ProviderRefusedError) and payment.account_id != club.payment_account_id
+    )
+    if (payment.intent_id is None or is_disconnected) and payment.status in PAYABLE_STATUSES:
         set_status(payment, PaymentStatus.CANCELLED)
     await session.commit()
 

@@ -1,9 +1,15 @@
 from datetime import date, datetime
+from typing import Annotated
 from uuid import UUID
+
+from pydantic import Field
 
 from pennant.core.schemas import ResponseModel
 from pennant.integrations.payment_provider import PaymentFailureReason, PaymentMethod, RefundStatus
 from pennant.payments.models import PaymentPurpose, PaymentStatus
+
+# The amounts that the provider can charge.
+ChargeableCents = Annotated[int, Field(ge=50, le=99_999_999)]
 
 
 class PaymentSheetResponse(ResponseModel):

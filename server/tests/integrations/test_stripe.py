@@ -163,6 +163,14 @@ async def test_get_intent_maps_status(stripe_status, expected_status):
     assert intent.status == expected_status
 
 
+async def test_get_intent_reports_missing_intent_as_cancelled():
+    provider, _ = create_provider(create_error_response(404, "resource_missing"))
+
+    intent = await provider.get_intent("acct_1", "pi_1")
+
+    assert intent.status == "cancelled"
+
+
 async def test_cancel_intent_posts_to_cancel_path():
     provider, requests = create_provider(create_intent_response("canceled"))
 
