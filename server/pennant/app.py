@@ -8,8 +8,11 @@ from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.json_schema import models_json_schema
 
 from pennant.account.router import router as account_router
+from pennant.admin.documents import router as admin_documents_router
 from pennant.admin.dues import router as admin_dues_router
+from pennant.admin.events import router as admin_events_router
 from pennant.admin.members.router import router as admin_members_router
+from pennant.admin.news import router as admin_news_router
 from pennant.api_docs.page import API_DESCRIPTION, mount_docs_page
 from pennant.auth.router import router as auth_router
 from pennant.bookings.router import reminders_router
@@ -23,10 +26,13 @@ from pennant.core.logs import RequestLogMiddleware
 from pennant.core.schemas import ErrorResponse
 from pennant.core.settings import Settings
 from pennant.core.signals import listen_for_signals
+from pennant.documents.router import router as documents_router
 from pennant.dues.router import router as dues_router
+from pennant.events.router import router as events_router
 from pennant.family.dependants_router import router as dependants_router
 from pennant.family.membership_router import router as membership_router
 from pennant.jobs import create_scheduler
+from pennant.news.router import router as news_router
 from pennant.notifications.hub import SocketHub
 from pennant.notifications.router import router as devices_router
 from pennant.notifications.schemas import SOCKET_MESSAGE_MODELS
@@ -44,10 +50,16 @@ ROUTERS = (
     dependants_router,
     dues_router,
     payments_router,
+    news_router,
+    events_router,
+    documents_router,
     devices_router,
     reminders_router,
     webhooks_router,
     websocket_router,
+    admin_news_router,
+    admin_events_router,
+    admin_documents_router,
     admin_members_router,
     admin_dues_router,
 )

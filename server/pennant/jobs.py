@@ -11,6 +11,7 @@ from pennant.core.clock import get_current_time
 from pennant.core.context import AppContext
 from pennant.dues.jobs import generate_periodic_dues
 from pennant.family.jobs import apply_membership_changes
+from pennant.news.jobs import announce_scheduled_posts
 from pennant.notifications.jobs import delete_expired_notifications, send_queued_emails
 from pennant.payments.jobs import cancel_intents, send_refunds
 from pennant.webhooks.jobs import reconcile_events
@@ -20,6 +21,7 @@ JOB_INTERVALS: dict[Callable[[AppContext], Awaitable[None]], timedelta] = {
     send_refunds: timedelta(seconds=5),
     cancel_intents: timedelta(seconds=5),
     expire_holds: timedelta(seconds=5),
+    announce_scheduled_posts: timedelta(seconds=5),
     send_reminders: timedelta(seconds=30),
     delete_past_alerts: timedelta(hours=1),
     reconcile_events: timedelta(minutes=1),

@@ -230,6 +230,48 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
     op.create_table(
+        "documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("section_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("is_public", sa.Boolean(), nullable=False),
+        sa.Column("file_key", sa.Text(), nullable=False),
+        sa.Column("mime", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_documents_club_id")),
+        sa.ForeignKeyConstraint(
+            ["section_id"], ["sections.id"], name=op.f("fk_documents_section_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_documents")),
+    )
+    op.create_index(op.f("ix_documents_club_id"), "documents", ["club_id"], unique=False)
+    op.create_index(op.f("ix_documents_section_id"), "documents", ["section_id"], unique=False)
+    op.create_table(
+        "events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("section_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("event", "appointment", name="eventkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("location", sa.Text(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("capacity", sa.Integer(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_events_club_id")),
+        sa.ForeignKeyConstraint(["section_id"], ["sections.id"], name=op.f("fk_events_section_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+    )
+    op.create_index(op.f("ix_events_club_id_end"), "events", ["club_id", "end"], unique=False)
+    op.create_index(op.f("ix_events_section_id"), "events", ["section_id"], unique=False)
+    op.create_table(
         "invitations",
         sa.Column("person_id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -284,6 +326,36 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_memberships")),
         sa.UniqueConstraint("club_id", "number", name=op.f("uq_memberships_club_id_number")),
         sa.UniqueConstraint("person_id", name=op.f("uq_memberships_person_id")),
+    )
+    op.create_table(
+        "news_posts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("section_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("image_keys", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_announced", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_news_posts_club_id")),
+        sa.ForeignKeyConstraint(
+            ["section_id"], ["sections.id"], name=op.f("fk_news_posts_section_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_news_posts")),
+    )
+    op.create_index(
+        op.f("ix_news_posts_club_id_published_at_id"),
+        "news_posts",
+        ["club_id", "published_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_news_posts_section_id"), "news_posts", ["section_id"], unique=False)
+    op.create_index(
+        "ix_news_posts_unannounced",
+        "news_posts",
+        ["published_at"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_announced"),
     )
     op.create_table(
         "payments",
@@ -543,6 +615,53 @@ def upgrade() -> None:
         postgresql_where=sa.text("reversed_payment_id IS NULL"),
     )
     op.create_table(
+        "event_registrations",
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "registered", "waitlisted", name="registrationstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"],
+            ["events.id"],
+            name=op.f("fk_event_registrations_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["person_id"], ["persons.id"], name=op.f("fk_event_registrations_person_id")
+        ),
+        sa.PrimaryKeyConstraint("event_id", "person_id", name=op.f("pk_event_registrations")),
+    )
+    op.create_index(
+        op.f("ix_event_registrations_event_id_status_sequence_number"),
+        "event_registrations",
+        ["event_id", "status", "sequence_number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_event_registrations_person_id"), "event_registrations", ["person_id"], unique=False
+    )
+    op.create_table(
+        "news_reads",
+        sa.Column("user_id", sa.Text(), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["news_posts.id"], name=op.f("fk_news_reads_post_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_news_reads_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "post_id", name=op.f("pk_news_reads")),
+    )
+    op.create_index(op.f("ix_news_reads_post_id"), "news_reads", ["post_id"], unique=False)
+    op.create_table(
         "provider_events",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("payment_id", sa.Uuid(), nullable=False),
@@ -726,6 +845,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_queued_pushes_device_token"), table_name="queued_pushes")
     op.drop_table("queued_pushes")
     op.drop_table("provider_events")
+    op.drop_index(op.f("ix_news_reads_post_id"), table_name="news_reads")
+    op.drop_table("news_reads")
+    op.drop_index(op.f("ix_event_registrations_person_id"), table_name="event_registrations")
+    op.drop_index(
+        op.f("ix_event_registrations_event_id_status_sequence_number"),
+        table_name="event_registrations",
+    )
+    op.drop_table("event_registrations")
     op.drop_index(
         "uq_dues_membership_period",
         table_name="dues",
@@ -759,9 +886,23 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_payments_payer_user_id"), table_name="payments")
     op.drop_index(op.f("ix_payments_next_attempt_at"), table_name="payments")
     op.drop_table("payments")
+    op.drop_index(
+        "ix_news_posts_unannounced",
+        table_name="news_posts",
+        postgresql_where=sa.text("NOT is_announced"),
+    )
+    op.drop_index(op.f("ix_news_posts_section_id"), table_name="news_posts")
+    op.drop_index(op.f("ix_news_posts_club_id_published_at_id"), table_name="news_posts")
+    op.drop_table("news_posts")
     op.drop_table("memberships")
     op.drop_index(op.f("ix_invitations_email"), table_name="invitations")
     op.drop_table("invitations")
+    op.drop_index(op.f("ix_events_section_id"), table_name="events")
+    op.drop_index(op.f("ix_events_club_id_end"), table_name="events")
+    op.drop_table("events")
+    op.drop_index(op.f("ix_documents_section_id"), table_name="documents")
+    op.drop_index(op.f("ix_documents_club_id"), table_name="documents")
+    op.drop_table("documents")
     op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
     op.drop_index(op.f("ix_device_tokens_session_id"), table_name="device_tokens")
     op.drop_table("device_tokens")

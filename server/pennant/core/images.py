@@ -1,0 +1,61 @@
+"""Re-encodes an uploaded image, so that only its pixels and colour profile are stored."""
+
+from io import BytesIO
+
+from PIL import Image, ImageOps
+
+from pennant.core.errors import InvalidInputError, PayloadTooLargeError
+from pennant.core.file_types import JPEG, PNG, TypedFile
+
+MAX_IMAGE_PIXELS = 50_000_000
+DECODER_NAMES = ("JPEG", "PNG", "WEBP")
+JPEG_QUALITY = 85
+
+
+class ImageTooLargeError(PayloadTooLargeError):
+    def __init__(self) -> None:
+        super().__init__("image_too_large", f"the image has more than {MAX_IMAGE_PIXELS} pixels")
+
+
+def decode_image(content: bytes, max_side: int) -> Image.Image:
+    try:
+        # Image.open reads only the header, so the size is checked before pixels are allocated.
+        image = Image.open(BytesIO(content), formats=DECODER_NAMES)
+        if image.width * image.height > MAX_IMAGE_PIXELS:
+            raise ImageTooLargeError
+        # A JPEG is decoded at a reduced scale, which saves most of the time and memory.
+        image.draft(None, (max_side, max_side))
+        ImageOps.exif_transpose(image, in_place=True)
+    except Image.DecompressionBombError as error:
+        raise ImageTooLargeError from error
+    except (OSError, SyntaxError, ValueError) as error:
+        raise InvalidInputError("invalid_image", "the image is damaged or incomplete") from error
+    return image
+
+
+def convert_to_rgb(image: Image.Image) -> Image.Image:
+    """Return `image` in RGB, or in RGBA if it has transparency."""
+    if image.mode == "I;16":
+        # Image.convert would clip 16-bit values instead of scaling them.
+        image = image.point(lambda value: value / 256)
+    mode = "RGBA" if image.has_transparency_data else "RGB"
+    if image.mode != mode:
+        image = image.convert(mode)
+        image.info.pop("icc_profile", None)
+    return image
+
+
+def reencode_image(content: bytes, max_side: int) -> TypedFile:
+    """Return an upright image within `max_side` pixels: a PNG if transparent, otherwise a JPEG."""
+    image = convert_to_rgb(decode_image(content, max_side))
+    image.thumbnail((max_side, max_side), Image.Resampling.LANCZOS)
+    icc_profile = image.info.get("icc_profile")
+    # The encoders copy comments and other metadata from `info`.
+    image.info = {}
+
+    output = BytesIO()
+    if image.mode == "RGBA" and image.getchannel("A").getextrema() != (255, 255):
+        image.save(output, "PNG", icc_profile=icc_profile)
+        return TypedFile(output.getvalue(), PNG)
+    image.convert("RGB").save(output, "JPEG", quality=JPEG_QUALITY, icc_profile=icc_profile)
+    return TypedFile(output.getvalue(), JPEG)

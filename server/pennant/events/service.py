@@ -1,0 +1,73 @@
+"""A member's view of the events."""
+
+from datetime import datetime
+from uuid import UUID
+
+from dateutil.relativedelta import relativedelta
+from sqlalchemy import Select, and_, bindparam, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pennant.core.pagination import Page, PageRequest, build_page
+from pennant.core.query_parameters import CURRENT_TIME
+from pennant.events.models import Event, EventKind
+from pennant.events.responses import SUMMARY_QUERY, build_responses, build_summary
+from pennant.events.schemas import EventResponse, EventSummary
+from pennant.events.visibility import IS_EVENT_VISIBLE, EventNotFoundError
+from pennant.members.models import Membership, Person
+from pennant.members.scope import MemberScope
+
+VISIBLE_EVENTS_QUERY = (
+    SUMMARY_QUERY.join(
+        Person, and_(Person.id == bindparam("person_id"), Person.club_id == Event.club_id)
+    )
+    .join(Membership, Membership.person_id == Person.id)
+    .where(IS_EVENT_VISIBLE)
+    .order_by(Event.start, Event.id)
+)
+UPCOMING_EVENTS_QUERY = VISIBLE_EVENTS_QUERY.where(Event.end > CURRENT_TIME)
+NEXT_EVENT_QUERY = UPCOMING_EVENTS_QUERY.where(
+    Event.kind == EventKind.EVENT, Event.start > CURRENT_TIME
+).limit(1)
+
+
+async def load_events(
+    session: AsyncSession, scope: MemberScope, query: Select[Event, str, int, int]
+) -> list[EventResponse]:
+    rows = await session.execute(query, {"person_id": scope.person.id})
+    return await build_responses(session, scope, rows.all())
+
+
+async def list_upcoming_events(
+    session: AsyncSession, scope: MemberScope, kind: EventKind | None, page: PageRequest
+) -> Page[EventResponse]:
+    query = UPCOMING_EVENTS_QUERY.limit(page.limit + 1)
+    if kind is not None:
+        query = query.where(Event.kind == kind)
+    if page.cursor is not None:
+        query = query.where(tuple_(Event.start, Event.id) > page.cursor)
+    events = await load_events(session, scope, query)
+    return build_page(events, page, lambda event: (event.start, event.id))
+
+
+async def list_month_events(
+    session: AsyncSession, scope: MemberScope, month: str
+) -> list[EventResponse]:
+    """List the events and appointments that overlap `month` (YYYY-MM) in club time."""
+    month_start = datetime.strptime(month, "%Y-%m").replace(tzinfo=scope.club.zone_info)
+    month_end = month_start + relativedelta(months=1)
+    query = VISIBLE_EVENTS_QUERY.where(Event.end > month_start, Event.start < month_end)
+    return await load_events(session, scope, query)
+
+
+async def get_visible_event(
+    session: AsyncSession, scope: MemberScope, event_id: UUID
+) -> EventResponse:
+    events = await load_events(session, scope, VISIBLE_EVENTS_QUERY.where(Event.id == event_id))
+    if not events:
+        raise EventNotFoundError(event_id)
+    return events[0]
+
+
+async def find_next_event(session: AsyncSession, scope: MemberScope) -> EventSummary | None:
+    row = (await session.execute(NEXT_EVENT_QUERY, {"person_id": scope.person.id})).first()
+    return build_summary(scope.club, row) if row else None

@@ -1,0 +1,34 @@
+from datetime import timedelta
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pennant.clubs.models import Club
+from pennant.core.clock import get_current_time
+from pennant.core.localization import MessageTemplate, MessageText
+from pennant.news.models import NewsPost
+from pennant.news.visibility import select_audience_user_ids
+from pennant.notifications.pushes import Push, queue_push
+from pennant.notifications.schemas import LiveTopic, PushKind
+from pennant.notifications.updates import publish_club_update
+
+PUSH_LIFETIME = timedelta(days=3)
+
+POST_PUBLISHED = MessageTemplate(
+    en=MessageText("News from {club}", "{title}"),
+    de=MessageText("Neues von {club}", "{title}"),
+)
+
+
+async def announce_post_if_due(session: AsyncSession, club: Club, post: NewsPost) -> None:
+    """Push a published post once. The caller has created or locked `post`."""
+    now = get_current_time()
+    if post.is_announced or post.published_at > now:
+        return
+    post.is_announced = True
+    publish_club_update(session, club.id, LiveTopic.NEWS)
+
+    expires_at = post.published_at + PUSH_LIFETIME
+    if expires_at > now:
+        text = POST_PUBLISHED.render_text(club=club.name, title=post.title)
+        push = Push(club, PushKind.NEWS, post.id, text, expires_at)
+        await queue_push(session, select_audience_user_ids(post.id), push)
