@@ -14,6 +14,7 @@ export function createServer(): InMemoryServer {
   server.setResponse('get', '/clubs/{club_id}', createClub());
   server.setResponse('get', '/clubs/{club_id}/membership', createMembership());
   server.setResponse('get', '/me', createUser());
+  server.setResponse('get', '/me/reminders', {items: []});
   server.setResponse('post', '/auth/refresh', NEW_TOKENS);
   server.setResponse('post', '/auth/logout', undefined);
   return server;

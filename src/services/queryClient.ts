@@ -1,10 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
-import {type Query, QueryClient} from '@tanstack/react-query';
+import {
+  MutationCache,
+  type Query,
+  QueryCache,
+  QueryClient,
+} from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
+
+import {ApiError} from './ApiError';
 
 // Change this when a cached response changes shape; older caches are discarded.
 const CACHE_VERSION = '1';
@@ -14,7 +21,19 @@ const MAX_PERSISTED_QUERY_COUNT = 60;
 /** Starts the key of a query that belongs to no user. All other keys start with a user id. */
 export const PUBLIC_SCOPE = 'public';
 
+/** A refusal such as `club_inactive` proves that another query's data is out of date. */
+function invalidateContradictedQueries(error: Error): void {
+  if (error instanceof ApiError) {
+    void queryClient.invalidateQueries(
+      {predicate: query => query.meta?.staleOnErrorCode === error.code},
+      {cancelRefetch: false},
+    );
+  }
+}
+
 export const queryClient = new QueryClient({
+  queryCache: new QueryCache({onError: invalidateContradictedQueries}),
+  mutationCache: new MutationCache({onError: invalidateContradictedQueries}),
   defaultOptions: {
     queries: {
       staleTime: 30_000,
