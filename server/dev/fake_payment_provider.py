@@ -152,7 +152,7 @@ class FakePaymentProvider:
             id=refund.id,
             status=status.value,
             failure_reason=failure_code,
-            metadata={"idempotency_key": refund.idempotency_key},
+            metadata={"idempotency_key": refund.idempotency_key} if refund.idempotency_key else {},
         )
 
     def expire_idempotency_keys(self) -> None:

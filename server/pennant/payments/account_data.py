@@ -18,7 +18,7 @@ ANONYMIZED_DESCRIPTION = "–"
 async def export_payments(session: AsyncSession, user_id: str) -> list[PaymentResponse]:
     rows = await session.execute(
         SUCCEEDED_PAYMENTS_QUERY.add_columns(Club)
-        .join(Club, Club.id == Payment.club_id)
+        .join_from(Payment, Club)
         .where(or_(Payment.payer_user_id == user_id, Person.manager_user_id == user_id))
         .order_by(Payment.paid_at)
     )

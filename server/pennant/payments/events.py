@@ -29,11 +29,13 @@ def matches_payment(event: ProviderEvent, payment: Payment) -> bool:
     )
 
 
-async def record_event(session: AsyncSession, payment: Payment, event: ProviderEvent) -> bool:
+async def record_event(session: AsyncSession, event: ProviderEvent) -> bool:
     """Return False if `event` was recorded before."""
     inserted_id = await session.scalar(
         insert(ProcessedEvent)
-        .values(id=event.id, payment_id=payment.id, kind=event.kind, created_at=event.created_at)
+        .values(
+            id=event.id, intent_id=event.intent_id, kind=event.kind, created_at=event.created_at
+        )
         .on_conflict_do_nothing()
         .returning(ProcessedEvent.id)
     )

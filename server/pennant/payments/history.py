@@ -16,7 +16,7 @@ from pennant.payments.schemas import PaymentResponse
 
 SUCCEEDED_PAYMENTS_QUERY = (
     select(Payment)
-    .join(Person)
+    .join_from(Payment, Person)
     .where(Payment.status == PaymentStatus.SUCCEEDED)
     .options(joinedload(Payment.refund))
 )

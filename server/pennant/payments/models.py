@@ -123,7 +123,8 @@ class ProcessedEvent(Base):
     __tablename__ = "provider_events"
 
     id: Mapped[str] = mapped_column(primary_key=True)
-    payment_id: Mapped[UUID] = mapped_column(ForeignKey("payments.id"))
+    # No foreign key: its check would lock the payment ahead of the due or booking, and deadlock.
+    intent_id: Mapped[str]
     kind: Mapped[ProviderEventKind]
     created_at: Mapped[datetime]
     received_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -22,7 +22,7 @@ async def handle_event(session: AsyncSession, event: ProviderEvent) -> None:
     payment = await session.scalar(select(Payment).where(Payment.intent_id == event.intent_id))
     # An intent's id is committed before its client secret is returned, so an unknown intent is
     # one that the club created elsewhere.
-    if payment is None or not await record_event(session, payment, event):
+    if payment is None or not await record_event(session, event):
         return
     if not matches_payment(event, payment):
         logger.error(

@@ -41,6 +41,29 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "provider_events",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("intent_id", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "payment_processing",
+                "payment_succeeded",
+                "payment_failed",
+                "payment_cancelled",
+                "payment_reversed",
+                "refund_updated",
+                name="providereventkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_provider_events")),
+    )
+    op.create_table(
         "rate_limit_counters",
         sa.Column("key_hash", sa.Text(), nullable=False),
         sa.Column("request_count", sa.Integer(), nullable=False),
@@ -662,32 +685,6 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_news_reads_post_id"), "news_reads", ["post_id"], unique=False)
     op.create_table(
-        "provider_events",
-        sa.Column("id", sa.Text(), nullable=False),
-        sa.Column("payment_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "kind",
-            sa.Enum(
-                "payment_processing",
-                "payment_succeeded",
-                "payment_failed",
-                "payment_cancelled",
-                "payment_reversed",
-                "refund_updated",
-                name="providereventkind",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["payment_id"], ["payments.id"], name=op.f("fk_provider_events_payment_id")
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_provider_events")),
-    )
-    op.create_table(
         "queued_pushes",
         sa.Column("message_id", sa.Text(), nullable=False),
         sa.Column("device_token", sa.Text(), nullable=False),
@@ -844,7 +841,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_queued_pushes_ref_id"), table_name="queued_pushes")
     op.drop_index(op.f("ix_queued_pushes_device_token"), table_name="queued_pushes")
     op.drop_table("queued_pushes")
-    op.drop_table("provider_events")
     op.drop_index(op.f("ix_news_reads_post_id"), table_name="news_reads")
     op.drop_table("news_reads")
     op.drop_index(op.f("ix_event_registrations_person_id"), table_name="event_registrations")
@@ -922,6 +918,7 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_table("sign_in_codes")
     op.drop_table("rate_limit_counters")
+    op.drop_table("provider_events")
     op.drop_index(op.f("ix_provider_accounts_next_attempt_at"), table_name="provider_accounts")
     op.drop_table("provider_accounts")
     op.drop_table("clubs")

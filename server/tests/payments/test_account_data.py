@@ -1,0 +1,63 @@
+from pennant.dues.account_data import anonymize_dues, export_dues
+from pennant.dues.models import Due
+from pennant.dues.service import void_unpaid_dues
+from pennant.payments.account_data import anonymize_payments, export_payments
+from pennant.payments.jobs import send_refunds
+from pennant.payments.models import Payment
+from tests.dues.factories import create_due, create_one_off_due
+
+
+async def erase_payment_data(context, member):
+    async with context.session_factory.begin() as session:
+        await void_unpaid_dues(session, [member.membership.id])
+        await anonymize_dues(session, [member.membership.id])
+        await anonymize_payments(session, member.user.id, [member.person.id])
+
+
+async def test_export_lists_dues_of_every_club_and_payments(payer, context, factory, member, due):
+    await payer.complete_payment(due)
+    await create_due(factory, await factory.create_member(user=member.user), title="Other club")
+    await create_due(factory, await factory.create_member(member.club), title="Other family")
+
+    async with context.session_factory() as session:
+        dues = await export_dues(session, member.user.id)
+        payments = await export_payments(session, member.user.id)
+
+    assert sorted(due.title for due in dues) == ["Family", "Other club"]
+    assert [payment.amount_cents for payment in payments] == [12000]
+
+
+async def test_anonymization_erases_names_and_keeps_amounts(payer, context, factory, member):
+    due = await create_one_off_due(factory, member, title="Lesson for Anna", amount_cents=4500)
+    await payer.complete_payment(due)
+
+    await erase_payment_data(context, member)
+
+    [payment] = await factory.list_rows(Payment)
+    [due] = await factory.list_rows(Due)
+    assert (payment.payer_name, payment.person_name, payment.description) == (None, None, "–")
+    assert (due.title, due.status, due.amount_cents) == ("–", "paid", 4500)
+
+
+async def test_debit_that_succeeds_after_deletion_is_refunded(
+    payer, context, payment_provider, member, due
+):
+    intent_id = await payer.submit_debit(due)
+    await erase_payment_data(context, member)
+
+    await payer.deliver_success(intent_id)
+    await send_refunds(context)
+
+    [refund] = payment_provider.intents[intent_id].refunds
+    assert refund.amount_cents == 12000
+
+
+async def test_reversal_after_deletion_creates_no_due(payer, context, factory, member, due):
+    intent_id = await payer.complete_payment(due)
+    await erase_payment_data(context, member)
+
+    await payer.deliver_reversal(intent_id)
+
+    [payment] = await factory.list_rows(Payment)
+    assert payment.is_reversed
+    assert len(await factory.list_rows(Due)) == 1
