@@ -8,9 +8,14 @@ from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.json_schema import models_json_schema
 
 from pennant.account.router import router as account_router
+from pennant.admin.club.router import managed_clubs_router
+from pennant.admin.club.router import router as admin_club_router
 from pennant.admin.documents import router as admin_documents_router
 from pennant.admin.dues import router as admin_dues_router
 from pennant.admin.events import router as admin_events_router
+from pennant.admin.member_export import router as member_export_router
+from pennant.admin.member_import.router import register_import_error_handler
+from pennant.admin.member_import.router import router as member_import_router
 from pennant.admin.members.router import router as admin_members_router
 from pennant.admin.news import router as admin_news_router
 from pennant.api_docs.page import API_DESCRIPTION, mount_docs_page
@@ -46,6 +51,10 @@ ROUTERS = (
     auth_router,
     account_router,
     clubs_router,
+    managed_clubs_router,
+    admin_club_router,
+    member_import_router,
+    member_export_router,
     membership_router,
     dependants_router,
     dues_router,
@@ -112,6 +121,7 @@ def create_api() -> FastAPI:
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
+    register_import_error_handler(app)
     for router in ROUTERS:
         app.include_router(router)
     mount_docs_page(app)

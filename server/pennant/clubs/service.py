@@ -1,3 +1,4 @@
+import unicodedata
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
@@ -47,9 +48,19 @@ async def get_logo_key(session: AsyncSession, club_id: UUID) -> str:
     return club.logo_key
 
 
+def normalize_name(name: str) -> str:
+    """Return the form in which the names of sections and plans are compared."""
+    return " ".join(unicodedata.normalize("NFC", name).casefold().split())
+
+
 async def list_sections(session: AsyncSession, club_id: UUID) -> Sequence[Section]:
     query = select(Section).where(Section.club_id == club_id).order_by(Section.name)
     return (await session.scalars(query)).all()
+
+
+async def get_section(session: AsyncSession, club_id: UUID, section_id: UUID) -> Section:
+    await validate_section_ids(session, club_id, [section_id])
+    return await session.get_one(Section, section_id)
 
 
 async def validate_section_ids(

@@ -1,0 +1,3 @@
+from pennant.cli import cli
+
+cli(prog_name="pennant")

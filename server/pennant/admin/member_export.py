@@ -1,0 +1,84 @@
+"""The member list as CSV, in the columns that the import reads."""
+
+from uuid import UUID
+
+from fastapi import APIRouter
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import contains_eager, joinedload, subqueryload
+
+from pennant.admin.member_import.rows import CONTACT_COLUMNS
+from pennant.auth.models import User
+from pennant.core.context import DatabaseSession
+from pennant.core.csv_export import CsvDelimiter, CsvResponse, CsvValue, build_csv_response
+from pennant.members.models import Membership, MembershipStatus, Person
+from pennant.members.scope import Admin
+
+EXPORT_COLUMNS = (
+    "number",
+    "first_name",
+    "last_name",
+    "date_of_birth",
+    *CONTACT_COLUMNS,
+    "plan",
+    "sections",
+    "manager_number",
+    "relation",
+    "status",
+    "billing_start_date",
+)
+
+router = APIRouter(prefix="/clubs/{club_id}/admin", tags=["Board: Members"])
+
+
+@router.get("/member-export", response_class=CsvResponse)
+async def export_members(
+    session: DatabaseSession, scope: Admin, delimiter: CsvDelimiter = "semicolon"
+) -> CsvResponse:
+    """Downloads the current and former members, without applicants, for Excel.
+
+    `billing_start_date` is the first day that has not been billed. The import reads this file.
+    """
+    rows = await list_export_rows(session, scope.club.id)
+    return build_csv_response("members.csv", EXPORT_COLUMNS, rows, delimiter)
+
+
+async def list_export_rows(session: AsyncSession, club_id: UUID) -> list[list[CsvValue]]:
+    result = await session.execute(
+        select(Membership, User)
+        .join(Membership.person)
+        # The inner join leaves out the anonymised persons of deleted accounts.
+        .join(User, User.id == Person.manager_user_id)
+        .where(
+            Membership.club_id == club_id,
+            Membership.number.is_not(None),
+            Membership.status != MembershipStatus.PENDING,
+        )
+        .options(
+            contains_eager(Membership.person),
+            joinedload(Membership.plan),
+            subqueryload(Membership.sections),
+        )
+        .order_by(Membership.number)
+    )
+    rows = result.all()
+    numbers = {membership.person.user_id: membership.number for membership, _ in rows}
+    return [_build_row(membership, user, numbers.get(user.id)) for membership, user in rows]
+
+
+def _build_row(membership: Membership, user: User, manager_number: str | None) -> list[CsvValue]:
+    person = membership.person
+    is_dependant = person.user_id is None
+    return [
+        membership.number,
+        person.first_name,
+        person.last_name,
+        person.date_of_birth,
+        *(None if is_dependant else getattr(user, column) for column in CONTACT_COLUMNS),
+        membership.plan.name,
+        ", ".join(section.name for section in membership.sections),
+        manager_number if is_dependant else None,
+        person.relation if is_dependant else None,
+        membership.status,
+        membership.first_unbilled_date,
+    ]

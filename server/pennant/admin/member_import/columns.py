@@ -1,0 +1,43 @@
+"""Maps the headings that clubs write to the import's columns."""
+
+import re
+import unicodedata
+from collections.abc import Sequence
+
+# Normalized headings, most specific first: of "Nr." and "Mitgliedsnummer", the latter is used.
+COLUMN_HEADINGS = {
+    "number": "membernumber membershipnumber mitgliedsnummer mitgliedsnr mitglnr memberno "
+    "memberid number nummer nr no",
+    "first_name": "firstname givenname forename vorname",
+    "last_name": "lastname surname familyname nachname familienname name",
+    "date_of_birth": "dateofbirth birthdate geburtsdatum gebdatum gebdat dob birthday geburtstag "
+    "geborenam geboren",
+    "email": "email emailaddress emailadresse mailadresse mail",
+    "phone": "phone phonenumber telephone telefon telefonnummer tel mobile mobil handy",
+    "street": "street strasse strassehausnummer strassenr address adresse anschrift",
+    "house_number": "housenumber hausnummer hausnr",
+    "postcode": "postcode postalcode zipcode zip plz postleitzahl",
+    "town": "town city ort wohnort stadt",
+    "plan": "plan feeplan membershiptype beitragsart beitragsgruppe beitragsklasse tarif beitrag",
+    "sections": "sections section abteilungen abteilung sparten sparte",
+    "manager_number": "managernumber hauptmitgliedsnummer hauptmitgliednr hauptmitglied manager",
+    "relation": "relation relationship beziehung",
+    "status": "mitgliedsstatus status",
+    "billing_start_date": "billingstartdate billingstart abrechnungsbeginn abrechnungab",
+}
+REQUIRED_COLUMNS = ("number", "first_name", "last_name", "date_of_birth", "plan")
+
+
+def normalize_heading(heading: str) -> str:
+    return re.sub(r"[^a-z0-9]", "", unicodedata.normalize("NFKD", heading).casefold())
+
+
+def map_columns(headings: Sequence[str]) -> dict[str, int]:
+    """Return the cell index of every column that `headings` names."""
+    indexes = {normalize_heading(heading): index for index, heading in enumerate(headings)}
+    column_indexes = {}
+    for column, known_headings in COLUMN_HEADINGS.items():
+        matches = [indexes[heading] for heading in known_headings.split() if heading in indexes]
+        if matches:
+            column_indexes[column] = matches[0]
+    return column_indexes

@@ -1,0 +1,145 @@
+import pytest
+from sqlalchemy import event
+
+from pennant.auth.models import User
+from pennant.members.models import Person
+from pennant.notifications.models import QueuedEmail, QueuedPush
+from tests.admin.member_import.board import ADULT
+
+EXPECTED_MEMBERS = [
+    {
+        "action": "created",
+        "number": "00917",
+        "first_name": "Jörg",
+        "last_name": "Müller",
+        "date_of_birth": "1980-04-03",
+        "email": "joerg@example.org",
+        "phone": "+49 351 5550101",
+        "street": "Große Straße 4",
+        "postcode": "01067",
+        "town": "Dresden",
+        "plan": "Family",
+        "sections": ["Padel", "Tennis"],
+        "manager_number": None,
+        "relation": "self",
+        "status": "active",
+        "billing_start_date": "2028-01-01",
+    },
+    {
+        "action": "created",
+        "number": "00918",
+        "first_name": "Zoë",
+        "last_name": "Müller",
+        "date_of_birth": "2012-02-29",
+        "email": None,
+        "phone": None,
+        "street": None,
+        "postcode": None,
+        "town": None,
+        "plan": "Family",
+        "sections": ["Tennis"],
+        "manager_number": "00917",
+        "relation": "child",
+        "status": "active",
+        "billing_start_date": "2028-01-01",
+    },
+    {
+        "action": "created",
+        "number": "00919",
+        "first_name": "Siobhán",
+        "last_name": "O'Connor",
+        "date_of_birth": "1995-11-23",
+        "email": "siobhan@example.org",
+        "phone": "0251 5550102",
+        "street": "Am Bächle 2",
+        "postcode": "48143",
+        "town": "Münster",
+        "plan": "Adult",
+        "sections": ["Football"],
+        "manager_number": None,
+        "relation": "self",
+        "status": "active",
+        "billing_start_date": "2028-01-01",
+    },
+]
+
+
+def build_adults(numbers):
+    return [
+        ADULT | {"number": f"M{n}", "first_name": f"N{n}", "sections": "Padel"} for n in numbers
+    ]
+
+
+@pytest.mark.parametrize("name", ["clean.csv", "excel-german.csv", "workbook.xlsx"])
+async def test_valid_samples_give_the_same_members(board, name):
+    response = await board.import_sample(name)
+
+    assert response.json() == {
+        "is_saved": True,
+        "created_count": 3,
+        "updated_count": 0,
+        "warnings": [],
+        "members": EXPECTED_MEMBERS,
+    }
+
+
+async def test_invalid_sample_names_line_and_column_of_its_four_errors(board):
+    response = await board.import_sample("invalid.csv")
+
+    assert response.status_code == 422
+    assert response.json()["errors"] == [
+        "line 2, column date_of_birth: '03/04/1980' is ambiguous; write it as YYYY-MM-DD, "
+        "or set the date order to day-first or month-first",
+        "line 3, column manager_number: unknown manager 00555",
+        "line 4, column plan: unknown plan 'Gold' (known: adult, family)",
+        "line 5, column number: duplicate number 00919, as in line 4",
+    ]
+
+
+async def test_error_in_a_late_batch_writes_nothing(board, factory):
+    result = await board.import_rows(*build_adults(range(300)), ADULT | {"plan": "Gold"})
+
+    assert result["code"] == "invalid_member_list"
+    assert [user.id for user in await factory.list_rows(User)] == [board.admin.user.id]
+
+
+async def test_dry_run_returns_the_members_and_writes_nothing(board, factory):
+    response = await board.import_sample("clean.csv", dry_run=True)
+
+    assert response.json()["is_saved"] is False
+    assert response.json()["members"] == EXPECTED_MEMBERS
+    assert [person.id for person in await factory.list_rows(Person)] == [board.admin.person.id]
+
+
+async def test_second_run_duplicates_nobody(board, factory):
+    await board.import_sample("clean.csv")
+
+    result = (await board.import_sample("workbook.xlsx")).json()
+
+    assert (result["created_count"], result["updated_count"], result["warnings"]) == (0, 3, [])
+    assert len(await factory.list_rows(Person)) == 4
+
+
+async def test_import_sends_no_message(board, factory, mailer):
+    await factory.create_device(board.admin)
+
+    await board.import_sample("clean.csv")
+
+    assert mailer.sent_emails == []
+    assert await factory.list_rows(QueuedEmail) == []
+    assert await factory.list_rows(QueuedPush) == []
+
+
+async def test_statement_count_does_not_grow_within_a_batch(board, engine):
+    statement_counts = []
+
+    def count_statement(*arguments):
+        statement_counts[-1] += 1
+
+    event.listen(engine.sync_engine, "before_cursor_execute", count_statement)
+    for numbers in (range(2), range(2, 202)):
+        statement_counts.append(0)
+        await board.import_rows(*build_adults(numbers))
+    event.remove(engine.sync_engine, "before_cursor_execute", count_statement)
+
+    assert statement_counts[0] == statement_counts[1]
