@@ -6,6 +6,7 @@ from fastapi.responses import FileResponse
 from pennant.clubs import service
 from pennant.clubs.schemas import ClubResponse, ClubSummary
 from pennant.core.context import Context, DatabaseSession
+from pennant.core.downloads import build_download_response
 from pennant.core.schemas import ItemList, SearchQuery
 
 router = APIRouter(prefix="/clubs", tags=["Clubs"])
@@ -25,7 +26,6 @@ async def get_club(session: DatabaseSession, club_id: UUID) -> ClubResponse:
 @router.get("/{club_id}/logo", response_class=FileResponse)
 async def download_logo(context: Context, session: DatabaseSession, club_id: UUID) -> FileResponse:
     logo_key = await service.get_logo_key(session, club_id)
-    return FileResponse(
-        context.integrations.file_storage.get_path(logo_key),
-        headers={"Cache-Control": "public, max-age=31536000"},
-    )
+    response = await build_download_response(context.integrations.file_storage, logo_key, logo_key)
+    response.headers["Cache-Control"] = "public, max-age=31536000"
+    return response

@@ -56,3 +56,14 @@ async def test_chunked_json_body_is_read_only_up_to_the_limit(client):
 
     assert response.status_code == 413
     assert body.read_megabytes == 2
+
+
+async def test_chunked_upload_is_read_only_up_to_25_mb(client, factory):
+    admin = await factory.create_admin()
+    body = ChunkedBody(b'--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n')
+    headers = admin.auth_headers | {"Content-Type": "multipart/form-data; boundary=b"}
+
+    response = await client.put(f"/clubs/{admin.club_id}/admin/logo", content=body, headers=headers)
+
+    assert response.status_code == 413
+    assert body.read_megabytes == 26

@@ -1,8 +1,8 @@
 from uuid import UUID
 
-from fastapi import APIRouter, status
+from fastapi import APIRouter, UploadFile, status
 
-from pennant.admin.club import admins, catalog, settings
+from pennant.admin.club import admins, catalog, logo, settings
 from pennant.admin.club.schemas import (
     ClubUpdateRequest,
     PlanCreateRequest,
@@ -18,7 +18,7 @@ from pennant.clubs.schemas import (
     SectionResponse,
 )
 from pennant.clubs.service import get_club_details
-from pennant.core.context import DatabaseSession
+from pennant.core.context import Context, DatabaseSession
 from pennant.core.schemas import ItemList
 from pennant.members.scope import Admin
 
@@ -43,6 +43,21 @@ async def update_club_settings(
     session: DatabaseSession, scope: Admin, request: ClubUpdateRequest
 ) -> ClubSettingsResponse:
     return await settings.update_settings(session, scope.club, request)
+
+
+@router.put("/logo")
+async def upload_logo(
+    context: Context, session: DatabaseSession, scope: Admin, file: UploadFile
+) -> ClubSettingsResponse:
+    """Takes a PNG, JPEG or WebP image, ideally square. The logo is public."""
+    return await logo.upload_logo(session, context.integrations.file_storage, scope.club, file)
+
+
+@router.delete("/logo")
+async def delete_logo(
+    context: Context, session: DatabaseSession, scope: Admin
+) -> ClubSettingsResponse:
+    return await logo.replace_logo(session, context.integrations.file_storage, scope.club, None)
 
 
 @router.put("/activation")

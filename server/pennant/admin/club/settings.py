@@ -49,20 +49,20 @@ async def update_settings(
         )
     for name, value in request.model_dump(exclude_none=True).items():
         setattr(club, name, value)
-    return _publish_settings(session, club)
+    return publish_settings(session, club)
 
 
 def activate_club(session: AsyncSession, club: Club) -> ClubSettingsResponse:
     club.active = True
-    return _publish_settings(session, club)
+    return publish_settings(session, club)
 
 
 def deactivate_club(session: AsyncSession, club: Club) -> ClubSettingsResponse:
     club.active = False
-    return _publish_settings(session, club)
+    return publish_settings(session, club)
 
 
-def _publish_settings(session: AsyncSession, club: Club) -> ClubSettingsResponse:
+def publish_settings(session: AsyncSession, club: Club) -> ClubSettingsResponse:
     publish_club_update(session, club.id, LiveTopic.MEMBERSHIP)
     return ClubSettingsResponse.model_validate(club)
 

@@ -7,6 +7,7 @@ from pennant.admin.member_import import service
 from pennant.admin.member_import.errors import InvalidMemberListError
 from pennant.admin.member_import.schemas import ImportErrorResponse, ImportOptions, ImportResult
 from pennant.core.context import DatabaseSession
+from pennant.core.uploads import read_upload_content
 from pennant.members.scope import Admin
 
 router = APIRouter(prefix="/clubs/{club_id}/admin", tags=["Board: Members"])
@@ -27,7 +28,8 @@ async def import_members(
     The list needs the columns number, first name, last name, date of birth and plan, in English or
     German. Any error saves nothing, and no member gets a message.
     """
-    return await service.import_members(session, scope.club, await file.read(), options)
+    content = await read_upload_content(file)
+    return await service.import_members(session, scope.club, content, options)
 
 
 def register_import_error_handler(app: FastAPI) -> None:
