@@ -3,6 +3,7 @@ import {ScrollView, View} from 'react-native';
 import {joinClasses} from '../theme/joinClasses';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {useScrollToSelection} from './useScrollToSelection';
 
 export interface SingleChoiceProps<Value> {
   options: readonly {value: Value; label: string}[];
@@ -19,12 +20,15 @@ export function ChipRow<Value extends string | null>({
   onChange,
   accessibilityLabel,
 }: SingleChoiceProps<Value>) {
+  const {scrollViewRef, scrollToSelection} = useScrollToSelection();
+
   return (
     <View
       role="radiogroup"
       aria-label={accessibilityLabel}
       className="-mt-1 mb-2.5">
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="gap-2 px-5">
@@ -36,6 +40,7 @@ export function ChipRow<Value extends string | null>({
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
+              onLayout={isSelected ? scrollToSelection : undefined}
               className="min-h-11 justify-center">
               <View
                 className={joinClasses(

@@ -9,6 +9,8 @@ import {useAnnouncement} from './useAnnouncement';
 
 interface ResultLayoutProps extends StatusMessageProps {
   tone: Tone;
+  /** Centred below the message. */
+  badge?: ReactNode;
   /** Buttons, at the bottom of the screen. */
   actions: ReactNode;
   /** Details, usually a ListGroup of DetailRow. */
@@ -17,6 +19,7 @@ interface ResultLayoutProps extends StatusMessageProps {
 
 /** A whole screen that reports an outcome and glows in its colour. */
 export function ResultLayout({
+  badge,
   actions,
   children,
   ...messageProps
@@ -26,8 +29,9 @@ export function ResultLayout({
   return (
     <Screen glowTone={messageProps.tone}>
       <ScrollContainer>
-        <View className="pb-5 pt-12">
+        <View className="gap-3 pb-5 pt-12">
           <StatusMessage {...messageProps} />
+          {badge ? <View className="items-center">{badge}</View> : null}
         </View>
         {children}
         <View className="grow justify-end gap-2 pt-2">{actions}</View>

@@ -13,4 +13,22 @@ export const components: Translation<typeof english> = {
   loading: 'Wird geladen',
   retry: 'Neu laden',
   showPassword: 'Passwort anzeigen',
+  restriction: {
+    pending: {
+      title: 'Fast geschafft',
+      message:
+        'Dein Antrag liegt beim Vorstand. Sobald er entschieden hat, bekommst du eine E-Mail.',
+      action: 'Vereinsnews lesen',
+    },
+    suspended: {
+      title: 'Mitgliedschaft ruht',
+      message: 'Bei Fragen schreib an {{email}}.',
+      action: 'Mitgliedschaft ansehen',
+    },
+    ended: {
+      title: 'Mitgliedschaft beendet',
+      message: 'Du kannst jederzeit einen neuen Antrag stellen.',
+      action: 'Neuen Antrag stellen',
+    },
+  },
 };

@@ -10,4 +10,22 @@ export const components = {
   loading: 'Loading',
   retry: 'Retry',
   showPassword: 'Show password',
+  restriction: {
+    pending: {
+      title: 'Almost there',
+      message:
+        'Your application is with the board, and we’ll e-mail you when they decide.',
+      action: 'Read club news',
+    },
+    suspended: {
+      title: 'Membership suspended',
+      message: 'To find out more, write to {{email}}.',
+      action: 'View membership',
+    },
+    ended: {
+      title: 'Membership ended',
+      message: 'You’re welcome to apply again.',
+      action: 'Apply again',
+    },
+  },
 };

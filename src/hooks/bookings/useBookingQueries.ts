@@ -1,0 +1,100 @@
+import {
+  infiniteQueryOptions,
+  queryOptions,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+} from '@tanstack/react-query';
+
+import {
+  type Booking,
+  type BookingPeriod,
+  getBooking,
+  getRebookingSuggestion,
+  listBookablePersons,
+  listBookings,
+} from '../../services/bookings';
+import {type ClubScope, useClubScope} from '../session/useClubScope';
+import {getBookingRefetchDelay} from './refetchDelay';
+
+const BOOKING_PERIODS: BookingPeriod[] = ['upcoming', 'past'];
+
+function createBookingListQuery(
+  {clubId, createQueryKey}: ClubScope,
+  period: BookingPeriod,
+) {
+  return infiniteQueryOptions({
+    queryKey: createQueryKey('bookings', 'list', period),
+    queryFn: ({pageParam}) =>
+      listBookings(clubId, period, pageParam || undefined),
+    initialPageParam: '',
+    getNextPageParam: page => page.next_cursor,
+  });
+}
+
+function flattenPages(
+  data: InfiniteData<{items: Booking[]}> | undefined,
+): Booking[] {
+  return data?.pages.flatMap(page => page.items) ?? [];
+}
+
+export function useBookingListQuery(period: BookingPeriod) {
+  return useInfiniteQuery({
+    ...createBookingListQuery(useClubScope(), period),
+    select: flattenPages,
+    refetchInterval: query =>
+      getBookingRefetchDelay(flattenPages(query.state.data)),
+  });
+}
+
+export function createBookingQuery(
+  {clubId, createQueryKey}: ClubScope,
+  bookingId: string,
+) {
+  return queryOptions({
+    queryKey: createQueryKey('bookings', 'detail', bookingId),
+    queryFn: () => getBooking(clubId, bookingId),
+  });
+}
+
+/** Starts from the lists' copy, so that a listed booking opens at once and offline. */
+export function useBookingQuery(bookingId: string) {
+  const scope = useClubScope();
+  const queryClient = useQueryClient();
+
+  const findListedBooking = () =>
+    BOOKING_PERIODS.map(period => createBookingListQuery(scope, period))
+      .flatMap(({queryKey}) => flattenPages(queryClient.getQueryData(queryKey)))
+      .find(booking => booking.id === bookingId);
+
+  return useQuery({
+    ...createBookingQuery(scope, bookingId),
+    initialData: findListedBooking,
+    initialDataUpdatedAt: 0,
+    refetchInterval: ({state}) =>
+      state.data ? getBookingRefetchDelay([state.data]) : false,
+  });
+}
+
+export function useBookablePersonsQuery() {
+  const {clubId, createQueryKey} = useClubScope();
+
+  return useQuery({
+    queryKey: createQueryKey('bookings', 'persons'),
+    queryFn: () => listBookablePersons(clubId),
+    // A count drops without any update when one of the bookings starts.
+    refetchOnMount: 'always',
+  });
+}
+
+/** `data` is null if no slot with the booking's weekday and time is free. */
+export function useRebookingSuggestionQuery(bookingId: string) {
+  const {clubId, createQueryKey} = useClubScope();
+
+  return useQuery({
+    queryKey: createQueryKey('bookings', 'rebooking', bookingId),
+    queryFn: () => getRebookingSuggestion(clubId, bookingId),
+    meta: {isPersisted: false},
+  });
+}
