@@ -7,7 +7,7 @@ from pennant.clubs.models import Club
 from pennant.clubs.schemas import ClubSummary
 from pennant.family.applications import lock_account
 from pennant.members.family import lock_members
-from pennant.members.models import Membership, Person
+from pennant.members.models import Membership, MembershipStatus, Person
 from pennant.notifications.schemas import LiveTopic
 from pennant.notifications.updates import publish_user_update
 
@@ -25,7 +25,9 @@ async def update_profile(
     return UserResponse.model_validate(user)
 
 
-async def list_own_clubs(session: AsyncSession, user_id: str) -> list[OwnClubResponse]:
+async def list_club_memberships(
+    session: AsyncSession, user_id: str
+) -> list[tuple[Club, MembershipStatus]]:
     rows = await session.execute(
         select(Club, Membership.status)
         .join(Membership, Membership.club_id == Club.id)
@@ -33,7 +35,11 @@ async def list_own_clubs(session: AsyncSession, user_id: str) -> list[OwnClubRes
         .where(Person.user_id == user_id)
         .order_by(Club.search_text, Club.id)
     )
+    return [(club, status) for club, status in rows]
+
+
+async def list_own_clubs(session: AsyncSession, user_id: str) -> list[OwnClubResponse]:
     return [
         OwnClubResponse(**ClubSummary.model_validate(club).model_dump(), membership_status=status)
-        for club, status in rows
+        for club, status in await list_club_memberships(session, user_id)
     ]

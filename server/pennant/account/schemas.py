@@ -1,9 +1,12 @@
+from uuid import UUID
+
 from pydantic import field_validator
 
 from pennant.auth.schemas import AddressLine, DateOfBirth, PersonName, PhoneNumber, Postcode
 from pennant.clubs.schemas import ClubSummary
 from pennant.core.localization import Locale
 from pennant.core.schemas import RequestModel
+from pennant.family.schemas import EndingPreview
 from pennant.members.models import MembershipStatus
 
 
@@ -29,3 +32,12 @@ class ProfileUpdateRequest(RequestModel):
 
 class OwnClubResponse(ClubSummary):
     membership_status: MembershipStatus
+
+
+class ClubDeletionPreview(EndingPreview):
+    club_id: UUID
+    club_name: str
+    currency: str
+    member_names: list[str]
+    """The persons whose membership ends."""
+    is_last_admin: bool

@@ -71,7 +71,6 @@ async def request_termination(
     if member.membership.ends_on is not None:
         return
 
-    # A period that has begun is owed, whether or not the billing job has reached it yet.
     await update_billing(session, family)
     today = scope.club.get_current_date()
     ends_on = member.membership.ends_on = member.membership.get_earliest_end_date(today)

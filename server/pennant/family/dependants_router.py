@@ -8,6 +8,7 @@ from pennant.family import dependants, invitations, removal
 from pennant.family.schemas import (
     DependantRequest,
     DependantResponse,
+    EndingPreview,
     InvitationRequest,
 )
 from pennant.members.scope import ActiveMember, AnyMember
@@ -36,6 +37,13 @@ async def update_dependant(
     session: DatabaseSession, scope: AnyMember, person_id: UUID, request: DependantRequest
 ) -> DependantResponse:
     return await dependants.update_dependant(session, scope, person_id, request)
+
+
+@router.get("/{person_id}/removal-preview")
+async def preview_dependant_removal(
+    session: DatabaseSession, scope: AnyMember, person_id: UUID
+) -> EndingPreview:
+    return await removal.preview_removal(session, scope, person_id)
 
 
 @router.delete("/{person_id}", status_code=status.HTTP_204_NO_CONTENT)

@@ -20,7 +20,7 @@ from pennant.family.applications import lock_account
 from pennant.family.messages import INVITATION, INVITATION_ACCEPTED
 from pennant.family.models import Invitation
 from pennant.family.notifications import publish_family_update, render_message
-from pennant.family.plans import end_family_cover
+from pennant.family.plans import end_family_cover, update_billing
 from pennant.family.transfer import transfer_person
 from pennant.integrations.mail import Email, MailDeliveryError
 from pennant.members.family import Family, Member, lock_family, lock_family_of_member
@@ -157,6 +157,7 @@ async def accept_invitation(
 
     # Only this address received the code.
     user.email_verified_at = user.email_verified_at or get_current_time()
+    await update_billing(session, family)
     await end_family_cover(session, dependant)
     await transfer_person(session, scope.club, dependant.person, user)
     text = render_message(INVITATION_ACCEPTED, family, dependant)

@@ -9,7 +9,7 @@ from pennant.auth.models import User
 from pennant.clubs.models import Club
 from pennant.core.clock import get_current_time
 from pennant.core.context import AppContext
-from pennant.family.ending import end_membership_for_club
+from pennant.family.ending import end_membership_as_club
 from pennant.family.messages import MEMBERSHIP_ENDED
 from pennant.family.notifications import publish_family_update
 from pennant.family.plans import update_billing
@@ -51,7 +51,7 @@ async def apply_family_changes(session: AsyncSession, club_id: UUID, user_id: st
     for member in family.members:
         ends_on = member.membership.ends_on
         if not member.has_ended and ends_on is not None and ends_on < today:
-            await end_membership_for_club(session, family, member, MEMBERSHIP_ENDED)
+            await end_membership_as_club(session, family, member, MEMBERSHIP_ENDED)
     await update_billing(session, family)
     publish_family_update(session, family)
 

@@ -118,7 +118,7 @@ INVITATION = MessageTemplate(
         "{manager} invites you to manage the membership of {name} at {club} yourself.\n\n"
         "1. Open the Pennant app and choose {club}.\n"
         "2. Sign in or register with this e-mail address.\n"
-        "3. Tap “I have an invitation” and enter this code:\n\n{code}\n\n"
+        "3. Tap “I have an invitation code” and enter this code:\n\n{code}\n\n"
         "It is valid until {expires_at}. Your membership number and bookings stay yours.",
     ),
     de=MessageText(
@@ -126,7 +126,7 @@ INVITATION = MessageTemplate(
         "{manager} lädt dich ein, die Mitgliedschaft von {name} bei {club} selbst zu verwalten.\n\n"
         "1. Öffne die Pennant-App und wähle {club}.\n"
         "2. Melde dich mit dieser E-Mail-Adresse an oder registriere dich damit.\n"
-        "3. Tippe auf „Ich habe eine Einladung“ und gib diesen Code ein:\n\n{code}\n\n"
+        "3. Tippe auf „Ich habe einen Einladungscode“ und gib diesen Code ein:\n\n{code}\n\n"
         "Er gilt bis {expires_at}. Deine Mitgliedsnummer und deine Buchungen bleiben erhalten.",
     ),
 )

@@ -94,6 +94,12 @@ async def update_family_cover(
 
 
 async def update_billing(session: AsyncSession, family: Family) -> None:
-    """Do at once for this family what the scheduled jobs would do today."""
+    """Do at once for this family what the jobs would do today.
+
+    Call it before a change that stops or reprices billing: a period that has begun is owed at the
+    old price, whether or not a job has reached it yet.
+    """
+    # The first call bills the dependants' periods that began before their manager's change.
+    await generate_dues(session, family.membership_ids)
     await apply_scheduled_plans(session, family)
     await generate_dues(session, family.membership_ids)

@@ -3,6 +3,7 @@ from typing import Literal
 from uuid import UUID
 
 from pennant.auth.schemas import Code, DateOfBirth, PersonName
+from pennant.bookings.schemas import CancellationPreview
 from pennant.core.schemas import EmailAddress, RequestModel, ResponseModel
 from pennant.members.schemas import MembershipResponse, SectionIds
 
@@ -50,10 +51,7 @@ class DependantResponse(ResponseModel):
 class EndingPreview(ResponseModel):
     """What a member gives up by removing a dependant or deleting the account."""
 
-    booking_count: int
-    refunded_cents: int
-    forfeited_cents: int
-    """Paid for bookings whose cancellation cutoff has passed."""
+    bookings: list[CancellationPreview]
     registration_count: int
     """Includes waitlist entries."""
     unpaid_cents: int

@@ -3,7 +3,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pennant.auth.models import User
 from pennant.clubs.models import Club
 from pennant.core.errors import ConflictError
-from pennant.family.ending import end_membership
+from pennant.family.ending import end_membership_as_member
 from pennant.family.notifications import publish_family_update
 from pennant.members.family import lock_family_if_exists
 from pennant.members.models import Person
@@ -16,7 +16,7 @@ async def transfer_person(session: AsyncSession, club: Club, person: Person, use
             raise ConflictError(
                 "membership_exists", f"the user already has a membership in club_id={club.id}"
             )
-        await end_membership(session, family, family.manager)
+        await end_membership_as_member(session, family, family.manager)
         family.manager.person.anonymize()
         publish_family_update(session, family)
         # The unique (user_id, club_id) pair must be free before `person` takes it.

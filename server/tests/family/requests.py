@@ -1,5 +1,7 @@
 """The membership requests that several test modules send."""
 
+import re
+
 MIA = {
     "first_name": "Mia",
     "last_name": "Keller",
@@ -70,3 +72,19 @@ async def reject_application(client, admin, member):
 
 def get_error(response):
     return response.status_code, response.json()["code"]
+
+
+async def send_invitation(client, manager, dependant, email):
+    path = f"/dependants/{dependant.person.id}/invitation"
+    return await send_request(client, manager, "PUT", path, {"email": email})
+
+
+async def invite_dependant(client, mailer, manager, dependant, email):
+    """Send an invitation and return the code from its e-mail."""
+    await send_invitation(client, manager, dependant, email)
+    return re.search(r"^\d{6}$", mailer.list_emails(email)[0].body, re.MULTILINE).group()
+
+
+async def accept_invitation(client, invitee, club, code):
+    url = f"/clubs/{club.id}/invitation/accept"
+    return await client.post(url, json={"code": code}, headers=invitee.auth_headers)

@@ -9,7 +9,7 @@ from pennant.auth.models import User
 from pennant.clubs.models import Club
 from pennant.core.errors import ConflictError
 from pennant.core.search import list_spellings
-from pennant.family.ending import end_membership_for_club
+from pennant.family.ending import end_membership_as_club
 from pennant.family.messages import APPLICATION_APPROVED, APPLICATION_REJECTED
 from pennant.family.notifications import notify_manager, publish_family_update
 from pennant.family.plans import get_assignable_plan, inherit_validity, update_billing
@@ -110,5 +110,5 @@ async def reject_application(
 ) -> MemberResponse:
     family, member = await lock_family_of_member(session, club, membership_id)
     member.require_status(MembershipStatus.PENDING)
-    await end_membership_for_club(session, family, member, APPLICATION_REJECTED)
+    await end_membership_as_club(session, family, member, APPLICATION_REJECTED)
     return await get_member(session, club, membership_id)

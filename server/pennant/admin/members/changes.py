@@ -14,7 +14,7 @@ from pennant.family.messages import CHANGE_APPROVED, CHANGE_REJECTED
 from pennant.family.notifications import format_section_names, notify_manager, publish_family_update
 from pennant.family.plans import get_assignable_plan, schedule_plan, update_billing
 from pennant.members.family import Family, Member, lock_family_of_member, lock_member_list
-from pennant.members.models import ChangeRequest, MembershipStatus
+from pennant.members.models import ChangeRequest, Membership, MembershipStatus
 from pennant.members.service import (
     delete_change_request,
     get_section_ids,
@@ -31,7 +31,6 @@ async def change_plan_and_sections(
     section_ids: Collection[UUID],
 ) -> None:
     sections = await get_sections(session, family.club.id, section_ids)
-    # A period that has begun keeps its price, whether or not the billing job has reached it yet.
     await update_billing(session, family)
     plan = await get_assignable_plan(session, family, member, plan_id)
     schedule_plan(member, plan)
@@ -65,10 +64,11 @@ async def update_member(
     return await get_member(session, club, membership_id)
 
 
-async def get_change_request(session: AsyncSession, request_id: UUID) -> ChangeRequest:
+async def get_change_request(session: AsyncSession, club: Club, request_id: UUID) -> ChangeRequest:
     change_request = await session.scalar(
         select(ChangeRequest)
-        .where(ChangeRequest.id == request_id)
+        .join(Membership)
+        .where(ChangeRequest.id == request_id, Membership.club_id == club.id)
         .options(selectinload(ChangeRequest.sections))
     )
     if change_request is None:
@@ -81,10 +81,10 @@ async def get_change_request(session: AsyncSession, request_id: UUID) -> ChangeR
 async def claim_change_request(
     session: AsyncSession, club: Club, request_id: UUID
 ) -> tuple[Family, Member, ChangeRequest]:
-    change_request = await get_change_request(session, request_id)
+    change_request = await get_change_request(session, club, request_id)
     family, member = await lock_family_of_member(session, club, change_request.membership_id)
     # The member may have withdrawn or replaced the request before the lock was granted.
-    change_request = await get_change_request(session, request_id)
+    change_request = await get_change_request(session, club, request_id)
     await delete_change_request(session, member.membership)
     publish_family_update(session, family)
     return family, member, change_request

@@ -6,7 +6,7 @@ from pennant.admin.members.roles import protect_last_admin
 from pennant.admin.members.schemas import MemberResponse
 from pennant.admin.members.search import get_member
 from pennant.clubs.models import Club
-from pennant.family.ending import end_membership_for_club
+from pennant.family.ending import end_membership_as_club
 from pennant.family.messages import MEMBERSHIP_ENDED, MEMBERSHIP_REINSTATED, MEMBERSHIP_SUSPENDED
 from pennant.family.notifications import notify_manager, publish_family_update
 from pennant.family.plans import update_billing
@@ -22,7 +22,6 @@ async def suspend_membership(
     member.require_status(MembershipStatus.ACTIVE)
     await protect_last_admin(session, member)
 
-    # A period that began while the membership was active is owed.
     await update_billing(session, family)
     member.membership.status = MembershipStatus.SUSPENDED
     await notify_manager(session, family, member, MEMBERSHIP_SUSPENDED)
@@ -52,5 +51,5 @@ async def end_membership(session: AsyncSession, club: Club, membership_id: UUID)
     await protect_last_admin(session, member)
 
     await update_billing(session, family)
-    await end_membership_for_club(session, family, member, MEMBERSHIP_ENDED)
+    await end_membership_as_club(session, family, member, MEMBERSHIP_ENDED)
     return await get_member(session, club, membership_id)
