@@ -2,6 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from fastapi import UploadFile
+from pydantic import field_validator
 
 from pennant.clubs.publications import PublicationRequest
 from pennant.core.schemas import ResponseModel
@@ -18,6 +19,12 @@ class DocumentCreateRequest(PublicationRequest):
     is_public: bool = False
     """Shows the document to every section, and to pending and suspended members."""
     file: UploadFile
+
+    @field_validator("section_id", mode="before")
+    @classmethod
+    def convert_empty_string(cls, value: object) -> object:
+        # A form has no null; an unfilled field arrives as an empty string.
+        return value or None
 
 
 class DocumentResponse(ResponseModel):
