@@ -1,0 +1,53 @@
+import {useQuery} from '@tanstack/react-query';
+
+import {useAdapters} from '../../adapters/AdaptersContext';
+import type {StoredFile} from '../../adapters/FileStore';
+import {
+  type ClubDocument,
+  describeDocumentFile,
+  listDocuments,
+} from '../../services/documents';
+import {useIsFileStored, useStoredFile} from '../files/useStoredFile';
+import {useClubScope} from '../session/useClubScope';
+
+export function useDocuments() {
+  const {clubId, createQueryKey} = useClubScope();
+
+  return useQuery({
+    queryKey: createQueryKey('documents'),
+    queryFn: () => listDocuments(clubId),
+  });
+}
+
+/** Downloads the document's current version unless it is stored. */
+export function useDocumentFile(clubDocument: ClubDocument) {
+  return useStoredFile(describeDocumentFile(clubDocument));
+}
+
+/** Downloads only when `startDownload` is called. */
+export function useDocumentDownload(clubDocument: ClubDocument) {
+  const remoteFile = describeDocumentFile(clubDocument);
+  const isStored = useIsFileStored(remoteFile);
+  const {refetch, isFetching, progress} = useStoredFile(remoteFile, {
+    enabled: false,
+  });
+
+  return {
+    startDownload: refetch,
+    isDownloading: isFetching,
+    isStored,
+    progress,
+  };
+}
+
+export function useFileText(file: StoredFile) {
+  const {fileStore} = useAdapters();
+  const {createQueryKey} = useClubScope();
+
+  return useQuery({
+    queryKey: createQueryKey('documents', 'text', file.uri),
+    queryFn: () => fileStore.readTextFile(file),
+    gcTime: 0,
+    meta: {isPersisted: false},
+  });
+}

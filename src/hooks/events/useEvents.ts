@@ -1,0 +1,56 @@
+import {
+  type InfiniteData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+
+import {
+  type ClubEvent,
+  getEvent,
+  listUpcomingEvents,
+} from '../../services/events';
+import {useClubScope} from '../session/useClubScope';
+
+export function useUpcomingEvents() {
+  const {clubId, createQueryKey} = useClubScope();
+
+  return useInfiniteQuery({
+    queryKey: createQueryKey('events', 'upcoming'),
+    queryFn: ({pageParam}: {pageParam: string | null}) =>
+      listUpcomingEvents(clubId, pageParam),
+    initialPageParam: null,
+    getNextPageParam: page => page.next_cursor,
+    select: list => list.pages.flatMap(page => page.items),
+  });
+}
+
+/** Starts from the stored list or calendar, so an event seen there opens offline. */
+export function useEvent(eventId: string) {
+  const {clubId, createQueryKey} = useClubScope();
+  const queryClient = useQueryClient();
+
+  function findCachedEvent(): ClubEvent | undefined {
+    const upcomingEvents = queryClient
+      .getQueryData<InfiniteData<{items: ClubEvent[]}>>(
+        createQueryKey('events', 'upcoming'),
+      )
+      ?.pages.flatMap(page => page.items);
+    const monthEvents = queryClient
+      .getQueriesData<ClubEvent[]>({
+        queryKey: createQueryKey('events', 'month'),
+      })
+      .flatMap(([, events]) => events ?? []);
+    return [...(upcomingEvents ?? []), ...monthEvents].find(
+      event => event.id === eventId,
+    );
+  }
+
+  return useQuery({
+    queryKey: createQueryKey('events', 'detail', eventId),
+    queryFn: () => getEvent(clubId, eventId),
+    initialData: findCachedEvent,
+    initialDataUpdatedAt: 0,
+    gcTime: 0,
+  });
+}

@@ -1,0 +1,48 @@
+import {
+  type InfiniteData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+
+import {
+  getPost,
+  listPosts,
+  type PostPage,
+  type SectionFilter,
+} from '../../services/news';
+import {useClubScope} from '../session/useClubScope';
+
+export function useNewsFeed(section: SectionFilter) {
+  const {clubId, createQueryKey} = useClubScope();
+
+  return useInfiniteQuery({
+    queryKey: createQueryKey('news', 'feed', section),
+    queryFn: ({pageParam}: {pageParam: string | null}) =>
+      listPosts(clubId, section, pageParam),
+    initialPageParam: null,
+    getNextPageParam: page => page.next_cursor,
+    select: feed => feed.pages.flatMap(page => page.items),
+  });
+}
+
+/** Starts from the stored feed, so a post seen there opens offline. */
+export function usePost(postId: string) {
+  const {clubId, createQueryKey} = useClubScope();
+  const queryClient = useQueryClient();
+
+  return useQuery({
+    queryKey: createQueryKey('news', 'post', postId),
+    queryFn: () => getPost(clubId, postId),
+    initialData: () =>
+      queryClient
+        .getQueriesData<InfiniteData<PostPage>>({
+          queryKey: createQueryKey('news', 'feed'),
+        })
+        .flatMap(([, feed]) => feed?.pages ?? [])
+        .flatMap(page => page.items)
+        .find(post => post.id === postId),
+    initialDataUpdatedAt: 0,
+    gcTime: 0,
+  });
+}

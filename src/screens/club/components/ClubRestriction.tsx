@@ -1,0 +1,14 @@
+import {useTranslation} from 'react-i18next';
+
+import {ScrollContainer} from '../../../components/ScrollContainer';
+import {MembershipRestriction} from '../../membership/MembershipRestriction';
+
+export function ClubRestriction() {
+  const {t} = useTranslation();
+
+  return (
+    <ScrollContainer>
+      <MembershipRestriction requirement={t('club.needsMembership.club')} />
+    </ScrollContainer>
+  );
+}

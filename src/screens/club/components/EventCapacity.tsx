@@ -1,0 +1,36 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {ProgressBar} from '../../../components/ProgressBar';
+import {Text} from '../../../components/Text';
+import type {ClubEvent} from '../../../services/events';
+
+export function EventCapacity({event}: {event: ClubEvent}) {
+  const {t} = useTranslation();
+  const {capacity, registration_count: count} = event;
+
+  function formatRemainingCapacity(): string {
+    if (event.remaining_capacity === null) {
+      return t('club.events.unlimited', {count});
+    }
+    return event.remaining_capacity === 0
+      ? t('club.events.full')
+      : t('club.events.remaining', {count: event.remaining_capacity});
+  }
+
+  return (
+    <View className="min-w-24 grow gap-1.5">
+      <Text variant="caption" weight="medium" tone="secondary">
+        {event.is_registration_open
+          ? formatRemainingCapacity()
+          : t('club.events.closed')}
+      </Text>
+      {capacity !== null && (
+        <ProgressBar
+          progress={count / capacity}
+          label={t('club.events.occupancy', {count, capacity})}
+        />
+      )}
+    </View>
+  );
+}
