@@ -13,6 +13,10 @@ export function createServer(): InMemoryServer {
   server.setResponse('get', '/clubs', {items: [createClub()]});
   server.setResponse('get', '/clubs/{club_id}', createClub());
   server.setResponse('get', '/clubs/{club_id}/membership', createMembership());
+  server.setResponse('get', '/clubs/{club_id}/payments', {
+    items: [],
+    next_cursor: null,
+  });
   server.setResponse('get', '/me', createUser());
   server.setResponse('get', '/me/reminders', {items: []});
   server.setResponse('post', '/auth/refresh', NEW_TOKENS);

@@ -1,5 +1,7 @@
 import type {Locator, Page} from '@playwright/test';
 
+import {sendRequest} from './devApi';
+
 export const TEST_CARDS = {
   succeeding: '4242 4242 4242 4242',
   declined: '4000 0000 0000 0002',
@@ -39,4 +41,20 @@ export async function openFees(page: Page): Promise<void> {
   await page.getByRole('tab', {name: 'Profile'}).click();
   await page.getByRole('button', {name: 'Fees and receipts'}).click();
   await page.getByText('Outstanding', {exact: true}).waitFor();
+}
+
+/** On the fees screen, starts paying the sample member's open due. */
+export async function startDuePayment(page: Page): Promise<void> {
+  await page.getByRole('button', {name: 'Pay, €120.00'}).click();
+}
+
+export function setProviderBehavior(
+  clubId: string,
+  behavior: 'normal' | 'slow' | 'refusing',
+): Promise<void> {
+  return sendRequest({
+    method: 'put',
+    url: `/dev/clubs/${clubId}/payment-provider`,
+    data: {behavior},
+  });
 }

@@ -1,5 +1,5 @@
 import {api} from './api';
-import {ApiError} from './ApiError';
+import {getErrorCode} from './ApiError';
 import type {RequestOptions, ResponseBody} from './apiTypes';
 
 export type CurrentUser = ResponseBody<'get', '/me'>;
@@ -29,7 +29,7 @@ export async function getOwnMembership(
       path: {club_id: clubId},
     });
   } catch (error) {
-    if (error instanceof ApiError && error.status === 404) {
+    if (getErrorCode(error) === 'membership_not_found') {
       return null;
     }
     throw error;

@@ -1,0 +1,14 @@
+import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+
+/** Waits until the button exists and is enabled. */
+export async function pressButton(name: string | RegExp): Promise<void> {
+  await userEvent.press(
+    await screen.findByRole('button', {name, disabled: false}),
+  );
+}
+
+/** Waits until the field exists, and replaces its text. */
+export async function fillField(label: string, text: string): Promise<void> {
+  // userEvent would also blur the field, which fails if the text closes the screen.
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}

@@ -1,0 +1,75 @@
+import {captureScreen} from '../support/captureScreen';
+import {test} from '../support/fixtures';
+import {
+  closePaymentSheet,
+  failPayment,
+  getPaymentSheet,
+  openFees,
+  payWithTestMethod,
+  PENDING_IBAN,
+  setProviderBehavior,
+  startDuePayment,
+  TEST_CARDS,
+} from '../support/paymentSteps';
+
+test('card payment', async ({memberPage: page}) => {
+  await openFees(page);
+  await captureScreen(page, 'payments-fees');
+
+  await startDuePayment(page);
+  await getPaymentSheet(page).waitFor();
+  await captureScreen(page, 'payments-sheet');
+
+  await closePaymentSheet(page);
+  await page.getByRole('button', {name: 'Pay now'}).waitFor();
+  await captureScreen(page, 'payments-result-cancelled');
+
+  await page.getByRole('button', {name: 'Pay now'}).click();
+  await payWithTestMethod(page, TEST_CARDS.succeeding);
+  await page.getByText('Paid. Thank you!').waitFor();
+  await captureScreen(page, 'payments-result-paid');
+
+  await page.getByRole('button', {name: 'View receipt'}).click();
+  await page.getByTestId('pdf-page').waitFor();
+  await captureScreen(page, 'payments-receipt');
+
+  await page.getByRole('button', {name: 'Back'}).click();
+  await page.getByRole('button', {name: 'Done'}).click();
+  await captureScreen(page, 'payments-fees-paid');
+});
+
+test('failed payment', async ({memberPage: page, club}) => {
+  await openFees(page);
+  await startDuePayment(page);
+  await failPayment(page);
+  await page.getByText('Your card was declined. Try again').waitFor();
+  await captureScreen(page, 'payments-result-failed');
+
+  await page.getByRole('button', {name: 'Later'}).click();
+  await captureScreen(page, 'payments-fees-failed');
+
+  await setProviderBehavior(club.club_id, 'refusing');
+  await page.getByRole('button', {name: 'Try again'}).click();
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'payments-fees-provider-error');
+});
+
+test('direct debit', async ({memberPage: page}) => {
+  await openFees(page);
+  await startDuePayment(page);
+  await payWithTestMethod(page, PENDING_IBAN);
+  await page.getByText('Direct debit submitted').waitFor();
+  await captureScreen(page, 'payments-result-debit');
+
+  await page.getByRole('button', {name: 'Done'}).click();
+  await captureScreen(page, 'payments-fees-debit');
+});
+
+test('fees that cannot be paid', async ({club, openApp}) => {
+  const page = await openApp(club.accounts.suspended);
+  await openFees(page);
+  await captureScreen(page, 'payments-fees-suspended');
+
+  await page.context().setOffline(true);
+  await captureScreen(page, 'payments-fees-offline');
+});
