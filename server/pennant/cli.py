@@ -7,7 +7,6 @@ from typing import Annotated
 from uuid import UUID
 
 import typer
-import uvicorn
 from alembic.util import CommandError
 from rich.console import Console
 from rich.progress import Progress
@@ -30,18 +29,11 @@ from pennant.clubs.models import Club
 from pennant.clubs.service import get_club
 from pennant.core.body_limits import MAX_UPLOAD_BYTES
 from pennant.core.localization import Locale
-from pennant.core.logs import LOG_CONFIG
 from pennant.core.migration import migrate_database
 from pennant.core.settings import DatabaseSettings, Settings
 from pennant.integrations.mail import SmtpSettings
 from pennant.main import StripeSettings
-from pennant.notifications.websocket import MAX_SOCKET_MESSAGE_BYTES
-
-# Longer than the 60 s for which common reverse proxies keep an idle connection.
-KEEP_ALIVE_TIMEOUT_SECONDS = 75
-SHUTDOWN_TIMEOUT_SECONDS = 20
-# A worker answers no health check while it imports its modules.
-WORKER_HEALTH_CHECK_TIMEOUT_SECONDS = 60
+from pennant.serving import DEFAULT_TRUSTED_PROXIES, run_uvicorn
 
 cli = typer.Typer(
     help="Runs a Pennant server and sets up its clubs. Settings are environment variables.",
@@ -74,7 +66,7 @@ def serve_api(
     trusted_proxies: Annotated[
         str,
         typer.Option(help="Comma-separated addresses or networks whose X-Forwarded-* is trusted."),
-    ] = "127.0.0.1",
+    ] = DEFAULT_TRUSTED_PROXIES,
 ) -> None:
     """Serve the API and run the background jobs."""
     require_settings(Settings, SmtpSettings, StripeSettings)
@@ -86,23 +78,7 @@ def serve_api(
     except OSError as error:
         exit_with_error(f"cannot write to FILE_DIRECTORY: {error}")
     typer.echo(f"Starting Pennant on http://{host}:{port}")
-    uvicorn.run(
-        "pennant.main:create_production_app",
-        factory=True,
-        host=host,
-        port=port,
-        workers=workers,
-        forwarded_allow_ips=trusted_proxies,
-        log_config=LOG_CONFIG,
-        access_log=False,
-        server_header=False,
-        ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
-        # Compression would cost more memory per socket than its short messages save.
-        ws_per_message_deflate=False,
-        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
-        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
-        timeout_worker_healthcheck=WORKER_HEALTH_CHECK_TIMEOUT_SECONDS,
-    )
+    run_uvicorn("pennant.main:create_production_app", host, port, workers, trusted_proxies)
 
 
 @cli.command()

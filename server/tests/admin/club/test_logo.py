@@ -2,11 +2,11 @@ import io
 
 from PIL import Image
 
+from tests.sample_files import encode_image, list_stored_keys
+
 
 def build_png(side):
-    output = io.BytesIO()
-    Image.new("RGBA", (side, side)).save(output, "PNG")
-    return output.getvalue()
+    return encode_image(Image.new("RGBA", (side, side)), "PNG")
 
 
 async def upload_logo(client, admin, content):
@@ -42,4 +42,4 @@ async def test_replacing_and_deleting_leave_no_file(client, factory, context):
     response = await client.delete(f"/clubs/{admin.club_id}/admin/logo", headers=admin.auth_headers)
 
     assert response.json()["logo_url"] is None
-    assert list(context.settings.file_directory.iterdir()) == []
+    assert list_stored_keys(context) == []
