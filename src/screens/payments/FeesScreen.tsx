@@ -3,14 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {EmptyState} from '../../components/EmptyState';
-import {ErrorState} from '../../components/ErrorState';
 import {BackHeader, SectionLabel} from '../../components/Header';
+import {QueryFallback} from '../../components/QueryFallback';
 import {Screen} from '../../components/Screen';
-import {ScrollContainer} from '../../components/ScrollContainer';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {Skeleton, SkeletonBlock, SkeletonCard} from '../../components/Skeleton';
 import {VirtualList} from '../../components/VirtualList';
-import {useErrorMessage} from '../../hooks/app/useErrorMessage';
 import {
   useBookingPaymentsQuery,
   useDuesQuery,
@@ -33,24 +31,12 @@ function FeesSkeleton() {
 
 function FeeList() {
   const {t} = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const duesQuery = useDuesQuery();
   const paymentsQuery = useBookingPaymentsQuery();
   const [selectedKind, setSelectedKind] = useState<HistoryKind>('dues');
 
   if (duesQuery.data === undefined) {
-    return (
-      <ScrollContainer>
-        {duesQuery.error ? (
-          <ErrorState
-            message={getErrorMessage(duesQuery.error)}
-            onRetry={duesQuery.refetch}
-          />
-        ) : (
-          <FeesSkeleton />
-        )}
-      </ScrollContainer>
-    );
+    return <QueryFallback query={duesQuery} skeleton={<FeesSkeleton />} />;
   }
 
   const [firstPage] = duesQuery.data.pages;

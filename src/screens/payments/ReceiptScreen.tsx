@@ -5,50 +5,34 @@ import {View} from 'react-native';
 import {useAdapters} from '../../adapters/AdaptersContext';
 import type {StoredFile} from '../../adapters/FileStore';
 import {Button} from '../../components/Button';
-import {ErrorState} from '../../components/ErrorState';
 import {BackHeader} from '../../components/Header';
 import {Notice} from '../../components/Notice';
+import {QueryFallback} from '../../components/QueryFallback';
 import {Screen} from '../../components/Screen';
-import {ScreenFooter, ScrollContainer} from '../../components/ScrollContainer';
+import {ScreenFooter} from '../../components/ScrollContainer';
 import {Skeleton, SkeletonBlock} from '../../components/Skeleton';
 import {showToast} from '../../components/Toast';
-import {useErrorMessage} from '../../hooks/app/useErrorMessage';
 import {usePaymentQuery} from '../../hooks/payments/usePaymentQueries';
 import {useReceiptFile} from '../../hooks/payments/useReceiptFile';
 import type {RootScreenProps} from '../../navigation/types';
 import type {Payment} from '../../services/payments';
 import {PaymentAdjustmentNotice} from './components/PaymentAdjustmentNotice';
 
-function ReceiptPlaceholder({
-  error,
-  onRetry,
-}: {
-  error: Error | null;
-  onRetry: () => void;
-}) {
-  const getErrorMessage = useErrorMessage();
-
-  return (
-    <ScrollContainer>
-      {error ? (
-        <ErrorState message={getErrorMessage(error)} onRetry={onRetry} />
-      ) : (
-        <Skeleton>
-          <SkeletonBlock className="h-[480px] rounded-2xl" />
-        </Skeleton>
-      )}
-    </ScrollContainer>
-  );
-}
+const pageSkeleton = (
+  <Skeleton>
+    <SkeletonBlock className="h-[480px] rounded-2xl" />
+  </Skeleton>
+);
 
 function ReceiptDocument({payment}: {payment: Payment}) {
   const {t} = useTranslation();
   const {PdfViewer, sharing} = useAdapters();
-  const {data: file, error, refetch} = useReceiptFile(payment);
+  const fileQuery = useReceiptFile(payment);
+  const file = fileQuery.data;
   const [unreadableFile, setUnreadableFile] = useState<StoredFile>();
 
   if (file === undefined) {
-    return <ReceiptPlaceholder error={error} onRetry={refetch} />;
+    return <QueryFallback query={fileQuery} skeleton={pageSkeleton} />;
   }
 
   const shareReceipt = () =>
@@ -89,11 +73,8 @@ function ReceiptDocument({payment}: {payment: Payment}) {
 
 export function ReceiptScreen({route}: RootScreenProps<'Receipt'>) {
   const {t} = useTranslation();
-  const {
-    data: payment,
-    error,
-    refetch,
-  } = usePaymentQuery(route.params.paymentId);
+  const paymentQuery = usePaymentQuery(route.params.paymentId);
+  const payment = paymentQuery.data;
 
   return (
     <Screen>
@@ -101,7 +82,7 @@ export function ReceiptScreen({route}: RootScreenProps<'Receipt'>) {
       {payment ? (
         <ReceiptDocument payment={payment} />
       ) : (
-        <ReceiptPlaceholder error={error} onRetry={refetch} />
+        <QueryFallback query={paymentQuery} skeleton={pageSkeleton} />
       )}
     </Screen>
   );

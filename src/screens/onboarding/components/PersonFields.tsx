@@ -7,10 +7,14 @@ import type {PersonValues} from '../../../validation/onboarding';
 import {nextFieldProps} from './inputProps';
 
 // Starting the picker decades back saves most adults a long scroll.
-const INITIAL_DATE_OF_BIRTH = '1990-01-01';
+const ADULT_DATE_OF_BIRTH = '1990-01-01';
 
 /** Name and date of birth, for the form of the surrounding FormProvider. */
-export function PersonFields() {
+export function PersonFields({
+  initialDateOfBirth = ADULT_DATE_OF_BIRTH,
+}: {
+  initialDateOfBirth?: string;
+}) {
   const {t} = useTranslation();
   const {control, setFocus} = useFormContext<PersonValues>();
 
@@ -39,7 +43,7 @@ export function PersonFields() {
         control={control}
         name="date_of_birth"
         label={t('onboarding.fields.dateOfBirth')}
-        initialDate={INITIAL_DATE_OF_BIRTH}
+        initialDate={initialDateOfBirth}
         maximumDate={getDeviceDate()}
       />
     </>
