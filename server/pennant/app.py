@@ -18,10 +18,12 @@ from pennant.admin.member_import.router import register_import_error_handler
 from pennant.admin.member_import.router import router as member_import_router
 from pennant.admin.members.router import router as admin_members_router
 from pennant.admin.news import router as admin_news_router
+from pennant.admin.resources.router import router as admin_resources_router
 from pennant.api_docs.page import API_DESCRIPTION, mount_docs_page
 from pennant.auth.router import router as auth_router
 from pennant.bookings.router import reminders_router
 from pennant.bookings.router import router as bookings_router
+from pennant.calendar_feed.router import router as calendar_feed_router
 from pennant.clubs.router import router as clubs_router
 from pennant.core.body_limits import BodyLimitMiddleware
 from pennant.core.context import AppContext, Integrations, create_context
@@ -64,12 +66,14 @@ ROUTERS = (
     documents_router,
     devices_router,
     reminders_router,
+    calendar_feed_router,
     webhooks_router,
     websocket_router,
     admin_news_router,
     admin_events_router,
     admin_documents_router,
     admin_members_router,
+    admin_resources_router,
     admin_dues_router,
 )
 

@@ -1,5 +1,6 @@
 """Tells the subscribers of slot alerts that a slot has become free."""
 
+from collections.abc import Sequence
 from datetime import datetime
 
 from sqlalchemy import func, select
@@ -51,7 +52,7 @@ async def notify_freed_period(
 
 
 async def _send_alert(
-    session: AsyncSession, club: Club, resource: Resource, start: datetime, user_ids: list[str]
+    session: AsyncSession, club: Club, resource: Resource, start: datetime, user_ids: Sequence[str]
 ) -> None:
     text = SLOT_FREED.render_text(
         club=club.name, resource=resource.name, start=club.to_local_time(start)

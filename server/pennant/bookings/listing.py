@@ -3,17 +3,16 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Select, and_, bindparam, func, select
+from sqlalchemy import Select, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pennant.bookings.models import Booking
 from pennant.bookings.queries import (
-    CURRENT_TIME,
     FAMILY_BOOKING_QUERY,
-    IS_ACTIVE,
     IS_ACTIVE_IN_FUTURE,
     IS_CONFIRMED,
     IS_FAMILY_PERSON,
+    IS_UPCOMING,
     get_family_booking,
     get_family_parameters,
 )
@@ -32,7 +31,6 @@ from pennant.members.scope import MemberScope
 
 MAX_DATE_RANGE_DAYS = 100
 
-IS_UPCOMING = and_(IS_ACTIVE, Booking.end > CURRENT_TIME)
 UPCOMING_QUERY = FAMILY_BOOKING_QUERY.where(IS_UPCOMING).order_by(Booking.start, Booking.id)
 NEXT_BOOKING_QUERY = UPCOMING_QUERY.limit(1)
 PAST_QUERY = FAMILY_BOOKING_QUERY.where(~IS_UPCOMING)

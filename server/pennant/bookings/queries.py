@@ -26,6 +26,8 @@ IS_ACTIVE = or_(
     IS_CONFIRMED,
     and_(Booking.hold_expires_at.is_not(None), Booking.hold_expires_at > CURRENT_TIME),
 )
+# Includes a running booking.
+IS_UPCOMING = and_(IS_ACTIVE, Booking.end > CURRENT_TIME)
 IS_ACTIVE_IN_FUTURE = and_(IS_ACTIVE, Booking.start > CURRENT_TIME)
 IS_EXPIRED_HOLD = Booking.hold_expires_at <= CURRENT_TIME
 IS_FAMILY_PERSON = and_(

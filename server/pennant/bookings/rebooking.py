@@ -15,11 +15,15 @@ from pennant.bookings.queries import (
     get_family_parameters,
 )
 from pennant.bookings.schemas import RebookingSuggestion
-from pennant.bookings.slots import Period, combine_club_time, find_slot, get_booking_window
+from pennant.bookings.slots import (
+    DAYS_PER_WEEK,
+    Period,
+    combine_club_time,
+    find_slot,
+    get_booking_window,
+)
 from pennant.clubs.models import Club
 from pennant.members.scope import MemberScope
-
-DAYS_PER_WEEK = 7
 
 LATEST_BOOKING_QUERY = (
     FAMILY_BOOKING_QUERY.where(IS_CONFIRMED, Booking.end <= CURRENT_TIME)

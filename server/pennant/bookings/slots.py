@@ -12,6 +12,8 @@ from pennant.clubs.models import Club
 from pennant.core.clock import get_current_time
 from pennant.core.errors import ConflictError, InvalidInputError
 
+DAYS_PER_WEEK = 7
+
 
 class Period(NamedTuple):
     """The half-open interval [start, end)."""

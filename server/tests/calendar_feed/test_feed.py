@@ -1,0 +1,127 @@
+import re
+from datetime import datetime
+
+import pytest
+
+from pennant.bookings.models import BookingStatus
+from pennant.calendar_feed.service import export_calendar_feeds
+from pennant.events.models import Event, EventKind, EventRegistration, RegistrationStatus
+from tests.bookings.api import get_error, get_json, reschedule_booking, send_request
+from tests.bookings.factories import (
+    BERLIN,
+    build_time,
+    create_booking,
+    create_hold,
+    create_resource,
+)
+from tests.factory import NOW
+
+
+@pytest.fixture
+async def member(factory):
+    return await factory.create_member()
+
+
+async def enable_feed(client, member):
+    return (await send_request(client, member, "PUT", "/calendar-feed")).json()["feed_url"]
+
+
+async def list_values(client, member, property_name):
+    response = await client.get(await enable_feed(client, member))
+    return re.findall(rf"^{property_name}:(.*)\r$", response.raise_for_status().text, re.MULTILINE)
+
+
+async def create_registered_event(factory, title, persons, status=RegistrationStatus.REGISTERED):
+    event = Event(
+        club_id=persons[0].club_id,
+        kind=EventKind.EVENT,
+        title=title,
+        location="Clubhouse",
+        start=build_time(18),
+        end=build_time(22),
+    )
+    await factory.save_row(event)
+    for person in persons:
+        await factory.save_row(
+            EventRegistration(event_id=event.id, person_id=person.id, status=status)
+        )
+
+
+async def test_feed_is_off_by_default(client, member):
+    assert await get_json(client, member, "/calendar-feed") == {"feed_url": None}
+
+
+async def test_enabling_twice_keeps_address(client, member):
+    feed_url = await enable_feed(client, member)
+
+    await enable_feed(client, member)
+
+    assert await get_json(client, member, "/calendar-feed") == {"feed_url": feed_url}
+
+
+async def test_feed_is_served_as_calendar_without_sign_in(client, factory, member):
+    await create_booking(factory, member, start=datetime(2027, 7, 1, 9, tzinfo=BERLIN))
+
+    response = await client.get(await enable_feed(client, member))
+
+    assert response.headers["Content-Type"] == "text/calendar; charset=utf-8"
+    assert "\r\nDTSTART:20270701T070000Z\r\n" in response.text
+
+
+async def test_revoked_address_stays_invalid_after_enabling_again(client, member):
+    revoked_url = await enable_feed(client, member)
+
+    await send_request(client, member, "DELETE", "/calendar-feed")
+    await enable_feed(client, member)
+
+    assert get_error(await client.get(revoked_url)) == (404, "feed_not_found")
+
+
+async def test_feed_of_deactivated_club_returns_404(client, factory, member):
+    feed_url = await enable_feed(client, member)
+
+    await factory.update_row(member.club, active=False)
+
+    assert get_error(await client.get(feed_url)) == (404, "feed_not_found")
+
+
+async def test_feed_lists_only_confirmed_bookings_of_family(client, factory, member):
+    child = await factory.create_dependant(member, first_name="Mia")
+    await create_booking(factory, member, start=build_time(9))
+    await create_booking(factory, member, start=build_time(10), person=child.person)
+    await create_booking(factory, member, status=BookingStatus.CANCELLED)
+    await create_hold(factory, member)
+    await create_booking(factory, await factory.create_member(member.club))
+    await create_booking(factory, await factory.create_member(user=member.user))
+
+    assert await list_values(client, member, "SUMMARY") == ["Court 1", "Court 1 (Mia)"]
+
+
+async def test_moved_booking_keeps_uid(client, factory, member):
+    court = await create_resource(factory, member.club)
+    booking = await create_booking(factory, member, court, start=build_time(9))
+    [uid] = await list_values(client, member, "UID")
+
+    await reschedule_booking(client, member, booking.id, court, build_time(20))
+
+    assert await list_values(client, member, "UID") == [uid]
+    assert await list_values(client, member, "DTSTART") == ["20270515T180000Z"]
+
+
+async def test_feed_lists_each_registered_event_of_family_once(client, factory, member):
+    child = await factory.create_dependant(member)
+    other_member = await factory.create_member(member.club)
+    await create_registered_event(factory, "Summer party", [member.person, child.person])
+    await create_registered_event(factory, "Camp", [child.person], RegistrationStatus.WAITLISTED)
+    await create_registered_event(factory, "Tournament", [other_member.person])
+
+    assert await list_values(client, member, "SUMMARY") == ["Summer party"]
+
+
+async def test_export_omits_token(client, context, member):
+    await enable_feed(client, member)
+
+    async with context.session_factory() as session:
+        [feed] = await export_calendar_feeds(session, member.user.id)
+
+    assert feed.model_dump() == {"club_id": member.club_id, "created_at": NOW}
