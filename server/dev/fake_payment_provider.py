@@ -97,8 +97,9 @@ class FakePaymentProvider:
             return self._refunds_by_key[request.idempotency_key]
 
     async def list_refunds(self, account_id: str, intent_id: str) -> list[ProviderRefund]:
-        async with self._simulate_call(account_id):
-            return list(self.intents[intent_id].refunds) if intent_id in self.intents else []
+        # Answers even when slow, so that the create_refund call that follows can lose its response.
+        await self._accept_call(account_id)
+        return list(self.intents[intent_id].refunds) if intent_id in self.intents else []
 
     async def list_events(self, account_id: str, since: datetime) -> list[ProviderEvent]:
         async with self._simulate_call(account_id):
@@ -140,7 +141,7 @@ class FakePaymentProvider:
             intent, "charge.dispute.closed", object="dispute", id=f"du_{intent_id}", status="lost"
         )
 
-    def finish_refund(self, intent_id: str, status: RefundStatus) -> None:
+    def set_refund_status(self, intent_id: str, status: RefundStatus) -> None:
         intent = self.intents[intent_id]
         failure_code = "expired_or_canceled_card" if status is RefundStatus.FAILED else None
         refund = replace(intent.refunds[-1], status=status, failure_code=failure_code)
@@ -174,15 +175,19 @@ class FakePaymentProvider:
 
     @asynccontextmanager
     async def _simulate_call(self, account_id: str) -> AsyncIterator[None]:
+        behavior = await self._accept_call(account_id)
+        yield
+        if behavior is ProviderBehavior.SLOW:
+            raise ProviderUnavailableError("response timed out with behavior=slow")
+
+    async def _accept_call(self, account_id: str) -> ProviderBehavior:
         await asyncio.sleep(self.latency_seconds)
         behavior = self.account_behaviors.get(account_id, self.behavior)
         if behavior is ProviderBehavior.REFUSING:
             raise ProviderRefusedError("account_invalid")
         if behavior is ProviderBehavior.UNREACHABLE:
             raise ProviderUnavailableError("connection failed with behavior=unreachable")
-        yield
-        if behavior is ProviderBehavior.SLOW:
-            raise ProviderUnavailableError("response timed out with behavior=slow")
+        return behavior
 
     def _describe_intent(self, intent_id: str) -> ProviderIntent:
         # An unknown intent was created before a restart, and stays payable.
@@ -209,7 +214,8 @@ class FakePaymentProvider:
             status=self.initial_refund_status,
         )
         intent.refunds.append(refund)
-        return refund
+        self.set_refund_status(intent.id, refund.status)
+        return intent.refunds[-1]
 
     def _update_intent(
         self, intent_id: str, status: IntentStatus, event_name: str, **fields: JsonValue

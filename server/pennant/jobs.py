@@ -9,7 +9,7 @@ from pennant.auth.jobs import delete_expired_credentials
 from pennant.bookings.jobs import delete_past_alerts, expire_holds, send_reminders
 from pennant.core.clock import get_current_time
 from pennant.core.context import AppContext
-from pennant.dues.jobs import generate_periodic_dues
+from pennant.dues.jobs import generate_periodic_dues, withdraw_replacement_dues
 from pennant.family.jobs import apply_membership_changes
 from pennant.news.jobs import announce_scheduled_posts
 from pennant.notifications.jobs import delete_expired_notifications, send_queued_emails
@@ -25,6 +25,7 @@ JOB_INTERVALS: dict[Callable[[AppContext], Awaitable[None]], timedelta] = {
     send_reminders: timedelta(seconds=30),
     delete_past_alerts: timedelta(hours=1),
     reconcile_events: timedelta(minutes=1),
+    withdraw_replacement_dues: timedelta(minutes=1),
     generate_periodic_dues: timedelta(hours=1),
     apply_membership_changes: timedelta(minutes=5),
     delete_expired_credentials: timedelta(hours=1),

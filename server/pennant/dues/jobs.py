@@ -1,10 +1,14 @@
-from sqlalchemy import or_, select
+from sqlalchemy import exists, or_, select
 
 from pennant.clubs.models import Club
 from pennant.core.context import AppContext
 from pennant.dues.billing import generate_dues
 from pennant.dues.coverage import APPROVED_STATUSES
+from pennant.dues.models import Due
+from pennant.dues.service import withdraw_due
+from pennant.integrations.payment_provider import RefundStatus
 from pennant.members.models import Membership
+from pennant.payments.models import Payment, Refund
 
 
 async def generate_periodic_dues(context: AppContext) -> None:
@@ -13,6 +17,26 @@ async def generate_periodic_dues(context: AppContext) -> None:
         clubs = (await session.scalars(select(Club))).all()
     for club in clubs:
         await _bill_club(context, club)
+
+
+async def withdraw_replacement_dues(context: AppContext) -> None:
+    """Withdraw each due that replaces a reversed payment which the club then failed to refund.
+
+    The reversal has taken the place of that refund, as when a booking is cancelled after its
+    payment was reversed.
+    """
+    is_refunded = exists().where(Payment.reference_id == Due.id, Payment.refund.has())
+    query = select(Due.id).where(
+        Due.reversed_payment_id.in_(
+            select(Refund.payment_id).where(Refund.status == RefundStatus.FAILED)
+        ),
+        Due.voided_at.is_(None),
+        ~is_refunded,
+    )
+    async with context.session_factory() as session:
+        for due_id in (await session.scalars(query)).all():
+            await withdraw_due(session, due_id)
+            await session.commit()
 
 
 async def _bill_club(context: AppContext, club: Club) -> None:
@@ -24,8 +48,6 @@ async def _bill_club(context: AppContext, club: Club) -> None:
         or_(Membership.billed_until.is_(None), Membership.billed_until < today),
     )
     async with context.session_factory() as session:
-        membership_ids = (await session.scalars(query)).all()
-    for membership_id in membership_ids:
-        # One transaction per membership keeps its locks short.
-        async with context.session_factory.begin() as session:
+        for membership_id in (await session.scalars(query)).all():
             await generate_dues(session, [membership_id])
+            await session.commit()

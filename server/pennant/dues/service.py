@@ -16,7 +16,7 @@ from pennant.dues.models import UNPAID_CONDITION, Due, DueStatus, VoidReason
 from pennant.members.models import Membership
 from pennant.notifications.schemas import LiveTopic
 from pennant.payments.models import Payment, PaymentStatus
-from pennant.payments.service import lock_live_payment, request_intent_cancellation
+from pennant.payments.service import lock_live_payment, request_intent_cancellation, request_refunds
 
 
 @dataclass(frozen=True)
@@ -73,6 +73,16 @@ async def void_due(session: AsyncSession, due_id: UUID, reason: VoidReason) -> N
     await _void_dues(session, [locked.due], reason)
     if reason is not VoidReason.CANCELLED:
         _settle_period(session, locked)
+    publish_member_update(session, locked.coverage.member, LiveTopic.DUES)
+
+
+async def withdraw_due(session: AsyncSession, due_id: UUID) -> None:
+    """Void the due, or refund it if it was paid online."""
+    locked = await lock_due(session, due_id)
+    if locked.due.is_unpaid:
+        await _void_dues(session, [locked.due], VoidReason.CANCELLED)
+    else:
+        await request_refunds(session, [due_id])
     publish_member_update(session, locked.coverage.member, LiveTopic.DUES)
 
 

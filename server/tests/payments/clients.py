@@ -76,7 +76,7 @@ class Payer(ClubClient):
         await self.provider.deliver_events(self.client)
 
     async def deliver_refund_status(self, intent_id, status):
-        self.provider.finish_refund(intent_id, status)
+        self.provider.set_refund_status(intent_id, status)
         await self.provider.deliver_events(self.client)
 
     async def cancel_booking(self, booking):

@@ -91,8 +91,8 @@ async def test_late_success_event_does_not_hide_failure(
     client, payer, context, payment_provider, intent
 ):
     await send_refunds(context)
-    payment_provider.finish_refund(intent.id, RefundStatus.SUCCEEDED)
-    payment_provider.finish_refund(intent.id, RefundStatus.FAILED)
+    payment_provider.set_refund_status(intent.id, RefundStatus.SUCCEEDED)
+    payment_provider.set_refund_status(intent.id, RefundStatus.FAILED)
     payment_provider.undelivered_events.reverse()
 
     await payment_provider.deliver_events(client)

@@ -1,5 +1,6 @@
 from datetime import date
 
+from pennant.dues.jobs import withdraw_replacement_dues
 from pennant.dues.models import Due
 from pennant.payments.jobs import send_refunds
 
@@ -83,3 +84,26 @@ async def test_reversal_after_refund_is_billed(payer, context, hold):
     await payer.deliver_reversal(intent_id)
 
     assert (await payer.get_json("/dues"))["outstanding_cents"] == 1200
+
+
+async def test_cancelling_reversed_booking_voids_replacement(payer, context, hold):
+    await payer.deliver_reversal(await payer.complete_payment(hold))
+    await payer.cancel_booking(hold)
+
+    await send_refunds(context)
+    await withdraw_replacement_dues(context)
+
+    [replacement] = await list_replacements(payer)
+    assert replacement["void_reason"] == "cancelled"
+
+
+async def test_cancelling_reversed_booking_refunds_paid_replacement(payer, context, factory, hold):
+    await payer.deliver_reversal(await payer.complete_payment(hold))
+    [replacement] = await factory.list_rows(Due)
+    await payer.complete_payment(replacement)
+    await payer.cancel_booking(hold)
+
+    await send_refunds(context)
+    await withdraw_replacement_dues(context)
+
+    assert (await payer.get_item(replacement))["payment"]["refund_status"] == "pending"
