@@ -123,3 +123,19 @@ test('switching to another club offers its application without a new sign-in', a
   ).toBeVisible();
   await expect(page.getByText(otherClub.name)).toBeVisible();
 });
+
+test('a deactivated club explains itself and offers Switch club', async ({
+  club,
+  connectApi,
+  openApp,
+}) => {
+  const admin = await connectApi(club.accounts.admin);
+  await admin.delete('/clubs/{club_id}/admin/activation', {
+    path: {club_id: club.club_id},
+  });
+
+  const page = await openApp(club.accounts.member);
+
+  await expect(page.getByText('This club isn’t active')).toBeVisible();
+  await expect(page.getByRole('button', {name: 'Switch club'})).toBeVisible();
+});

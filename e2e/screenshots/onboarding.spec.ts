@@ -73,3 +73,27 @@ test('application', async ({page}) => {
   await page.getByRole('heading', {name: 'Confirm your e-mail'}).waitFor();
   await captureScreen(page, 'onboarding-confirm-email');
 });
+
+test('deactivated club', async ({club, connectApi, openApp}) => {
+  const admin = await connectApi(club.accounts.admin);
+  await admin.delete('/clubs/{club_id}/admin/activation', {
+    path: {club_id: club.club_id},
+  });
+  const page = await openApp(club.accounts.member);
+  await page.getByText('This club isn’t active').waitFor();
+  await captureScreen(page, 'onboarding-club-deactivated');
+
+  await page.getByRole('button', {name: 'Switch club'}).click();
+  await page.getByText('Your clubs').waitFor();
+  await captureScreen(page, 'onboarding-switch-club');
+});
+
+test('failed start', async ({page, club}) => {
+  await openSignIn(page, club.name);
+  await page.route('**/membership', route =>
+    route.fulfill({status: 503, json: {code: 'service_unavailable'}}),
+  );
+  await signIn(page, club.accounts.member);
+  await page.getByText('This didn’t load').waitFor();
+  await captureScreen(page, 'onboarding-start-failed');
+});

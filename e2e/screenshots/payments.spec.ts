@@ -11,6 +11,7 @@ import {
   startDuePayment,
   TEST_CARDS,
 } from '../support/paymentSteps';
+import {replaceFields} from '../support/replaceFields';
 
 test('card payment', async ({memberPage: page}) => {
   await openFees(page);
@@ -72,4 +73,23 @@ test('fees that cannot be paid', async ({club, openApp}) => {
 
   await page.context().setOffline(true);
   await captureScreen(page, 'payments-fees-offline');
+});
+
+test('processing payment', async ({memberPage: page}) => {
+  // The real state lasts for one second, which is too short for three pictures.
+  await page.route('**/dues/*', route =>
+    replaceFields(route, {state: 'settling', payment: null}),
+  );
+  await openFees(page);
+  await startDuePayment(page);
+  await payWithTestMethod(page, TEST_CARDS.succeeding);
+  await page.getByText('Processing your payment').waitFor();
+  await captureScreen(page, 'payments-result-processing');
+  await page.unrouteAll({behavior: 'ignoreErrors'});
+});
+
+test('no fees', async ({club, openApp}) => {
+  const page = await openApp(club.accounts.pending);
+  await openFees(page);
+  await captureScreen(page, 'payments-fees-empty');
 });

@@ -1,22 +1,25 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
 import {
   MutationCache,
   type Query,
   QueryCache,
   QueryClient,
 } from '@tanstack/react-query';
-import type {
-  PersistedClient,
-  PersistQueryClientOptions,
-} from '@tanstack/react-query-persist-client';
 
 import {ApiError} from './ApiError';
+import {isPersistedQuery, persistOptions} from './queryPersistence';
 
-// Change this when a cached response changes shape; older caches are discarded.
-const CACHE_VERSION = '1';
-// Android cannot read a stored value larger than 2 MB.
-const MAX_PERSISTED_QUERY_COUNT = 60;
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: {
+      /** False keeps the query out of the stored cache. */
+      isPersisted?: boolean;
+      /** True keeps the query in the stored cache even when that is full. */
+      isRequiredAtStart?: boolean;
+      /** The API error code, of any request, that invalidates the query. */
+      staleOnErrorCode?: string;
+    };
+  }
+}
 
 /** Starts the key of a query that belongs to no user. All other keys start with a user id. */
 export const PUBLIC_SCOPE = 'public';
@@ -50,41 +53,6 @@ export const queryClient = new QueryClient({
     mutations: {networkMode: 'always', gcTime: 0},
   },
 });
-
-/** Unlike the library's default, this includes a query whose last refetch failed. */
-function isPersistedQuery(query: Query): boolean {
-  return query.state.data !== undefined && query.meta?.isPersisted !== false;
-}
-
-/** Keeps the most recently loaded queries, without the error of a failed refetch. */
-function serializeCache(client: PersistedClient): string {
-  const queries = [...client.clientState.queries]
-    .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt)
-    .slice(0, MAX_PERSISTED_QUERY_COUNT)
-    .map(query => ({
-      ...query,
-      state: {
-        ...query.state,
-        status: 'success',
-        error: null,
-        fetchFailureReason: null,
-        // Live updates are missed while the app is closed.
-        isInvalidated: true,
-      },
-    }));
-  return JSON.stringify({...client, clientState: {queries, mutations: []}});
-}
-
-export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
-  persister: createAsyncStoragePersister({
-    storage: AsyncStorage,
-    key: 'pennant.queries',
-    serialize: serializeCache,
-  }),
-  buster: CACHE_VERSION,
-  maxAge: Infinity,
-  dehydrateOptions: {shouldDehydrateQuery: isPersistedQuery},
-};
 
 function isUserQuery(query: Query): boolean {
   return query.queryKey[0] !== PUBLIC_SCOPE;

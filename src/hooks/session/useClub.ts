@@ -9,7 +9,7 @@ export function createClubQuery(clubId: string) {
   return queryOptions({
     queryKey: [PUBLIC_SCOPE, 'club', clubId],
     queryFn: () => getClub(clubId),
-    meta: {staleOnErrorCode: 'club_inactive'},
+    meta: {isRequiredAtStart: true, staleOnErrorCode: 'club_inactive'},
   });
 }
 

@@ -72,7 +72,7 @@ export const onboarding = {
   application: {
     title: 'Join the club',
     message:
-      'Choose your sections and a plan. The board reviews your application and e-mails you.',
+      'Choose your sections and a plan. The board reviews your application and gets back to you.',
     plan: 'Plan',
     sections: 'Sections',
     familyPrice: '{{price}} · for the whole family',
