@@ -1,7 +1,7 @@
 """Creates periodic dues. `Membership.billed_until` only advances, so no day is billed twice."""
 
 from collections.abc import Collection
-from datetime import date
+from datetime import date, timedelta
 from uuid import UUID
 
 from sqlalchemy import select
@@ -44,9 +44,6 @@ def build_periodic_due(membership: Membership, plan: FeePlan, period: Period) ->
 
 async def _bill_started_periods(session: AsyncSession, coverage: Coverage) -> None:
     membership = coverage.member.membership
-    # A scheduled plan change sets the price of the next period, so it must be applied first.
-    if membership.next_plan_id:
-        return
     last_start = await _get_last_start_date(session, coverage)
     for period in generate_periods(membership, coverage.plan.interval, last_start):
         if coverage.club.active and membership.status == MembershipStatus.ACTIVE:
@@ -58,17 +55,26 @@ async def _bill_started_periods(session: AsyncSession, coverage: Coverage) -> No
 
 
 async def _get_last_start_date(session: AsyncSession, coverage: Coverage) -> date:
-    """No period starts after today, or after the member's or their manager's notice ends."""
-    manager_ends_on = await session.scalar(
-        select(Membership.ends_on)
+    """Return today, or the last day before a notice or plan change takes effect.
+
+    A plan change sets the price of the next period, so it must be applied first. Those of the
+    manager count too, because they can end a dependant's membership or give it family cover.
+    """
+    managers = await session.scalars(
+        select(Membership)
         .join(Person)
         .where(
             Person.user_id == coverage.member.person.manager_user_id,
             Person.club_id == coverage.club.id,
         )
     )
-    ends_on = coverage.member.membership.ends_on
-    return min(filter(None, [coverage.club.get_current_date(), ends_on, manager_ends_on]))
+    last_dates = [coverage.club.get_current_date()]
+    for membership in (coverage.member.membership, *managers):
+        if membership.ends_on:
+            last_dates.append(membership.ends_on)
+        if membership.next_plan_id and membership.first_unbilled_date:
+            last_dates.append(membership.first_unbilled_date - timedelta(days=1))
+    return min(last_dates)
 
 
 def _bill_period(session: AsyncSession, coverage: Coverage, period: Period) -> None:

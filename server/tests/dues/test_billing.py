@@ -168,6 +168,18 @@ async def test_no_due_at_old_price_while_plan_change_is_scheduled(context, facto
     assert await factory.list_rows(Due) == []
 
 
+async def test_dependant_is_not_billed_before_plan_change_of_manager(context, factory, member):
+    child = await factory.create_dependant(member)
+    family_plan = await factory.create_plan(member.club, family=True)
+    await factory.update_row(
+        member.membership, billed_until=date(2027, 3, 31), next_plan_id=family_plan.id
+    )
+
+    await generate_periodic_dues(context)
+
+    assert await list_period_starts(factory, child) == ["2027-01-01"]
+
+
 async def test_notice_stops_billing_of_manager_and_dependants(context, factory, member):
     child = await factory.create_dependant(member)
     await factory.update_row(member.membership, ends_on=date(2027, 3, 31))
