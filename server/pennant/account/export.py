@@ -7,6 +7,8 @@ from pennant.auth.models import User
 from pennant.auth.schemas import UserResponse
 from pennant.bookings.export import export_bookings, export_slot_alerts
 from pennant.bookings.schemas import BookingExport, SlotAlertResponse
+from pennant.calendar_feed.schemas import CalendarFeedExport
+from pennant.calendar_feed.service import export_calendar_feeds
 from pennant.clubs.models import Club
 from pennant.core.clock import get_current_time
 from pennant.core.schemas import ResponseModel
@@ -51,6 +53,7 @@ class AccountExport(ResponseModel):
     memberships: list[MembershipExport]
     bookings: list[BookingExport]
     slot_alerts: list[SlotAlertResponse]
+    calendar_feeds: list[CalendarFeedExport]
     dues: list[DueResponse]
     payments: list[PaymentResponse]
     event_registrations: list[EventRegistrationExport]
@@ -87,6 +90,7 @@ async def export_account(session: AsyncSession, user: User) -> AccountExport:
         memberships=await export_memberships(session, user.id),
         bookings=await export_bookings(session, user.id),
         slot_alerts=await export_slot_alerts(session, user.id),
+        calendar_feeds=await export_calendar_feeds(session, user.id),
         dues=await export_dues(session, user.id),
         payments=await export_payments(session, user.id),
         event_registrations=await export_registrations(session, user.id),
