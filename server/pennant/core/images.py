@@ -1,8 +1,9 @@
 """Re-encodes an uploaded image, so that only its pixels and colour profile are stored."""
 
+import struct
 from io import BytesIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image
 
 from pennant.core.errors import InvalidInputError, PayloadTooLargeError
 from pennant.core.file_types import JPEG, PNG, TypedFile
@@ -10,11 +11,27 @@ from pennant.core.file_types import JPEG, PNG, TypedFile
 MAX_IMAGE_PIXELS = 50_000_000
 DECODER_NAMES = ("JPEG", "PNG", "WEBP")
 JPEG_QUALITY = 85
+TRANSPOSITIONS_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 
 class ImageTooLargeError(PayloadTooLargeError):
     def __init__(self) -> None:
         super().__init__("image_too_large", f"the image has more than {MAX_IMAGE_PIXELS} pixels")
+
+
+def apply_orientation(image: Image.Image) -> Image.Image:
+    # ImageOps.exif_transpose also re-serializes the other tags and fails on a malformed one.
+    orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    transposition = TRANSPOSITIONS_BY_ORIENTATION.get(orientation)
+    return image if transposition is None else image.transpose(transposition)
 
 
 def decode_image(content: bytes, max_side: int) -> Image.Image:
@@ -25,12 +42,12 @@ def decode_image(content: bytes, max_side: int) -> Image.Image:
             raise ImageTooLargeError
         # A JPEG is decoded at a reduced scale, which saves most of the time and memory.
         image.draft(None, (max_side, max_side))
-        ImageOps.exif_transpose(image, in_place=True)
+        image.load()
+        return apply_orientation(image)
     except Image.DecompressionBombError as error:
         raise ImageTooLargeError from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except (OSError, SyntaxError, ValueError, struct.error) as error:
         raise InvalidInputError("invalid_image", "the image is damaged or incomplete") from error
-    return image
 
 
 def convert_to_rgb(image: Image.Image) -> Image.Image:

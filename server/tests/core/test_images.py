@@ -1,7 +1,7 @@
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image, ImageCms, PngImagePlugin
+from PIL import ExifTags, Image, ImageCms, ImageOps, PngImagePlugin
 
 from pennant.core.errors import ApiError
 from pennant.core.images import reencode_image
@@ -12,6 +12,14 @@ def open_reencoded_image(content, max_side=1600):
     return Image.open(BytesIO(reencode_image(content, max_side).content))
 
 
+def create_jpeg_header(size):
+    """Return a small JPEG whose frame header declares `size`."""
+    width, height = size
+    return create_jpeg((40, 20)).replace(
+        b"\x00\x14\x00\x28", height.to_bytes(2) + width.to_bytes(2), 1
+    )
+
+
 @pytest.mark.parametrize(
     ("size", "expected_size"),
     [((4000, 3000), (1600, 1200)), ((1000, 3200), (500, 1600)), ((40, 20), (40, 20))],
@@ -20,13 +28,25 @@ def test_image_is_reduced_to_max_side_and_never_enlarged(size, expected_size):
     assert open_reencoded_image(create_jpeg(size)).size == expected_size
 
 
-def test_exif_orientation_is_applied():
+@pytest.mark.parametrize("orientation", range(1, 9))
+def test_exif_orientation_is_applied(orientation):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = orientation
+    content = encode_image(Image.frombytes("RGBA", (3, 2), bytes(range(24))), "PNG", exif=exif)
+    expected_image = ImageOps.exif_transpose(Image.open(BytesIO(content)))
+
+    assert open_reencoded_image(content).tobytes() == expected_image.tobytes()
+
+
+def test_malformed_exif_tag_is_ignored():
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Artist] = "someone"
+    content = encode_image(Image.new("RGB", (40, 20)), exif=exif)
+    # Relabels the text of Artist (0x013b) as XResolution (0x011a), which must be a number.
+    malformed_content = content.replace(b"\x01\x3b", b"\x01\x1a", 1)
 
-    image = open_reencoded_image(encode_image(Image.new("RGB", (40, 20)), exif=exif))
-
-    assert image.size == (20, 40)
+    assert open_reencoded_image(malformed_content).size == (20, 40)
 
 
 def test_jpeg_metadata_is_removed():
@@ -81,14 +101,6 @@ def test_image_over_50_megapixels_is_refused(size):
         reencode_image(create_jpeg_header(size), 1600)
 
     assert raised.value.code == "image_too_large"
-
-
-def create_jpeg_header(size):
-    """Return a small JPEG whose frame header declares `size`."""
-    width, height = size
-    return create_jpeg((40, 20)).replace(
-        b"\x00\x14\x00\x28", height.to_bytes(2) + width.to_bytes(2), 1
-    )
 
 
 def test_truncated_image_is_refused():
