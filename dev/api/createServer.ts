@@ -4,6 +4,7 @@ import {
   createUser,
   NEW_TOKENS,
 } from './accountFixtures';
+import {createHome} from './homeFixtures';
 import {InMemoryServer} from './InMemoryServer';
 
 /** A server that knows one club and its active member. A test adds the routes it needs. */
@@ -17,6 +18,7 @@ export function createServer(): InMemoryServer {
     items: [],
     next_cursor: null,
   });
+  server.setResponse('get', '/clubs/{club_id}/home', createHome());
   server.setResponse('get', '/me', createUser());
   server.setResponse('get', '/me/reminders', {items: []});
   server.setResponse('post', '/auth/refresh', NEW_TOKENS);

@@ -43,4 +43,4 @@ def create_database(database_url: str) -> None:
 def drop_database(database_url: str) -> None:
     name = sql.Identifier(get_database_name(database_url))
     with connect_to_server(database_url) as connection:
-        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {}").format(name))

@@ -38,6 +38,7 @@ from pennant.dues.router import router as dues_router
 from pennant.events.router import router as events_router
 from pennant.family.dependants_router import router as dependants_router
 from pennant.family.membership_router import router as membership_router
+from pennant.home.router import router as home_router
 from pennant.jobs import create_scheduler
 from pennant.news.router import router as news_router
 from pennant.notifications.hub import SocketHub
@@ -57,6 +58,7 @@ ROUTERS = (
     admin_club_router,
     member_import_router,
     member_export_router,
+    home_router,
     membership_router,
     dependants_router,
     dues_router,

@@ -40,12 +40,24 @@ CODE_MESSAGE = MessageTemplate(
 )
 
 
+def generate_code() -> str:
+    return f"{secrets.randbelow(1_000_000):06d}"
+
+
+async def send_code_email(context: AppContext, recipient: str, text: MessageText) -> None:
+    """Send directly, because the outbox would store the code unhashed."""
+    try:
+        await context.integrations.mailer.send_email(Email(recipient, text.title, text.body))
+    except MailDeliveryError as error:
+        raise ServiceUnavailableError("mail_unavailable", str(error)) from error
+
+
 async def send_code(session: AsyncSession, context: AppContext, request: CodeRequest) -> None:
-    """Replace the address's code. The mail bypasses the outbox, which would store it unhashed."""
+    """Send a new code, which replaces the address's previous one."""
     settings = context.settings
     await enforce_rate_limit(session, settings, CODE_REQUEST_LIMIT, request.email)
 
-    code = f"{secrets.randbelow(1_000_000):06d}"
+    code = generate_code()
     values = {
         "code_hash": compute_keyed_hash(settings, "code", request.email, code),
         "attempt_count": 0,
@@ -59,10 +71,7 @@ async def send_code(session: AsyncSession, context: AppContext, request: CodeReq
     await session.commit()
 
     text = CODE_MESSAGE.render_text(code=code)[request.locale]
-    try:
-        await context.integrations.mailer.send_email(Email(request.email, text.title, text.body))
-    except MailDeliveryError as error:
-        raise ServiceUnavailableError("mail_unavailable", str(error)) from error
+    await send_code_email(context, request.email, text)
 
 
 async def consume_code(session: AsyncSession, settings: Settings, email: str, code: str) -> None:

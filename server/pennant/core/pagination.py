@@ -54,7 +54,7 @@ async def parse_page_request(
 def paginate_query(
     query: Select[*ColumnsT],
     page_request: PageRequest,
-    timestamp_column: InstrumentedAttribute[datetime],
+    timestamp_column: InstrumentedAttribute[datetime | None],
     id_column: InstrumentedAttribute[UUID],
 ) -> Select[*ColumnsT]:
     """Select `limit + 1` rows: the extra row tells build_page that a next page exists."""

@@ -1,3 +1,39 @@
+import {QueryFallback} from '../../components/QueryFallback';
+import {Screen} from '../../components/Screen';
+import {ScrollContainer} from '../../components/ScrollContainer';
+import {useHomeQuery} from '../../hooks/home/useHomeQuery';
+import {HomeHeader} from './components/HomeHeader';
+import {HomeSkeleton} from './components/HomeSkeleton';
+import {NextBookingCard} from './components/NextBookingCard';
+import {NextEventSection} from './components/NextEventSection';
+import {NextStepCard} from './components/NextStepCard';
+import {OutstandingDuesCard} from './components/OutstandingDuesCard';
+import {Shortcuts} from './components/Shortcuts';
+
 export function HomeScreen() {
-  return null;
+  const homeQuery = useHomeQuery();
+  const home = homeQuery.data;
+
+  if (!home) {
+    return (
+      <Screen>
+        <HomeHeader />
+        <QueryFallback query={homeQuery} skeleton={<HomeSkeleton />} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <HomeHeader />
+      <ScrollContainer onRefresh={homeQuery.refetch}>
+        {home.next_booking && <NextBookingCard booking={home.next_booking} />}
+        <NextStepCard home={home} />
+        {home.outstanding_dues && (
+          <OutstandingDuesCard dues={home.outstanding_dues} />
+        )}
+        <Shortcuts home={home} />
+        <NextEventSection event={home.next_event} />
+      </ScrollContainer>
+    </Screen>
+  );
 }

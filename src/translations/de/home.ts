@@ -1,4 +1,72 @@
 import type {home as english} from '../en/home';
 import type {Translation} from '../types';
 
-export const home: Translation<typeof english> = {};
+export const home: Translation<typeof english> = {
+  greetings: {
+    morning: 'Guten Morgen, {{name}}',
+    afternoon: 'Hallo, {{name}}',
+    evening: 'Guten Abend, {{name}}',
+  },
+  showCard: 'Mitgliedsausweis anzeigen',
+  nextBooking: {
+    title: 'Nächste Buchung',
+    now: 'Jetzt',
+    inDays: 'In {{count}} Tagen',
+  },
+  steps: {
+    active: {
+      title: 'Lust auf ein Spiel?',
+      message:
+        'Du hast nichts gebucht. Schau, was frei ist, und wähle eine Zeit.',
+      action: 'Platz buchen',
+    },
+    unverified: {
+      title: 'Nur noch ein Schritt',
+      message:
+        'Sobald du deine Adresse bestätigt hast, kann der Vorstand deinen Antrag annehmen.',
+      action: 'E-Mail bestätigen',
+    },
+    pending: {
+      title: 'Willkommen!',
+      message:
+        'Der Vorstand prüft deinen Antrag. Danach kannst du Plätze buchen und dich zu Veranstaltungen anmelden.',
+      action: 'Antrag ansehen',
+    },
+    suspended: {
+      title: 'Deine Mitgliedschaft ruht',
+      message:
+        'Buchen, Bezahlen und Anmelden sind gerade nicht möglich. Der Vorstand hilft dir weiter: {{email}}',
+      action: 'Details ansehen',
+    },
+    ended: {
+      title: 'Deine Mitgliedschaft ist beendet',
+      message:
+        'Ausweis und Belege bleiben hier, und du bist jederzeit wieder willkommen.',
+      action: 'Wieder eintreten',
+    },
+  },
+  dues: {
+    title: '{{amount}} offen',
+    count_one: '1 Beitrag',
+    count_other: '{{count}} Beiträge',
+    pay: 'Bezahlen',
+    view: 'Ansehen',
+  },
+  news: {
+    unread: '{{count}} ungelesen',
+    allRead: 'Alles gelesen',
+    subtitle: 'Vereinsnews',
+  },
+  documents: {title: 'Dokumente', subtitle: 'Satzung und Formulare'},
+  receipts: {title: 'Belege', subtitle: 'Deine Zahlungen'},
+  switchClub: {title: 'Andere Vereine', subtitle: 'Suchen oder wechseln'},
+  nextEvent: {
+    title: 'Demnächst',
+    seeAll: 'Alle ansehen',
+    placesLeft_zero: 'Ausgebucht',
+    placesLeft_one: 'Noch 1 Platz',
+    placesLeft_other: 'Noch {{count}} Plätze',
+    emptyTitle: 'Noch nichts geplant',
+    emptyMessage: 'Neue Veranstaltungen erscheinen hier.',
+  },
+};
