@@ -11,7 +11,7 @@ import {QueryFallback} from '../../components/QueryFallback';
 import {Screen} from '../../components/Screen';
 import {ScreenFooter} from '../../components/ScrollContainer';
 import {Skeleton, SkeletonBlock} from '../../components/Skeleton';
-import {showToast} from '../../components/Toast';
+import {useShareFile} from '../../hooks/files/useShareFile';
 import {usePaymentQuery} from '../../hooks/payments/usePaymentQueries';
 import {useReceiptFile} from '../../hooks/payments/useReceiptFile';
 import type {RootScreenProps} from '../../navigation/types';
@@ -26,7 +26,8 @@ const pageSkeleton = (
 
 function ReceiptDocument({payment}: {payment: Payment}) {
   const {t} = useTranslation();
-  const {PdfViewer, sharing} = useAdapters();
+  const {PdfViewer} = useAdapters();
+  const shareFile = useShareFile();
   const fileQuery = useReceiptFile(payment);
   const file = fileQuery.data;
   const [unreadableFile, setUnreadableFile] = useState<StoredFile>();
@@ -34,13 +35,6 @@ function ReceiptDocument({payment}: {payment: Payment}) {
   if (file === undefined) {
     return <QueryFallback query={fileQuery} skeleton={pageSkeleton} />;
   }
-
-  const shareReceipt = () =>
-    sharing
-      .shareFile(file)
-      .catch(() =>
-        showToast({tone: 'error', title: t('common.errors.unknown')}),
-      );
 
   return (
     <>
@@ -64,7 +58,7 @@ function ReceiptDocument({payment}: {payment: Payment}) {
         <Button
           icon="share"
           label={t('payments.receipt.share')}
-          onPress={shareReceipt}
+          onPress={() => shareFile(file)}
         />
       </ScreenFooter>
     </>
