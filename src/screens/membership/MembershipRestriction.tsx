@@ -4,24 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
 import {useClub} from '../../hooks/session/useClub';
 import {useMembership} from '../../hooks/session/useMembership';
+import {statusStyles} from './statusStyles';
 
-const restrictions = {
-  pending: {
-    icon: 'timer',
-    tone: 'info',
-    nextStep: StackActions.popTo('Tabs', {screen: 'News'}),
-  },
-  suspended: {
-    icon: 'pauseCircle',
-    tone: 'warning',
-    nextStep: StackActions.push('Membership'),
-  },
-  ended: {
-    icon: 'medal',
-    tone: 'neutral',
-    nextStep: StackActions.push('Application'),
-  },
-} as const;
+const nextSteps = {
+  pending: StackActions.popTo('Tabs', {screen: 'News'}),
+  suspended: StackActions.push('Membership'),
+  ended: StackActions.push('Application'),
+};
 
 interface MembershipRestrictionProps {
   /** A sentence that says what needs an active membership. */
@@ -40,19 +29,17 @@ export function MembershipRestriction({
   if (status === 'active') {
     return null;
   }
-  const {icon, tone, nextStep} = restrictions[status];
   const explanation = t(`components.restriction.${status}.message`, {email});
 
   return (
     <EmptyState
-      icon={icon}
-      tone={tone}
+      {...statusStyles[status]}
       title={t(`components.restriction.${status}.title`)}
       message={`${requirement} ${explanation}`}
       action={{
         label: t(`components.restriction.${status}.action`),
         variant: 'secondary',
-        onPress: () => navigation.dispatch(nextStep),
+        onPress: () => navigation.dispatch(nextSteps[status]),
       }}
     />
   );

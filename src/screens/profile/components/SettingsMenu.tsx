@@ -1,0 +1,66 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import {ListGroup} from '../../../components/ListGroup';
+import {ListRow} from '../../../components/ListRow';
+import {useCurrentUserQuery} from '../../../hooks/session/useCurrentUser';
+import {useSignOut} from '../../../hooks/session/useSignOut';
+import {ExportRow} from './ExportRow';
+
+export function SettingsMenu() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {data: user} = useCurrentUserQuery();
+  const signOut = useSignOut();
+
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          icon="bell"
+          title={t('notifications.title')}
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
+        <ListRow
+          icon="calendarTick"
+          title={t('profile.calendarSync')}
+          onPress={() => navigation.navigate('CalendarSync')}
+        />
+        <ListRow
+          icon="moon"
+          title={t('profile.appearance.title')}
+          onPress={() => navigation.navigate('Appearance')}
+        />
+        <ListRow
+          icon="swap"
+          title={t('onboarding.switchClub.title')}
+          onPress={() => navigation.navigate('SwitchClub')}
+        />
+        <ListRow
+          icon="logout"
+          title={t('onboarding.account.signOut')}
+          disabled={signOut.isPending}
+          onPress={signOut.mutate}
+        />
+      </ListGroup>
+      <ListGroup>
+        <ListRow
+          icon="lock"
+          title={
+            user?.has_password === false
+              ? t('profile.password.set')
+              : t('profile.password.change')
+          }
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+        <ExportRow />
+        <ListRow
+          icon="trash"
+          tone="error"
+          title={t('onboarding.account.deleteAccount')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </ListGroup>
+    </>
+  );
+}
