@@ -31,7 +31,7 @@ export function ArticleText({text}: {text: string}) {
   return (
     <View className="gap-4">
       {splitParagraphs(text).map((paragraph, paragraphIndex) => (
-        <Text key={paragraphIndex} variant="article" selectable>
+        <Text key={paragraphIndex} variant="article">
           {splitLinks(paragraph).map((segment, index) =>
             segment.url === null ? (
               segment.text

@@ -5,6 +5,7 @@ import {
 import {useTranslation} from 'react-i18next';
 
 import {TabBar} from '../components/TabBar';
+import {useUnreadCount} from '../hooks/news/useUnreadCount';
 import {BookingsScreen} from '../screens/bookings/BookingsScreen';
 import {ClubScreen} from '../screens/club/ClubScreen';
 import {HomeScreen} from '../screens/home/HomeScreen';
@@ -20,6 +21,7 @@ function renderTabBar(props: BottomTabBarProps) {
 
 export function TabNavigator() {
   const {t} = useTranslation();
+  const unreadCount = useUnreadCount();
 
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
@@ -36,7 +38,14 @@ export function TabNavigator() {
       <Tab.Screen
         name="News"
         component={NewsScreen}
-        options={{title: t('common.tabs.news')}}
+        options={{
+          title: t('common.tabs.news'),
+          tabBarBadge: unreadCount,
+          tabBarAccessibilityLabel:
+            unreadCount > 0
+              ? t('common.tabs.newsWithUnread', {count: unreadCount})
+              : undefined,
+        }}
       />
       <Tab.Screen
         name="Club"

@@ -10,6 +10,7 @@ import {
   getEvent,
   listUpcomingEvents,
 } from '../../services/events';
+import {createHomeQuery} from '../home/useHomeQuery';
 import {useClubScope} from '../session/useClubScope';
 
 export function useUpcomingEvents() {
@@ -25,9 +26,10 @@ export function useUpcomingEvents() {
   });
 }
 
-/** Starts from the stored list or calendar, so an event seen there opens offline. */
+/** Starts from the stored list, calendar or Home, so an event seen there opens offline. */
 export function useEvent(eventId: string) {
-  const {clubId, createQueryKey} = useClubScope();
+  const scope = useClubScope();
+  const {clubId, createQueryKey} = scope;
   const queryClient = useQueryClient();
 
   function findCachedEvent(): ClubEvent | undefined {
@@ -41,7 +43,11 @@ export function useEvent(eventId: string) {
         queryKey: createQueryKey('events', 'month'),
       })
       .flatMap(([, events]) => events ?? []);
-    return [...(upcomingEvents ?? []), ...monthEvents].find(
+    const nextEvent = queryClient.getQueryData(
+      createHomeQuery(scope).queryKey,
+    )?.next_event;
+    const homeEvents = nextEvent ? [{...nextEvent, participants: []}] : [];
+    return [...(upcomingEvents ?? []), ...monthEvents, ...homeEvents].find(
       event => event.id === eventId,
     );
   }
@@ -52,5 +58,6 @@ export function useEvent(eventId: string) {
     initialData: findCachedEvent,
     initialDataUpdatedAt: 0,
     gcTime: 0,
+    meta: {isPersisted: false},
   });
 }

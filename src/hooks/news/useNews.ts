@@ -44,5 +44,6 @@ export function usePost(postId: string) {
         .find(post => post.id === postId),
     initialDataUpdatedAt: 0,
     gcTime: 0,
+    meta: {isPersisted: false},
   });
 }

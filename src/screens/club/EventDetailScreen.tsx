@@ -52,7 +52,7 @@ function EventSummary({event}: {event: ClubEvent}) {
         />
         <IconLine icon="location" text={event.location} />
       </View>
-      {event.kind === 'event' && <EventCapacity event={event} />}
+      {event.kind === 'event' && <EventCapacity event={event} tone="primary" />}
     </HeroCard>
   );
 }

@@ -79,6 +79,7 @@ export const club: Translation<typeof english> = {
   calendar: {
     title: 'Kalender',
     previousMonth: 'Vorheriger Monat',
+    goToToday: 'Zu heute',
     nextMonth: 'Nächster Monat',
     eventCount_one: '1 Vereinstermin',
     eventCount_other: '{{count}} Vereinstermine',

@@ -75,6 +75,7 @@ export const club = {
   calendar: {
     title: 'Calendar',
     previousMonth: 'Previous month',
+    goToToday: 'Go to today',
     nextMonth: 'Next month',
     eventCount_one: '1 club date',
     eventCount_other: '{{count}} club dates',

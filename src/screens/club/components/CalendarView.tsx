@@ -2,10 +2,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {SectionLabel} from '../../../components/Header';
 import {Notice} from '../../../components/Notice';
 import {ScrollContainer} from '../../../components/ScrollContainer';
 import {SkeletonList} from '../../../components/Skeleton';
+import {Text} from '../../../components/Text';
 import {TextLink} from '../../../components/TextLink';
 import {getTodayInTimeZone} from '../../../formatters/calendarDates';
 import {getMonth, includesDate} from '../../../formatters/calendarLayout';
@@ -53,11 +53,13 @@ export function CalendarView() {
           />
         )}
       />
-      <View className="-my-2.5 min-h-11 flex-row flex-wrap items-center justify-between">
-        <SectionLabel title={formatDate(selectedDate, 'weekdayLong')} />
+      <View className="-my-2.5 min-h-11 flex-row flex-wrap items-center content-center justify-between gap-x-3">
+        <Text role="heading" weight="semibold">
+          {formatDate(selectedDate, 'weekdayLong')}
+        </Text>
         {selectedDate !== today && (
           <TextLink
-            label={t('formats.today')}
+            label={t('club.calendar.goToToday')}
             onPress={() => setSelectedDate(today)}
           />
         )}

@@ -4,8 +4,14 @@ import {View} from 'react-native';
 import {ProgressBar} from '../../../components/ProgressBar';
 import {Text} from '../../../components/Text';
 import type {ClubEvent} from '../../../services/events';
+import type {TextTone} from '../../../theme/tones';
 
-export function EventCapacity({event}: {event: ClubEvent}) {
+interface EventCapacityProps {
+  event: ClubEvent;
+  tone: TextTone;
+}
+
+export function EventCapacity({event, tone}: EventCapacityProps) {
   const {t} = useTranslation();
   const {capacity, registration_count: count} = event;
 
@@ -20,7 +26,7 @@ export function EventCapacity({event}: {event: ClubEvent}) {
 
   return (
     <View className="min-w-24 grow gap-1.5">
-      <Text variant="caption" weight="medium" tone="secondary">
+      <Text variant="caption" weight="medium" tone={tone}>
         {event.is_registration_open
           ? formatRemainingCapacity()
           : t('club.events.closed')}

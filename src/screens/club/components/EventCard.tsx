@@ -11,6 +11,7 @@ import {RowContent} from '../../../components/ListRow';
 import {Touchable} from '../../../components/Touchable';
 import {getLastDate, isMultiDay} from '../../../formatters/calendarLayout';
 import {useFormatters} from '../../../formatters/useFormatters';
+import {useIsOffline} from '../../../hooks/connection/useIsOffline';
 import type {ClubEvent} from '../../../services/events';
 import {EventCapacity} from './EventCapacity';
 
@@ -48,6 +49,7 @@ function FamilyBadge({event, status}: FamilyBadgeProps) {
 export const EventCard = memo(({event}: {event: ClubEvent}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isOffline = useIsOffline();
   const {formatDate, formatWeekdayTime} = useFormatters();
   const time = isMultiDay(event)
     ? t('club.events.startWithLastDate', {
@@ -76,7 +78,7 @@ export const EventCard = memo(({event}: {event: ClubEvent}) => {
         />
       </Touchable>
       <View className="flex-row flex-wrap items-center gap-x-5 gap-y-3 px-4 pb-4">
-        <EventCapacity event={event} />
+        <EventCapacity event={event} tone="secondary" />
         <FamilyBadge event={event} status="registered" />
         <FamilyBadge event={event} status="waitlisted" />
         {showsAction && (
@@ -85,6 +87,7 @@ export const EventCard = memo(({event}: {event: ClubEvent}) => {
             variant={isFull ? 'secondary' : 'primary'}
             label={actionLabel}
             accessibilityLabel={`${actionLabel}: ${event.title}`}
+            disabled={isOffline}
             onPress={openEvent}
           />
         )}

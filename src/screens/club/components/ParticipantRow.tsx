@@ -34,13 +34,16 @@ function getAvailableAction(
   if (!event.is_registration_open) {
     return null;
   }
-  if (participant.status !== null) {
-    return participant.status === 'registered' ? 'unregister' : 'leaveWaitlist';
+  if (participant.status === 'registered') {
+    return 'unregister';
   }
-  if (!participant.can_register) {
-    return null;
+  if (participant.can_register && event.remaining_capacity !== 0) {
+    return 'register';
   }
-  return event.remaining_capacity === 0 ? 'joinWaitlist' : 'register';
+  if (participant.status === 'waitlisted') {
+    return 'leaveWaitlist';
+  }
+  return participant.can_register ? 'joinWaitlist' : null;
 }
 
 function StatusText({participant}: {participant: EventParticipant}) {
@@ -71,9 +74,9 @@ export function ParticipantRow({event, participant}: ParticipantRowProps) {
 
   const submitAction = (action: RegistrationAction) =>
     change.mutate(action, {
-      onSuccess: () =>
+      onSuccess: appliedAction =>
         showToast({
-          title: t(`club.registration.${action}.done`),
+          title: t(`club.registration.${appliedAction}.done`),
           message: `${participant.first_name} · ${event.title}`,
           tone: 'success',
         }),
@@ -101,14 +104,16 @@ export function ParticipantRow({event, participant}: ParticipantRowProps) {
 
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-3 py-3">
-      <Avatar name={fullName} />
-      <View className="min-w-16 flex-1">
-        <Text variant="subheading">
-          {participant.is_self
-            ? t('club.registration.self')
-            : participant.first_name}
-        </Text>
-        <StatusText participant={participant} />
+      <View className="shrink grow flex-row items-center gap-3">
+        <Avatar name={fullName} />
+        <View className="shrink">
+          <Text variant="subheading">
+            {participant.is_self
+              ? t('club.registration.self')
+              : participant.first_name}
+          </Text>
+          <StatusText participant={participant} />
+        </View>
       </View>
       {availableAction !== null && renderButton(availableAction)}
       {withdrawal !== null && (
