@@ -1,3 +1,4 @@
+import {CalendarSyncScreen} from '../screens/calendarSync/CalendarSyncScreen';
 import {NotificationSettingsScreen} from '../screens/notifications/NotificationSettingsScreen';
 import {Stack} from './Stack';
 
@@ -12,5 +13,6 @@ export const notificationRoutes = (
       name="NotificationSettings"
       component={NotificationSettingsScreen}
     />
+    <Stack.Screen name="CalendarSync" component={CalendarSyncScreen} />
   </>
 );

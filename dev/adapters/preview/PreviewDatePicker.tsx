@@ -8,6 +8,7 @@ import {setYear} from 'date-fns/setYear';
 import {View} from 'react-native';
 
 import type {DatePickerProps} from '../../../src/adapters/DatePicker';
+import {palettes} from '../../../src/theme/colors';
 
 const YEAR_COUNT = 120;
 const SELECT_STYLE = {
@@ -91,7 +92,12 @@ export function PreviewDatePicker({
           onChange={event =>
             pickDate(field.applyValue(date, Number(event.target.value)))
           }
-          style={{...SELECT_STYLE, colorScheme}}>
+          style={{
+            ...SELECT_STYLE,
+            colorScheme,
+            color: palettes[colorScheme].primary,
+            backgroundColor: palettes[colorScheme].muted,
+          }}>
           {field.options.map(option => (
             <option key={option.value} value={option.value}>
               {option.label}

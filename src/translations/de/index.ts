@@ -1,6 +1,7 @@
 import type {en} from '../en';
 import type {Translation} from '../types';
 import {bookings} from './bookings';
+import {calendarSync} from './calendarSync';
 import {club} from './club';
 import {common} from './common';
 import {components} from './components';
@@ -14,6 +15,7 @@ import {profile} from './profile';
 
 export const de: Translation<typeof en> = {
   bookings,
+  calendarSync,
   club,
   common,
   components,

@@ -1,4 +1,5 @@
 import {bookings} from './bookings';
+import {calendarSync} from './calendarSync';
 import {club} from './club';
 import {common} from './common';
 import {components} from './components';
@@ -12,6 +13,7 @@ import {profile} from './profile';
 
 export const en = {
   bookings,
+  calendarSync,
   club,
   common,
   components,
