@@ -31,12 +31,14 @@ from pennant.payments.updates import publish_payment_update
 logger = logging.getLogger(__name__)
 
 # Far longer than the provider's timeout, so that no other worker claims a row during its call.
-ATTEMPT_INTERVAL = timedelta(minutes=2)
+RETRY_INTERVAL = timedelta(minutes=2)
 
 RowT = TypeVar("RowT", bound=ProviderCallMixin)
 
 
-async def claim_next_row(context: AppContext, model: type[RowT]) -> RowT | None:
+async def claim_next_row(
+    context: AppContext, model: type[RowT], interval: timedelta
+) -> RowT | None:
     """Commit the row's next attempt in advance, so that no lock is held during the call."""
     now = get_current_time()
     async with context.session_factory.begin() as session:
@@ -48,12 +50,12 @@ async def claim_next_row(context: AppContext, model: type[RowT]) -> RowT | None:
             .with_for_update(skip_locked=True, key_share=True)
         )
         if row:
-            row.next_attempt_at = now + ATTEMPT_INTERVAL
+            row.next_attempt_at = now + interval
         return row
 
 
 async def send_refunds(context: AppContext) -> None:
-    while refund := await claim_next_row(context, Refund):
+    while refund := await claim_next_row(context, Refund, RETRY_INTERVAL):
         try:
             await _send_refund(context, refund)
         except ProviderUnavailableError as error:
@@ -61,7 +63,7 @@ async def send_refunds(context: AppContext) -> None:
 
 
 async def cancel_intents(context: AppContext) -> None:
-    while payment := await claim_next_row(context, Payment):
+    while payment := await claim_next_row(context, Payment, RETRY_INTERVAL):
         try:
             await _cancel_intent(context, payment)
         except ProviderUnavailableError as error:

@@ -12,13 +12,14 @@ from pennant.webhooks.service import handle_event
 
 logger = logging.getLogger(__name__)
 
+RECONCILIATION_INTERVAL = timedelta(minutes=5)
 # Covers clock skew, and events that the provider lists only some time after creating them.
 RECONCILIATION_OVERLAP = timedelta(minutes=15)
 
 
 async def reconcile_events(context: AppContext) -> None:
     """Handle the events whose webhook requests never arrived."""
-    while account := await claim_next_row(context, ProviderAccount):
+    while account := await claim_next_row(context, ProviderAccount, RECONCILIATION_INTERVAL):
         try:
             await _reconcile_account(context, account)
         except PaymentProviderError as error:

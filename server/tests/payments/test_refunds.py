@@ -9,7 +9,7 @@ from pennant.integrations.payment_provider import (
     ProviderUnavailableError,
     RefundStatus,
 )
-from pennant.payments.jobs import send_refunds
+from pennant.payments.jobs import cancel_intents, send_refunds
 from tests.payments.clients import ClubClient, run_during_call
 
 
@@ -211,3 +211,47 @@ async def test_refund_is_sent_in_deactivated_club(context, factory, member, inte
     await send_refunds(context)
 
     assert list_refunded_amounts(intent) == [1200]
+
+
+async def test_success_on_disconnected_account_after_due_is_paid_is_refunded(
+    payer, factory, payment_provider, member, due
+):
+    former_intent_id = await payer.start_payment(due)
+    await factory.update_row(member.club, payment_account_id="acct_new")
+    payment_provider.account_behaviors["acct_club"] = ProviderBehavior.REFUSING
+    await payer.request_payment(due)
+    await payer.complete_payment(due)
+
+    await payer.deliver_success(former_intent_id)
+
+    payments = (await payer.get_json("/payments"))["items"]
+    refund_statuses = {payment["receipt_number"]: payment["refund_status"] for payment in payments}
+    assert refund_statuses == {1: None, 2: "pending"}
+
+
+async def test_success_after_refused_cancellation_is_refunded(
+    payer, context, payment_provider, hold
+):
+    intent_id = await payer.start_payment(hold)
+    await payer.cancel_booking(hold)
+    payment_provider.behavior = ProviderBehavior.REFUSING
+    await cancel_intents(context)
+
+    await payer.deliver_success(intent_id)
+
+    assert await get_refund_status(payer) == "pending"
+
+
+async def test_stale_response_does_not_complete_retry(
+    admin, payer, context, payment_provider, intent
+):
+    async def fail_first_attempt():
+        if len(intent.refunds) == 1:
+            await payer.deliver_refund_status(intent.id, RefundStatus.FAILED)
+            await retry_refund(admin, payer)
+
+    run_during_call(payment_provider, "create_refund", fail_first_attempt)
+
+    await send_refunds(context)
+
+    assert [refund.status for refund in intent.refunds] == ["failed", "succeeded"]

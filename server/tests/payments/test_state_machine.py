@@ -23,7 +23,7 @@ from pennant.dues.models import Due
 from pennant.integrations.payment_provider import IntentStatus, RefundStatus
 from pennant.payments.jobs import cancel_intents, send_refunds
 from pennant.payments.models import ProviderAccount, Refund
-from pennant.webhooks.jobs import reconcile_events
+from pennant.webhooks.jobs import RECONCILIATION_INTERVAL, reconcile_events
 from tests.bookings.factories import create_hold
 from tests.dues.factories import create_due
 from tests.factory import NOW
@@ -31,7 +31,7 @@ from tests.payments.clients import AdminClient, Payer
 
 DUE_CENTS = 12000
 BOOKING_CENTS = 1200
-JOBS = (expire_holds, cancel_intents, reconcile_events, send_refunds, withdraw_replacement_dues)
+JOBS = (expire_holds, cancel_intents, send_refunds, reconcile_events, withdraw_replacement_dues)
 INDEXES = st.integers(0, 7)
 OUTCOME_SEQUENCES = st.sampled_from(
     [
@@ -161,7 +161,7 @@ class PaymentMachine(RuleBasedStateMachine):
     def run_jobs(self, behavior):
         self.provider.behavior = behavior
         self.provider.expire_idempotency_keys()
-        self.clock.shift(timedelta(minutes=2))
+        self.clock.shift(RECONCILIATION_INTERVAL)
         for job in JOBS:
             self.run_async(job(self.context))
 
