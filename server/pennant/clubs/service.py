@@ -50,7 +50,7 @@ async def get_logo_key(session: AsyncSession, club_id: UUID) -> str:
 
 def normalize_name(name: str) -> str:
     """Return the form in which the names of sections and plans are compared."""
-    return " ".join(unicodedata.normalize("NFC", name).casefold().split())
+    return " ".join(unicodedata.normalize("NFKC", name).casefold().split())
 
 
 async def list_sections(session: AsyncSession, club_id: UUID) -> Sequence[Section]:

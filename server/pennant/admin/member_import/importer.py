@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass, field
 from datetime import date
+from functools import cached_property
 from uuid import UUID, uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -38,7 +39,7 @@ class RowImporter:
     errors: CellMessages
     warnings: CellMessages
     members_by_line: dict[int, ImportedMember] = field(default_factory=dict)
-    _members_by_number: dict[str, Member] = field(default_factory=dict)
+    _managers_by_number: dict[str, Member] = field(default_factory=dict)
     _lines_by_email: dict[str, int] = field(default_factory=dict)
     _batch: WriteBatch = field(default_factory=WriteBatch)
 
@@ -51,17 +52,9 @@ class RowImporter:
         if not self.errors:
             await self._batch.flush_rows(session)
 
-    def validate_stored_families(self) -> None:
-        """Check the dependants who are not in the file against their manager's new plan."""
-        for line, imported in self.members_by_line.items():
-            member = self._members_by_number[imported.number]
-            unlisted_dependants = [
-                dependant
-                for dependant in self.directory.list_dependants(member)
-                if dependant.membership.number not in self.file_rows
-            ]
-            with self.errors.collect_row_error(line):
-                validate_family_cover(member, unlisted_dependants, self.plans)
+    @cached_property
+    def _manager_numbers(self) -> set[str | None]:
+        return {row.manager_number for row in self.file_rows.values()}
 
     def _import_row(self, row: MemberRow, email_owner: User | None) -> None:
         if self.directory.has_left(row.number):
@@ -88,7 +81,7 @@ class RowImporter:
         if self.directory.is_dependant(number) or (file_row and file_row.manager_number):
             raise RowError("manager_number", f"manager {number} has a manager too")
         if file_row:
-            return self._members_by_number.get(number)
+            return self._managers_by_number.get(number)
         if number not in self.directory.members_by_number:
             raise RowError("manager_number", f"unknown manager {number}")
         return self.directory.members_by_number[number]
@@ -112,6 +105,14 @@ class RowImporter:
         member.person.assign_user(user)
         self._update_membership(row, member.membership)
         self._start_billing(row, member.membership)
+        unlisted_dependants = [
+            dependant
+            for dependant in self.directory.list_dependants(member)
+            if dependant.membership.number not in self.file_rows
+        ]
+        validate_family_cover(member, unlisted_dependants, self.plans)
+        if row.number in self._manager_numbers:
+            self._managers_by_number[row.number] = member
         self._record_member(row, member, user, None)
 
     def _reject_shared_email(self, row: MemberRow) -> None:
@@ -186,7 +187,6 @@ class RowImporter:
     ) -> None:
         person, membership = member.person, member.membership
         sections = row.sections or self.directory.get_sections(membership)
-        self._members_by_number[row.number] = member
         self.members_by_line[row.line] = ImportedMember(
             action="updated" if member in self.directory.members else "created",
             number=row.number,

@@ -147,6 +147,8 @@ def _add_cell_errors(row: Row, validation_error: ValidationError, errors: CellMe
                 message = error["msg"].removeprefix("Value error, ")
             case "string_pattern_mismatch" if column == "phone":
                 message = f"'{row.values[column]}' is not one phone number of 6 to 20 characters"
+            case "string_pattern_mismatch":
+                message = f"{row.values[column]!r} contains a control character"
             case _:
                 message = f"{row.values[column][:100]!r} is invalid: {error['msg']}"
         errors.add_message(row.line, column, message)

@@ -69,7 +69,6 @@ async def import_members(
         raise ConflictError(
             "import_conflict", "an address in the list was registered meanwhile; import it again"
         ) from error
-    importer.validate_stored_families()
     if errors:
         raise InvalidMemberListError(errors.list_messages())
 

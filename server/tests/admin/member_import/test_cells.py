@@ -36,6 +36,7 @@ async def test_section_name_may_contain_a_separator(board, factory, name):
     [
         ("first_name", "", "the cell is empty"),
         ("first_name", "A" * 61, "at most 60 characters"),
+        ("first_name", "Jörg\x00", "contains a control character"),
         ("date_of_birth", "2030-01-01", "must not be in the future"),
         ("E-Mail", "joerg(at)example.org", "not a valid email address"),
         ("Telefon", "4,93516E+11", "'4,93516E+11' is not one phone number"),
