@@ -3,7 +3,7 @@ from typing import Annotated, Literal
 from zoneinfo import available_timezones
 
 from babel.numbers import get_currency_precision, is_currency
-from pydantic import AfterValidator, Field, StringConstraints
+from pydantic import AfterValidator, ConfigDict, Field, StringConstraints
 
 from pennant.auth.schemas import DateOfBirth, PersonName
 from pennant.clubs.models import BillingInterval
@@ -51,6 +51,14 @@ class AdminGrantRequest(RequestModel):
 class ClubUpdateRequest(RequestModel):
     """A field that is omitted or null keeps its value."""
 
+    model_config = ConfigDict(
+        json_schema_extra={
+            "examples": [
+                {"booking_window_days": 7, "cancel_cutoff_hours": 2, "max_active_bookings": 2}
+            ]
+        }
+    )
+
     name: Name | None = None
     city: Name | None = None
     contact_email: EmailAddress | None = None
@@ -78,6 +86,12 @@ class PlanCreateRequest(RequestModel):
 
 class PlanUpdateRequest(RequestModel):
     """A field that is omitted or null keeps its value."""
+
+    model_config = ConfigDict(
+        json_schema_extra={
+            "examples": [{"name": "Adult", "amount_cents": 12000, "interval": "yearly"}]
+        }
+    )
 
     name: Name | None = None
     amount_cents: FeeCents | None = None
