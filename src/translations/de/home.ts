@@ -63,9 +63,6 @@ export const home: Translation<typeof english> = {
   nextEvent: {
     title: 'Demnächst',
     seeAll: 'Alle ansehen',
-    placesLeft_zero: 'Ausgebucht',
-    placesLeft_one: 'Noch 1 Platz',
-    placesLeft_other: 'Noch {{count}} Plätze',
     emptyTitle: 'Noch nichts geplant',
     emptyMessage: 'Neue Veranstaltungen erscheinen hier.',
   },

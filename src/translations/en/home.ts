@@ -58,9 +58,6 @@ export const home = {
   nextEvent: {
     title: 'Next event',
     seeAll: 'See all',
-    placesLeft_zero: 'Event full',
-    placesLeft_one: '1 place left',
-    placesLeft_other: '{{count}} places left',
     emptyTitle: 'Nothing planned yet',
     emptyMessage: 'New club events show up here.',
   },

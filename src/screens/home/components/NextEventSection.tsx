@@ -51,10 +51,12 @@ function EventRow({event}: {event: NonNullable<Home['next_event']>}) {
   const navigation = useNavigation();
   const {formatTime} = useFormatters();
 
+  const formatCapacity = (count: number) =>
+    count === 0 ? t('club.events.full') : t('club.events.remaining', {count});
   const detail =
     event.remaining_capacity === null
       ? event.location
-      : t('home.nextEvent.placesLeft', {count: event.remaining_capacity});
+      : formatCapacity(event.remaining_capacity);
 
   return (
     <ListRow
