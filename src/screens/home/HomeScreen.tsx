@@ -2,6 +2,8 @@ import {QueryFallback} from '../../components/QueryFallback';
 import {Screen} from '../../components/Screen';
 import {ScrollContainer} from '../../components/ScrollContainer';
 import {useHomeQuery} from '../../hooks/home/useHomeQuery';
+import {useMembership} from '../../hooks/session/useMembership';
+import {ApplicationProgress} from './components/ApplicationProgress';
 import {HomeHeader} from './components/HomeHeader';
 import {HomeSkeleton} from './components/HomeSkeleton';
 import {NextBookingCard} from './components/NextBookingCard';
@@ -11,6 +13,7 @@ import {OutstandingDuesCard} from './components/OutstandingDuesCard';
 import {Shortcuts} from './components/Shortcuts';
 
 export function HomeScreen() {
+  const {status} = useMembership();
   const homeQuery = useHomeQuery();
   const home = homeQuery.data;
 
@@ -27,11 +30,12 @@ export function HomeScreen() {
       <HomeHeader />
       <ScrollContainer onRefresh={homeQuery.refetch}>
         {home.next_booking && <NextBookingCard booking={home.next_booking} />}
-        <NextStepCard home={home} />
+        {(status !== 'active' || !home.next_booking) && <NextStepCard />}
         {home.outstanding_dues && (
           <OutstandingDuesCard dues={home.outstanding_dues} />
         )}
         <Shortcuts home={home} />
+        {status === 'pending' && <ApplicationProgress />}
         <NextEventSection event={home.next_event} />
       </ScrollContainer>
     </Screen>

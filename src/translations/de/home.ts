@@ -45,6 +45,13 @@ export const home: Translation<typeof english> = {
       action: 'Wieder eintreten',
     },
   },
+  application: {
+    title: 'Dein Weg in den Verein',
+    sent: 'Antrag eingegangen',
+    addressConfirmed: 'Adresse bestätigt',
+    decision: 'Der Vorstand entscheidet',
+    decisionHint: 'Die Antwort kommt per E-Mail.',
+  },
   dues: {
     title: '{{amount}} offen',
     count_one: '1 Beitrag',

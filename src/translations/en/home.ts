@@ -40,6 +40,13 @@ export const home = {
       action: 'Rejoin the club',
     },
   },
+  application: {
+    title: 'Your way in',
+    sent: 'Application received',
+    addressConfirmed: 'Address confirmed',
+    decision: 'The board decides',
+    decisionHint: 'We’ll e-mail you the answer.',
+  },
   dues: {
     title: '{{amount}} to pay',
     count_one: '1 fee outstanding',

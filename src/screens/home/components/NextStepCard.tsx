@@ -9,7 +9,6 @@ import {Text} from '../../../components/Text';
 import {useClub} from '../../../hooks/session/useClub';
 import {useCurrentUserQuery} from '../../../hooks/session/useCurrentUser';
 import {useMembership} from '../../../hooks/session/useMembership';
-import type {Home} from '../../../services/home';
 
 const stepActions = {
   active: StackActions.popTo('Tabs', {screen: 'Bookings'}),
@@ -19,17 +18,14 @@ const stepActions = {
   ended: StackActions.push('Application'),
 };
 
-/** Says what to do next. Renders nothing for an active member who has a booking. */
-export function NextStepCard({home}: {home: Home}) {
+/** The main action for the membership's status. */
+export function NextStepCard() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {contact_email: email} = useClub();
   const {status} = useMembership();
   const {data: user} = useCurrentUserQuery();
 
-  if (status === 'active' && home.next_booking) {
-    return null;
-  }
   const isApprovalBlocked =
     status === 'pending' && user?.is_email_verified === false;
   const step = isApprovalBlocked ? 'unverified' : status;
