@@ -6,6 +6,7 @@ from email.message import EmailMessage
 from email.utils import formatdate, make_msgid, parseaddr
 from typing import Literal, Protocol
 
+from email_validator import validate_email
 from pydantic import SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
@@ -39,6 +40,11 @@ class SmtpSettings(BaseSettings):
     password: SecretStr = SecretStr("")
 
 
+def encode_domain(address: str) -> str:
+    """Write an internationalized domain in Punycode, for relays without SMTPUTF8."""
+    return validate_email(address, check_deliverability=False).ascii_email or address
+
+
 class SmtpMailer:
     def __init__(self, settings: SmtpSettings) -> None:
         self._settings = settings
@@ -55,7 +61,7 @@ class SmtpMailer:
         sender_domain = parseaddr(self._settings.sender)[1].rpartition("@")[2]
         message = EmailMessage()
         message["From"] = self._settings.sender
-        message["To"] = email.recipient
+        message["To"] = encode_domain(email.recipient)
         # A subject can contain a user's text, and a header must not contain a line break.
         message["Subject"] = " ".join(email.subject.splitlines())
         message["Date"] = formatdate(usegmt=True)
