@@ -36,6 +36,7 @@ POST_QUERY = (
     .join_from(NewsPost, Membership, IS_READABLE)
     .outerjoin(Section, Section.id == NewsPost.section_id)
 )
+POST_BY_ID_QUERY = POST_QUERY.where(NewsPost.id == bindparam("post_id"))
 UNREAD_COUNT_QUERY = (
     select(func.count()).join_from(NewsPost, Membership, IS_READABLE).where(IS_UNREAD)
 )
@@ -79,7 +80,7 @@ async def list_visible_posts(
 async def get_visible_row(
     session: AsyncSession, scope: MemberScope, post_id: UUID
 ) -> Row[NewsPost, str, bool]:
-    rows = await session.execute(POST_QUERY.where(NewsPost.id == post_id), build_parameters(scope))
+    rows = await session.execute(POST_BY_ID_QUERY, build_parameters(scope) | {"post_id": post_id})
     row = rows.first()
     if row is None:
         raise PostNotFoundError(post_id)
