@@ -27,7 +27,7 @@ function IconLine({icon, text}: {icon: IconName; text: string}) {
   return (
     <View className="flex-row gap-2.5">
       <Icon name={icon} size={20} />
-      <Text variant="label" className="flex-1">
+      <Text variant="label" className="min-w-0 flex-1">
         {text}
       </Text>
     </View>

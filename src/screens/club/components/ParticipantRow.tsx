@@ -103,7 +103,7 @@ export function ParticipantRow({event, participant}: ParticipantRowProps) {
   }
 
   return (
-    <View className="flex-row flex-wrap items-center justify-end gap-3 py-3">
+    <View className="flex-row flex-wrap items-center justify-end gap-2 py-3">
       <View className="shrink grow flex-row items-center gap-3">
         <Avatar name={fullName} />
         <View className="shrink">
