@@ -18,6 +18,9 @@ test('acceptance 8: a due is processing, then paid, and has a receipt', async ({
   memberPage: page,
 }) => {
   await startDuePayment(page);
+  await expect(getPaymentSheet(page).getByRole('heading')).toHaveText(
+    '€120.00',
+  );
   const headings = await recordHeadings(page);
 
   await payWithTestMethod(page, TEST_CARDS.succeeding);

@@ -1,18 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
-import {
-  useIsMutating,
-  useMutation,
-  useQueryClient,
-} from '@tanstack/react-query';
+import {useIsMutating, useMutation} from '@tanstack/react-query';
 
 import {refreshDuePayment, startDuePayment} from '../../services/payments';
 import {useIsOffline} from '../connection/useIsOffline';
-import {useClubScope} from '../session/useClubScope';
+import {useClubId} from '../session/useClubScope';
 import {useInvalidateTopics} from '../session/useInvalidateTopics';
-import {createDueQuery} from './usePaymentQueries';
 import {usePaymentSheet} from './usePaymentSheet';
 
-const mutationKey = ['payDue'];
+const PAYMENT_KEY = ['payDue'];
+const REFRESH_KEY = ['refreshDuePayment'];
+
+/** True from the sheet's closing until the dues reflect what happened in it. */
+export function useIsRefreshingPayment(): boolean {
+  return useIsMutating({mutationKey: REFRESH_KEY}) > 0;
+}
 
 /**
  * `mutate(dueId)` creates the intent, presents the sheet and opens the result
@@ -20,42 +21,32 @@ const mutationKey = ['payDue'];
  */
 export function usePayDue() {
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
-  const scope = useClubScope();
+  const clubId = useClubId();
   const invalidateTopics = useInvalidateTopics();
   const presentPaymentSheet = usePaymentSheet();
   const isOffline = useIsOffline();
-  const pendingPaymentCount = useIsMutating({mutationKey});
+  const pendingPaymentCount = useIsMutating({mutationKey: PAYMENT_KEY});
 
-  const refreshDue = async (dueId: string) => {
-    const {queryKey} = createDueQuery(scope, dueId);
-    try {
-      queryClient.setQueryData(
-        queryKey,
-        await refreshDuePayment(scope.clubId, dueId),
-      );
-    } catch {
-      // The result screen must not present an earlier attempt's state as this one's.
-      void queryClient.resetQueries({queryKey});
-    }
-  };
+  const refreshPayment = useMutation({
+    mutationKey: REFRESH_KEY,
+    mutationFn: (dueId: string) => refreshDuePayment(clubId, dueId),
+    onSettled: () => invalidateTopics('dues', 'home'),
+  });
 
-  const mutation = useMutation({
-    mutationKey,
-    mutationFn: async (dueId: string) => {
-      const intent = await startDuePayment(scope.clubId, dueId);
-      const sheetResult = await presentPaymentSheet(intent);
-      await refreshDue(dueId);
-      return sheetResult;
+  const payDue = useMutation({
+    mutationKey: PAYMENT_KEY,
+    mutationFn: async (dueId: string) =>
+      presentPaymentSheet(await startDuePayment(clubId, dueId)),
+    onSuccess: (sheetResult, dueId) => {
+      refreshPayment.mutate(dueId);
+      navigation.navigate('PaymentResult', {dueId, sheetResult});
     },
-    onSuccess: (sheetResult, dueId) =>
-      navigation.navigate('PaymentResult', {dueId, sheetResult}),
-    onSettled: () => {
+    onError: () => {
       void invalidateTopics('dues', 'home');
     },
   });
 
   // The provider can present only one sheet at a time.
-  const isOtherPaymentPending = pendingPaymentCount > 0 && !mutation.isPending;
-  return {...mutation, isDisabled: isOffline || isOtherPaymentPending};
+  const isOtherPaymentPending = pendingPaymentCount > 0 && !payDue.isPending;
+  return {...payDue, isDisabled: isOffline || isOtherPaymentPending};
 }

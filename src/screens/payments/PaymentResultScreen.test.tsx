@@ -113,6 +113,22 @@ test('a failed refresh after the sheet still reaches the result', async () => {
   expect(await screen.findByText('Paid. Thank you!')).toBeVisible();
 });
 
+test('an earlier decline is not shown as the result of a successful sheet', async () => {
+  const {server} = await openFees(createDeclinedDue());
+  server.setHandler(
+    'post',
+    `${DUE_PATH}/payment/refresh`,
+    () => new Promise(() => {}),
+  );
+
+  await pressButton(/^Pay/);
+
+  await screen.findByText('Anna Keller');
+  expect(
+    screen.getByRole('heading', {name: 'Processing your payment'}),
+  ).toBeVisible();
+});
+
 test('Done returns to the fees after a decline and a successful retry', async () => {
   const {server} = await openFees(createDeclinedDue());
   await pressButton(/^Pay/);

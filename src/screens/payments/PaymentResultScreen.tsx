@@ -11,12 +11,15 @@ import {formatFullName} from '../../formatters/names';
 import {useFormatters} from '../../formatters/useFormatters';
 import {useErrorMessage} from '../../hooks/app/useErrorMessage';
 import {usePayDue} from '../../hooks/payments/usePayDue';
+import {
+  type PaymentOutcome,
+  usePaymentOutcome,
+} from '../../hooks/payments/usePaymentOutcome';
 import {useDueQuery} from '../../hooks/payments/usePaymentQueries';
 import type {RootScreenProps} from '../../navigation/types';
 import type {Due} from '../../services/payments';
 import type {Tone} from '../../theme/tones';
 import {PaymentAdjustmentNotice} from './components/PaymentAdjustmentNotice';
-import {getPaymentOutcome, type PaymentOutcome} from './paymentOutcome';
 import {formatDuePeriod, formatFailureReason} from './paymentText';
 
 const outcomeStyles: Record<PaymentOutcome, {tone: Tone; icon: IconName}> = {
@@ -61,12 +64,15 @@ export function PaymentResultScreen({
   const {dueId, sheetResult} = route.params;
   const {t} = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const {data: due, error: loadError, refetch} = useDueQuery(dueId);
+  const dueQuery = useDueQuery(dueId);
+  const outcome = usePaymentOutcome(dueQuery, sheetResult);
   const payDue = usePayDue();
 
-  const outcome = getPaymentOutcome(due, sheetResult);
+  const {data: due, error: loadError, refetch} = dueQuery;
   const payment = due?.payment ?? null;
-  const canRetry = due?.can_pay === true && outcome !== 'settling';
+  const canRetry =
+    (outcome === 'failed' || outcome === 'not_completed') &&
+    due?.can_pay !== false;
 
   return (
     <ResultLayout
