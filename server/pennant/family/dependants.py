@@ -1,13 +1,11 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pennant.auth.models import User
 from pennant.clubs.models import Club
 from pennant.core.errors import ConflictError, ForbiddenError
 from pennant.family.applications import create_member, submit_application
-from pennant.family.invitations import build_valid_invitation_condition
 from pennant.family.models import Invitation
 from pennant.family.notifications import publish_family_update
 from pennant.family.plans import get_new_dependant_plan
@@ -15,10 +13,27 @@ from pennant.family.schemas import DependantRequest, DependantResponse, Invitati
 from pennant.members.family import Family, Member, PersonNotFoundError, lock_family
 from pennant.members.models import Membership, MembershipStatus, Person, Relation
 from pennant.members.responses import MEMBERSHIP_DETAILS_QUERY, build_membership_response
-from pennant.members.scope import MemberScope, require_active_status
+from pennant.members.scope import IS_FAMILY_PERSON, MemberScope, require_active_status
 from pennant.members.service import get_section_ids
 
 MAX_PENDING_DEPENDANTS = 5
+
+DEPENDANTS_QUERY = (
+    MEMBERSHIP_DETAILS_QUERY.add_columns(Invitation)
+    .outerjoin(Invitation, Invitation.person_id == Person.id)
+    .where(IS_FAMILY_PERSON, Person.user_id.is_(None), Membership.status != MembershipStatus.ENDED)
+    .order_by(Person.date_of_birth, Person.first_name, Person.id)
+)
+
+
+def build_invitation_response(
+    club: Club, invitation: Invitation | None
+) -> InvitationResponse | None:
+    if invitation is None or not invitation.is_valid:
+        return None
+    return InvitationResponse(
+        email=invitation.email, expires_at=club.to_local_time(invitation.expires_at)
+    )
 
 
 def build_dependant_response(
@@ -33,29 +48,12 @@ def build_dependant_response(
         relation=person.relation.value,
         membership=build_membership_response(club, membership),
         can_be_invited=person.is_adult_on(club.get_current_date()),
-        invitation=invitation
-        and InvitationResponse(
-            email=invitation.email, expires_at=club.to_local_time(invitation.expires_at)
-        ),
+        invitation=build_invitation_response(club, invitation),
     )
 
 
-async def list_dependants(
-    session: AsyncSession, scope: MemberScope, *conditions: ColumnElement[bool]
-) -> list[DependantResponse]:
-    rows = await session.execute(
-        MEMBERSHIP_DETAILS_QUERY.add_columns(Invitation)
-        .outerjoin(
-            Invitation, and_(Invitation.person_id == Person.id, build_valid_invitation_condition())
-        )
-        .where(
-            scope.family_condition,
-            Person.user_id.is_(None),
-            Membership.status != MembershipStatus.ENDED,
-            *conditions,
-        )
-        .order_by(Person.date_of_birth, Person.first_name, Person.id)
-    )
+async def list_dependants(session: AsyncSession, scope: MemberScope) -> list[DependantResponse]:
+    rows = await session.execute(DEPENDANTS_QUERY, scope.family_parameters)
     return [
         build_dependant_response(scope.club, membership, invitation)
         for membership, invitation in rows.unique()
@@ -65,10 +63,10 @@ async def list_dependants(
 async def get_dependant(
     session: AsyncSession, scope: MemberScope, person_id: UUID
 ) -> DependantResponse:
-    dependants = await list_dependants(session, scope, Person.id == person_id)
-    if not dependants:
-        raise PersonNotFoundError(person_id)
-    return dependants[0]
+    for dependant in await list_dependants(session, scope):
+        if dependant.id == person_id:
+            return dependant
+    raise PersonNotFoundError(person_id)
 
 
 def find_same_person(members: list[Member], request: DependantRequest) -> Member | None:

@@ -1,20 +1,19 @@
 """An adult dependant takes over their Person with a code that is bound to one e-mail address."""
 
 import hmac
-import secrets
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete, select, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pennant.auth.codes import MAX_CODE_ATTEMPTS
+from pennant.auth.codes import generate_code, send_code_email
 from pennant.auth.hashing import compute_keyed_hash
 from pennant.auth.models import User
 from pennant.auth.rate_limits import RateLimit, enforce_rate_limit
 from pennant.core.clock import get_current_time
 from pennant.core.context import AppContext
-from pennant.core.errors import BadRequestError, ConflictError, ServiceUnavailableError
+from pennant.core.errors import BadRequestError, ConflictError
 from pennant.core.settings import Settings
 from pennant.family.applications import lock_account
 from pennant.family.messages import INVITATION, INVITATION_ACCEPTED
@@ -22,7 +21,6 @@ from pennant.family.models import Invitation
 from pennant.family.notifications import publish_family_update, render_message
 from pennant.family.plans import end_family_cover, update_billing
 from pennant.family.transfer import transfer_person
-from pennant.integrations.mail import Email, MailDeliveryError
 from pennant.members.family import Family, Member, lock_family, lock_family_of_member
 from pennant.members.models import Membership
 from pennant.members.responses import get_membership_response
@@ -39,12 +37,6 @@ class InvalidInvitationError(BadRequestError):
         super().__init__(
             "invalid_invitation", "code matches no valid invitation to the user's email"
         )
-
-
-def build_valid_invitation_condition() -> ColumnElement[bool]:
-    return and_(
-        Invitation.expires_at > get_current_time(), Invitation.attempt_count < MAX_CODE_ATTEMPTS
-    )
 
 
 def hash_invitation_code(settings: Settings, person_id: UUID, code: str) -> str:
@@ -72,15 +64,12 @@ async def send_invitation(
     # This commits, so no row is locked while the mail server answers.
     await enforce_rate_limit(session, context.settings, INVITATION_LIMIT, scope.user_id)
 
-    code = f"{secrets.randbelow(1_000_000):06d}"
+    code = generate_code()
     expires_at = get_current_time() + INVITATION_LIFETIME
     text = render_message(
         INVITATION, family, dependant, code=code, expires_at=scope.club.to_local_time(expires_at)
-    )[manager.locale]
-    try:
-        await context.integrations.mailer.send_email(Email(email, text.title, text.body))
-    except MailDeliveryError as error:
-        raise ServiceUnavailableError("mail_unavailable", str(error)) from error
+    )
+    await send_code_email(context, email, text[manager.locale])
 
     await lock_adult_dependant(session, scope, person_id)
     await session.merge(
@@ -109,16 +98,12 @@ async def find_invitation(
     rows = await session.execute(
         select(Invitation, Membership.id)
         .join(Membership, Membership.person_id == Invitation.person_id)
-        .where(
-            Membership.club_id == club_id,
-            Invitation.email == user.email,
-            build_valid_invitation_condition(),
-        )
+        .where(Membership.club_id == club_id, Invitation.email == user.email)
     )
     person_ids = []
     for invitation, membership_id in rows:
         code_hash = hash_invitation_code(settings, invitation.person_id, code)
-        if hmac.compare_digest(invitation.code_hash, code_hash):
+        if invitation.is_valid and hmac.compare_digest(invitation.code_hash, code_hash):
             return invitation, membership_id
         person_ids.append(invitation.person_id)
 

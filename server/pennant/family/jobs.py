@@ -1,7 +1,7 @@
 import logging
 from uuid import UUID
 
-from sqlalchemy import Date, and_, cast, func, or_, select
+from sqlalchemy import and_, func, or_, select
 from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -19,27 +19,31 @@ from pennant.members.models import Membership, MembershipStatus, Person
 logger = logging.getLogger(__name__)
 
 
-async def list_families_with_due_changes(session: AsyncSession) -> list[tuple[UUID, str]]:
-    today = cast(func.timezone(Club.time_zone, get_current_time()), Date)
-    # greatest() ignores a null billed_until.
-    first_unbilled_date = func.greatest(Membership.billing_start_date, Membership.billed_until + 1)
+async def list_families_with_due_changes(session: AsyncSession) -> set[tuple[UUID, str]]:
+    # No club's date is more than one day ahead of this one.
+    utc_date = get_current_time().date()
     rows = await session.execute(
-        select(Club.id, User.id)
-        .distinct()
-        .select_from(Membership)
-        .join(Club, Club.id == Membership.club_id)
+        select(Club, Membership, User.id)
+        .join_from(Membership, Club)
         .join(Person, Person.id == Membership.person_id)
         .join(User, User.id == Person.manager_user_id)
         .where(
             Membership.status != MembershipStatus.ENDED,
-            or_(Membership.ends_on.is_not(None), Membership.next_plan_id.is_not(None)),
             or_(
-                Membership.ends_on < today,
-                and_(Membership.next_plan_id.is_not(None), first_unbilled_date <= today),
+                Membership.ends_on <= utc_date,
+                and_(
+                    Membership.next_plan_id.is_not(None),
+                    func.coalesce(Membership.billed_until, utc_date) <= utc_date,
+                ),
             ),
         )
     )
-    return [(club_id, user_id) for club_id, user_id in rows]
+    return {
+        (club.id, user_id)
+        for club, membership, user_id in rows
+        if membership.is_termination_due(club.get_current_date())
+        or membership.is_plan_change_due(club.get_current_date())
+    }
 
 
 async def apply_family_changes(session: AsyncSession, club_id: UUID, user_id: str) -> None:
@@ -49,8 +53,7 @@ async def apply_family_changes(session: AsyncSession, club_id: UUID, user_id: st
         return
     today = club.get_current_date()
     for member in family.members:
-        ends_on = member.membership.ends_on
-        if not member.has_ended and ends_on is not None and ends_on < today:
+        if not member.has_ended and member.membership.is_termination_due(today):
             await end_membership_as_club(session, family, member, MEMBERSHIP_ENDED)
     await update_billing(session, family)
     publish_family_update(session, family)

@@ -4,6 +4,8 @@ from uuid import UUID
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
+from pennant.auth.codes import MAX_CODE_ATTEMPTS
+from pennant.core.clock import get_current_time
 from pennant.core.database import Base
 
 
@@ -17,3 +19,7 @@ class Invitation(Base):
     code_hash: Mapped[str]
     attempt_count: Mapped[int]
     expires_at: Mapped[datetime]
+
+    @property
+    def is_valid(self) -> bool:
+        return self.expires_at > get_current_time() and self.attempt_count < MAX_CODE_ATTEMPTS

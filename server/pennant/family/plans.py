@@ -71,7 +71,7 @@ async def apply_scheduled_plans(session: AsyncSession, family: Family) -> None:
     # The manager comes first, because their change schedules the dependants' changes.
     for member in family.members:
         membership = member.membership
-        if membership.next_plan_id is None or membership.is_billed_on(today):
+        if not membership.is_plan_change_due(today):
             continue
         previous_plan = await session.get_one(FeePlan, membership.plan_id)
         plan = await session.get_one(FeePlan, membership.next_plan_id)
@@ -93,6 +93,21 @@ async def update_family_cover(
             schedule_plan(dependant, plan)
 
 
+async def extend_family_cover(session: AsyncSession, family: Family) -> None:
+    """Count the manager's billed days for a dependant whose cover began within a period."""
+    manager_membership = family.manager.membership
+    plan = await session.get_one(FeePlan, manager_membership.plan_id)
+    covered_until = manager_membership.last_billed_date
+    if not plan.family or covered_until is None:
+        return
+    for dependant in family.current_dependants:
+        membership = dependant.membership
+        is_covered = membership.plan_id == plan.id and membership.status != MembershipStatus.PENDING
+        # Extending the cover would postpone a scheduled plan change.
+        if is_covered and membership.next_plan_id is None:
+            membership.billed_until = max(membership.billed_until or covered_until, covered_until)
+
+
 async def update_billing(session: AsyncSession, family: Family) -> None:
     """Do at once for this family what the jobs would do today.
 
@@ -103,3 +118,4 @@ async def update_billing(session: AsyncSession, family: Family) -> None:
     await generate_dues(session, family.membership_ids)
     await apply_scheduled_plans(session, family)
     await generate_dues(session, family.membership_ids)
+    await extend_family_cover(session, family)

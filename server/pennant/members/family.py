@@ -6,13 +6,25 @@ Locks are taken in this order: member list, manager, dependants, then other feat
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pennant.clubs.models import Club
 from pennant.core.errors import ConflictError, ForbiddenError, NotFoundError
 from pennant.members.models import Membership, MembershipStatus, Person
-from pennant.members.scope import MemberScope
+from pennant.members.scope import IS_FAMILY_PERSON, MemberScope
+
+MEMBER_LOCK_QUERY = (
+    select(Person, Membership)
+    .join_from(Person, Membership)
+    .order_by(Membership.id)
+    .with_for_update(key_share=True)
+    # The request's scope may have loaded these rows before the lock was granted.
+    .execution_options(populate_existing=True)
+)
+PARTICIPANT_LOCK_QUERY = MEMBER_LOCK_QUERY.where(
+    IS_FAMILY_PERSON, Person.id == bindparam("person_id")
+)
 
 
 @dataclass(frozen=True)
@@ -90,15 +102,7 @@ async def lock_member_list(session: AsyncSession, club_id: UUID) -> None:
 
 
 async def lock_members(session: AsyncSession, *conditions: ColumnElement[bool]) -> list[Member]:
-    rows = await session.execute(
-        select(Person, Membership)
-        .join_from(Person, Membership)
-        .where(*conditions)
-        .order_by(Membership.id)
-        .with_for_update(key_share=True)
-        # The request's scope may have loaded these rows before the lock was granted.
-        .execution_options(populate_existing=True)
-    )
+    rows = await session.execute(MEMBER_LOCK_QUERY.where(*conditions))
     return [Member(person, membership) for person, membership in rows]
 
 
@@ -141,10 +145,11 @@ async def lock_family_of_member(
 
 async def lock_participant(session: AsyncSession, scope: MemberScope, person_id: UUID) -> Person:
     """Lock the person that a booking or registration is for, so that their status holds."""
-    members = await lock_members(session, scope.family_condition, Person.id == person_id)
-    if not members:
+    parameters = scope.family_parameters | {"person_id": person_id}
+    row = (await session.execute(PARTICIPANT_LOCK_QUERY, parameters)).first()
+    if row is None:
         raise PersonNotFoundError(person_id)
-    member = members[0]
+    member = Member(*row)
     status = member.membership.status
     is_pending_dependant = member.is_dependant and status == MembershipStatus.PENDING
     if status != MembershipStatus.ACTIVE and not is_pending_dependant:

@@ -126,12 +126,19 @@ class Membership(Base):
             return self.billing_start_date
         return max(self.billing_start_date, self.billed_until + timedelta(days=1))
 
-    def is_billed_on(self, day: date) -> bool:
+    @property
+    def last_billed_date(self) -> date | None:
         """Days before billing_start_date count as billed: the club settled them elsewhere."""
-        return self.first_unbilled_date is not None and day < self.first_unbilled_date
+        return self.first_unbilled_date and self.first_unbilled_date - timedelta(days=1)
 
     def get_earliest_end_date(self, today: date) -> date:
-        return max(today, (self.first_unbilled_date or today) - timedelta(days=1))
+        return max(today, self.last_billed_date or today)
+
+    def is_plan_change_due(self, today: date) -> bool:
+        return self.next_plan_id is not None and (self.first_unbilled_date or today) <= today
+
+    def is_termination_due(self, today: date) -> bool:
+        return self.ends_on is not None and self.ends_on < today
 
 
 class SectionMembership(Base):

@@ -26,6 +26,10 @@ SCOPE_QUERY = (
     .outerjoin(Membership, Membership.person_id == Person.id)
     .where(AuthSession.id == bindparam("session_id"))
 )
+# Matches a member and their dependants; execute it with MemberScope.family_parameters.
+IS_FAMILY_PERSON = and_(
+    Person.manager_user_id == bindparam("user_id"), Person.club_id == bindparam("club_id")
+)
 
 
 @dataclass(frozen=True)
@@ -46,6 +50,10 @@ class MemberScope(ClubScope):
     @property
     def is_active(self) -> bool:
         return self.membership.status == MembershipStatus.ACTIVE
+
+    @property
+    def family_parameters(self) -> dict[str, object]:
+        return {"user_id": self.user_id, "club_id": self.club.id}
 
     @property
     def family_condition(self) -> ColumnElement[bool]:

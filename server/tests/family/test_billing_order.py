@@ -10,6 +10,7 @@ from pennant.dues.models import Due
 from pennant.family.jobs import apply_membership_changes
 from tests.family.requests import (
     accept_invitation,
+    approve_application,
     invite_dependant,
     request_termination,
     update_member,
@@ -93,6 +94,22 @@ async def test_dependant_who_loses_cover_pays_default_plan_from_next_period(
     await start_next_year()
 
     assert await list_billed_periods(factory, child) == [("2028-01-01", "Adult")]
+
+
+@pytest.mark.parametrize("manager_start", [date(2027, 1, 1), date(2028, 1, 1)])
+async def test_dependant_approved_within_a_period_never_pays_for_covered_days(
+    client, context, factory, admin, plans, start_next_year, manager_start
+):
+    manager = await factory.create_member(admin.club, plan=plans["Family"])
+    await factory.update_row(manager.membership, billing_start_date=manager_start)
+    await generate_periodic_dues(context)
+    child = await factory.create_dependant(manager, status="pending")
+    await approve_application(client, admin, child)
+
+    await update_member(client, admin, child, plan_id=str(plans["Junior"].id))
+    await start_next_year()
+
+    assert await list_billed_periods(factory, child) == [("2028-01-01", "Junior")]
 
 
 async def test_cheapest_individual_plan_replaces_a_missing_default_plan(

@@ -83,6 +83,16 @@ async def test_job_ends_membership_at_midnight_in_club_time(
     assert (membership["status"], membership["ends_on"]) == (expected_status, "2027-12-31")
 
 
+async def test_job_uses_the_date_of_a_club_behind_utc(client, context, factory, clock):
+    member = await factory.create_member(time_zone="America/New_York")
+    await request_termination(client, member, member)
+
+    clock.move_to(datetime(2028, 1, 1, 4, 59, tzinfo=UTC))
+    await apply_membership_changes(context)
+
+    assert (await get_membership(client, member))["status"] == "active"
+
+
 async def test_withdrawn_notice_does_not_end_membership(client, context, factory, clock):
     member = await factory.create_member()
     await request_termination(client, member, member)

@@ -1,3 +1,4 @@
+from datetime import date, timedelta
 from uuid import UUID
 
 from sqlalchemy import Numeric, cast, select
@@ -7,7 +8,7 @@ from pennant.admin.members.schemas import ApprovalRequest, MemberResponse
 from pennant.admin.members.search import get_member
 from pennant.auth.models import User
 from pennant.clubs.models import Club
-from pennant.core.errors import ConflictError
+from pennant.core.errors import ConflictError, InvalidInputError
 from pennant.core.search import list_spellings
 from pennant.family.ending import end_membership_as_club
 from pennant.family.messages import APPLICATION_APPROVED, APPLICATION_REJECTED
@@ -18,6 +19,18 @@ from pennant.members.models import Membership, MembershipStatus, Person
 from pennant.members.service import replace_sections
 
 FIRST_NUMBER = "00001"
+# Every period since billing_start_date is billed at once, so a mistyped year would be costly.
+MAX_BACKDATING = timedelta(days=366)
+
+
+def resolve_billing_start_date(club: Club, requested_date: date | None) -> date:
+    today = club.get_current_date()
+    if requested_date is not None and requested_date < today - MAX_BACKDATING:
+        raise InvalidInputError(
+            "billing_start_too_early",
+            f"billing_start_date={requested_date} is more than {MAX_BACKDATING.days} days ago",
+        )
+    return requested_date or today
 
 
 async def require_verified_email(session: AsyncSession, user_id: str) -> None:
@@ -85,7 +98,7 @@ async def approve_application(
     plan = await get_assignable_plan(session, family, member, request.plan_id or membership.plan_id)
 
     number = await assign_number(session, membership, request.number)
-    start_date = request.billing_start_date or club.get_current_date()
+    start_date = resolve_billing_start_date(club, request.billing_start_date)
     membership.status = MembershipStatus.ACTIVE
     membership.plan_id = plan.id
     membership.billing_start_date = start_date

@@ -27,7 +27,7 @@ class ApprovalRequest(RequestModel):
     number: MembershipNumber | None = None
     """Defaults to a returning member's number, or else to the highest number plus one."""
     billing_start_date: CalendarDate | None = None
-    """Defaults to today."""
+    """Defaults to today. It can be at most a year ago; every period since then is billed."""
     valid_until: CalendarDate | None = None
     """Defaults to billing_start_date, or to the manager's date under family cover."""
     confirm_duplicate: bool | None = None

@@ -66,6 +66,14 @@ async def test_approval_bills_the_first_period(client, factory, admin):
     assert (due.period_start, due.period_end) == (date(2027, 5, 14), date(2028, 5, 13))
 
 
+async def test_approval_refuses_billing_start_more_than_a_year_ago(client, factory, admin):
+    applicant = await create_applicant(factory, admin.club)
+
+    response = await approve_application(client, admin, applicant, billing_start_date="2017-05-14")
+
+    assert get_error(response) == (422, "billing_start_too_early")
+
+
 async def test_approval_tells_the_applicant(client, factory, admin, outbox, live_updates):
     applicant = await create_applicant(factory, admin.club)
 
