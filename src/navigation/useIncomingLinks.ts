@@ -1,5 +1,5 @@
 import type {NavigationAction} from '@react-navigation/native';
-import {useCallback, useEffect, useState} from 'react';
+import {useCallback, useEffect, useState, useSyncExternalStore} from 'react';
 import {Linking} from 'react-native';
 
 import {useAdapters} from '../adapters/AdaptersContext';
@@ -9,6 +9,17 @@ import {selectClub} from '../store/clubStore';
 import {getLinkAction, getPushAction} from './linking';
 import {navigationRef} from './navigationRef';
 
+function subscribeToNavigation(listener: () => void): () => void {
+  return navigationRef.addListener('state', listener);
+}
+
+function hasMemberRoutes(): boolean {
+  return (
+    navigationRef.isReady() &&
+    navigationRef.getRootState().routeNames.includes('Tabs')
+  );
+}
+
 /**
  * Opens deep links and tapped notifications, and returns the function that opens the latter.
  * NavigationContainer's `linking` prop would drop a link that arrives before its screen
@@ -17,6 +28,11 @@ import {navigationRef} from './navigationRef';
 export function useIncomingLinks(): (target: PushTarget) => void {
   const {localNotifications} = useAdapters();
   const gate = useNavigationGate();
+  // This component can see a new gate one render before the navigator does.
+  const isNavigatorReady = useSyncExternalStore(
+    subscribeToNavigation,
+    hasMemberRoutes,
+  );
   const [pendingAction, setPendingAction] = useState<NavigationAction>();
 
   const openTarget = useCallback((target: PushTarget) => {
@@ -44,13 +60,13 @@ export function useIncomingLinks(): (target: PushTarget) => void {
     if (pendingAction === undefined) {
       return;
     }
-    if (gate === 'member') {
+    if (gate === 'member' && isNavigatorReady) {
       navigationRef.dispatch(pendingAction);
       setPendingAction(undefined);
     } else if (gate === 'application' || gate === 'clubDeactivated') {
       setPendingAction(undefined);
     }
-  }, [gate, pendingAction]);
+  }, [gate, isNavigatorReady, pendingAction]);
 
   return openTarget;
 }
