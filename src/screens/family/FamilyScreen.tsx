@@ -18,19 +18,22 @@ import {useCurrentUserQuery} from '../../hooks/session/useCurrentUser';
 import {useMembership} from '../../hooks/session/useMembership';
 import type {Dependant} from '../../services/family';
 import {StatusBadge} from '../membership/components/StatusBadge';
+import {formatSectionNames} from '../membership/formatSectionNames';
 import {MembershipRestriction} from '../membership/MembershipRestriction';
 import {ConfirmEmailNotice} from '../profile/components/ConfirmEmailNotice';
+import {FamilyCard} from './components/FamilyCard';
 
 function DependantRow({dependant}: {dependant: Dependant}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const name = formatFullName(dependant);
+  const relation = t(`profile.relations.${dependant.relation}`);
 
   return (
     <ListRow
       leading={<Avatar name={name} />}
       title={name}
-      subtitle={t(`profile.relations.${dependant.relation}`)}
+      subtitle={`${relation} · ${formatSectionNames(dependant.membership.sections, t)}`}
       trailing={<StatusBadge status={dependant.membership.status} />}
       onPress={() => navigation.navigate('Dependant', {personId: dependant.id})}
     />
@@ -66,6 +69,7 @@ function DependantList({dependants}: {dependants: Dependant[]}) {
   }
   return (
     <>
+      <FamilyCard dependants={dependants} />
       <ListGroup>
         {dependants.map(dependant => (
           <DependantRow key={dependant.id} dependant={dependant} />

@@ -3,7 +3,6 @@ import type {Translation} from '../types';
 
 export const profile: Translation<typeof english> = {
   duesToPay: '{{count}} offen',
-  calendarSync: 'Kalender-Abo',
   save: 'Speichern',
   saved: 'Änderungen gespeichert',
   unsaved: {
@@ -61,7 +60,8 @@ export const profile: Translation<typeof english> = {
     street: 'Straße und Hausnummer',
     postcode: 'Postleitzahl',
     town: 'Ort',
-    phoneInvalid: 'Verwende 6 bis 20 Zeichen: nur Ziffern, Leerzeichen und +.',
+    phoneInvalid:
+      'Verwende nur Ziffern, Leerzeichen und „+“, insgesamt 6 bis 20 Zeichen.',
     postcodeInvalid: 'Verwende 4 bis 10 Zeichen.',
   },
   password: {
@@ -117,6 +117,7 @@ export const profile: Translation<typeof english> = {
   },
   family: {
     title: 'Familie',
+    size: '{{count}} Personen, ein Zugang',
     add: 'Person hinzufügen',
     emptyTitle: 'Bring deine Familie mit',
     emptyMessage:
@@ -163,7 +164,7 @@ export const profile: Translation<typeof english> = {
     withdrawn: 'Einladung zurückgezogen',
   },
   acceptance: {
-    title: 'Jetzt übernimmst du',
+    title: 'Dein eigener Zugang',
     message:
       'Gib den Code aus deiner Einladung ein. Deine Mitgliedsnummer und deine Buchungen nimmst du mit.',
     code: 'Einladungscode',

@@ -1,6 +1,5 @@
 export const profile = {
   duesToPay: '{{count}} to pay',
-  calendarSync: 'Calendar sync',
   save: 'Save',
   saved: 'Changes saved',
   unsaved: {
@@ -57,7 +56,7 @@ export const profile = {
     street: 'Street and number',
     postcode: 'Postcode',
     town: 'Town',
-    phoneInvalid: 'Use 6 to 20 characters: only digits, spaces and +.',
+    phoneInvalid: 'Use only digits, spaces and “+”, and 6 to 20 characters.',
     postcodeInvalid: 'Use 4 to 10 characters.',
   },
   password: {
@@ -113,6 +112,7 @@ export const profile = {
   },
   family: {
     title: 'Family',
+    size: '{{count}} people, one login',
     add: 'Add family member',
     emptyTitle: 'Bring your family',
     emptyMessage:

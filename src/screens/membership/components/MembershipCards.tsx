@@ -14,6 +14,7 @@ import {statusStyles} from '../statusStyles';
 import {useValidity} from '../useValidity';
 import {StatusBadge} from './StatusBadge';
 
+const MAX_TITLE_LENGTH = 24;
 const COMPACT_CODE_SIZE = 72;
 const FULL_CODE_SIZE = 216;
 // A scanner needs four empty modules around the 21 of a short number's code.
@@ -69,10 +70,13 @@ function CardField({label, value}: {label: string; value: string}) {
 function CardDetails({membership}: CardProps) {
   const {t} = useTranslation();
   const validity = useValidity(membership);
+  const name = formatFullName(membership);
 
   return (
     <View className="shrink gap-2">
-      <Text variant="title">{formatFullName(membership)}</Text>
+      <Text variant={name.length > MAX_TITLE_LENGTH ? 'subheading' : 'title'}>
+        {name}
+      </Text>
       <View className="flex-row flex-wrap gap-x-4 gap-y-2">
         {membership.number !== null && (
           <CardField
@@ -118,9 +122,9 @@ export function FullCard({membership}: CardProps) {
   const {t} = useTranslation();
 
   return (
-    <HeroCard className="gap-8">
+    <HeroCard className="gap-6">
       <CardHeading membership={membership} />
-      <View className="min-h-[248px] items-center justify-center gap-4">
+      <View className="aspect-square max-h-96 w-full items-center justify-center gap-4">
         {membership.number === null ? (
           <>
             <IconCircle

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Badge} from '../../../components/Badge';
 import {ListGroup} from '../../../components/ListGroup';
 import {ListRow} from '../../../components/ListRow';
-import {useDuesQuery} from '../../../hooks/payments/usePaymentQueries';
+import {useHomeQuery} from '../../../hooks/home/useHomeQuery';
 import {useDependantsQuery} from '../../../hooks/profile/useDependants';
 import {useMembership} from '../../../hooks/session/useMembership';
 
@@ -13,8 +13,7 @@ export function MembershipMenu() {
   const navigation = useNavigation();
   const membership = useMembership();
   const {data: dependants = []} = useDependantsQuery();
-  const dues = useDuesQuery().data?.pages[0].items ?? [];
-  const outstandingCount = dues.filter(due => due.is_outstanding).length;
+  const outstandingCount = useHomeQuery().data?.outstanding_dues?.count ?? 0;
 
   return (
     <ListGroup>

@@ -23,7 +23,7 @@ export function SettingsMenu() {
         />
         <ListRow
           icon="calendarTick"
-          title={t('profile.calendarSync')}
+          title={t('calendarSync.title')}
           onPress={() => navigation.navigate('CalendarSync')}
         />
         <ListRow
