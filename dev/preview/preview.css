@@ -26,6 +26,8 @@ body,
 
 * {
   scrollbar-width: none;
+  /* Linux hinting rounds glyph advances, which a phone does not. */
+  text-rendering: geometricPrecision;
 }
 
 /* Fields draw their own focus border, as on a phone. */

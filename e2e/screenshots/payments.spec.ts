@@ -93,3 +93,23 @@ test('no fees', async ({club, openApp}) => {
   await openFees(page);
   await captureScreen(page, 'payments-fees-empty');
 });
+
+test('long fee title', async ({club, connectApi, memberPage: page}) => {
+  const path = {club_id: club.club_id};
+  const member = await connectApi(club.accounts.member);
+  const admin = await connectApi(club.accounts.admin);
+  const {items: children} = await member.get('/clubs/{club_id}/dependants', {
+    path,
+  });
+  await admin.post('/clubs/{club_id}/admin/dues', {
+    path,
+    body: {
+      membership_id: children[0].membership.id,
+      title: 'Jugendsommertrainingslager an der Nordsee mit Vollverpflegung',
+      amount_cents: 124_500,
+      due_date: '2099-05-31',
+    },
+  });
+  await openFees(page);
+  await captureScreen(page, 'payments-fees-long-title');
+});

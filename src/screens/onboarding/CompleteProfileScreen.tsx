@@ -2,6 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
+import {DiscardGuard} from '../../components/DiscardGuard';
 import {BackHeader} from '../../components/Header';
 import {Screen} from '../../components/Screen';
 import {FormContainer} from '../../components/ScrollContainer';
@@ -46,6 +47,7 @@ export function CompleteProfileScreen({
         />
         <LegalLinks />
       </FormContainer>
+      <DiscardGuard isDirty={form.formState.isDirty} />
     </Screen>
   );
 }

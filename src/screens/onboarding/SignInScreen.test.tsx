@@ -127,6 +127,17 @@ describe('registration', () => {
     expect(await screen.findAllByRole('alert')).toHaveLength(5);
   });
 
+  test('asks before going back discards the input', async () => {
+    const {user} = await openSignIn();
+    await user.press(screen.getByRole('tab', {name: 'Register'}));
+    await fillField('First name', 'Nora');
+
+    await pressButton('Back');
+    await pressButton('Discard changes');
+
+    expect(await screen.findByText('Find your club')).toBeVisible();
+  });
+
   test('carries a taken address over to sign-in', async () => {
     const {server, user} = await openSignIn();
     server.setError('post', '/auth/register', 409, 'email_taken');

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
+import {DiscardGuard} from '../../components/DiscardGuard';
 import {BackHeader} from '../../components/Header';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
@@ -76,6 +77,9 @@ export function SignInScreen({navigation}: RootScreenProps<'SignIn'>) {
         )}
         <LegalLinks />
       </FormContainer>
+      <DiscardGuard
+        isDirty={registrationForm.formState.isDirty && mode === 'register'}
+      />
     </Screen>
   );
 }

@@ -38,21 +38,21 @@ function ReceiptDocument({payment}: {payment: Payment}) {
 
   return (
     <>
-      <View className="gap-3.5 px-5">
+      <View className="flex-1 gap-3.5 px-5">
         <PaymentAdjustmentNotice payment={payment} />
         {file === unreadableFile && (
           <Notice tone="error" message={t('payments.receipt.unreadable')} />
         )}
-      </View>
-      <View className="flex-1">
-        <PdfViewer
-          key={file.uri}
-          uri={file.uri}
-          accessibilityLabel={t('payments.receipt.document', {
-            number: payment.receipt_number,
-          })}
-          onError={() => setUnreadableFile(file)}
-        />
+        <View className="flex-1">
+          <PdfViewer
+            key={file.uri}
+            uri={file.uri}
+            accessibilityLabel={t('payments.receipt.document', {
+              number: payment.receipt_number,
+            })}
+            onError={() => setUnreadableFile(file)}
+          />
+        </View>
       </View>
       <ScreenFooter>
         <Button

@@ -61,8 +61,8 @@ export function DueCard({due}: {due: Due}) {
   return (
     <Card className="gap-3">
       <View accessible className="gap-0.5">
-        <View className="flex-row items-start gap-3">
-          <Text variant="subheading" className="flex-1">
+        <View className="flex-row flex-wrap items-start justify-between gap-x-3 gap-y-1">
+          <Text variant="subheading" className="shrink">
             {title}
           </Text>
           <Badge

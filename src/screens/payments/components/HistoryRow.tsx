@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {IconCircle} from '../../../components/IconCircle';
 import {Divider} from '../../../components/ListGroup';
@@ -10,6 +10,9 @@ import {useFormatters} from '../../../formatters/useFormatters';
 import {joinClasses} from '../../../theme/joinClasses';
 import type {HistoryEntry} from '../historyEntries';
 import {adjustmentTones, getPaymentAdjustment} from '../paymentAdjustment';
+
+// Below this width, in points at normal text size, the amount would squeeze the title.
+const MIN_WIDTH_FOR_TRAILING_AMOUNT = 360;
 
 interface HistoryRowProps {
   entry: HistoryEntry;
@@ -22,9 +25,18 @@ export function HistoryRow({entry, isFirst, isLast}: HistoryRowProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatAmount, formatDate} = useFormatters();
+  const {width, fontScale} = useWindowDimensions();
+
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TRAILING_AMOUNT;
   const {payment, settlement} = entry;
   const adjustment = getPaymentAdjustment(payment);
   const settlementTone = settlement === 'cancelled' ? 'neutral' : 'success';
+  const amount = formatAmount(entry.amountCents, entry.currency);
+  const statusText = adjustment
+    ? t(`payments.adjustments.${adjustment}.title`)
+    : t(`payments.settlements.${settlement}`, {
+        date: formatDate(entry.settledAt),
+      });
 
   return (
     <View
@@ -41,18 +53,8 @@ export function HistoryRow({entry, isFirst, isLast}: HistoryRowProps) {
           />
         }
         title={entry.title}
-        subtitle={
-          adjustment
-            ? t(`payments.adjustments.${adjustment}.title`)
-            : t(`payments.settlements.${settlement}`, {
-                date: formatDate(entry.settledAt),
-              })
-        }
-        trailing={
-          <Text variant="label">
-            {formatAmount(entry.amountCents, entry.currency)}
-          </Text>
-        }
+        subtitle={isNarrow ? `${amount}\n${statusText}` : statusText}
+        trailing={!isNarrow && <Text variant="label">{amount}</Text>}
         onPress={
           payment?.receipt_url
             ? () => navigation.navigate('Receipt', {paymentId: payment.id})

@@ -1,12 +1,7 @@
-import {
-  type NavigationAction,
-  useNavigation,
-  usePreventRemove,
-} from '@react-navigation/native';
-import {useEffect, useEffectEvent, useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useEffectEvent} from 'react';
 
-import {ConfirmationSheet} from '../../../components/ConfirmationSheet';
+import {DiscardGuard} from '../../../components/DiscardGuard';
 import {showToast} from '../../../components/Toast';
 
 interface FormExitProps {
@@ -17,13 +12,7 @@ interface FormExitProps {
 
 /** Closes the screen once its form is saved, and asks before unsaved input is lost. */
 export function FormExit({isDirty, isSaved, savedMessage}: FormExitProps) {
-  const {t} = useTranslation();
   const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-
-  usePreventRemove(isDirty && !isSaved, ({data}) =>
-    setBlockedAction(data.action),
-  );
 
   const closeScreen = useEffectEvent(() => {
     showToast({title: savedMessage});
@@ -35,17 +24,5 @@ export function FormExit({isDirty, isSaved, savedMessage}: FormExitProps) {
     }
   }, [isSaved]);
 
-  if (blockedAction === undefined) {
-    return null;
-  }
-  return (
-    <ConfirmationSheet
-      title={t('profile.unsaved.title')}
-      message={t('profile.unsaved.message')}
-      confirmLabel={t('profile.unsaved.discard')}
-      cancelLabel={t('profile.unsaved.keepEditing')}
-      onConfirm={() => navigation.dispatch(blockedAction)}
-      onClose={() => setBlockedAction(undefined)}
-    />
-  );
+  return <DiscardGuard isDirty={isDirty && !isSaved} />;
 }
