@@ -1,4 +1,5 @@
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Any
@@ -94,6 +95,8 @@ class PennantApi(FastAPI):
 
 @asynccontextmanager
 async def run_background_services(app: FastAPI) -> AsyncIterator[dict[str, SocketHub]]:
+    # Full collections would otherwise pause the worker to traverse every object of the imports.
+    gc.freeze()
     context: AppContext = app.state.context
     hub = SocketHub(context.session_factory)
     listener = asyncio.create_task(

@@ -47,7 +47,7 @@ async def notify_freed_period(
     window = get_booking_window(club)
     for start, user_ids in rows:
         slot = find_slot(club, resource, start)
-        if slot and start in window and not await list_occupancies(session, [resource.id], slot):
+        if slot and start in window and not await list_occupancies(session, resource, slot):
             await _send_alert(session, club, resource, start, user_ids)
 
 

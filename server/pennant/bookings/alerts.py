@@ -9,12 +9,12 @@ from sqlalchemy.orm import joinedload
 
 from pennant.bookings.models import Booking, Resource, SlotAlert
 from pennant.bookings.occupancy import list_occupancies
-from pennant.bookings.queries import CURRENT_TIME
 from pennant.bookings.resources import get_resource
 from pennant.bookings.schemas import SlotAlertRequest, SlotAlertResponse, SlotAlertScope
 from pennant.bookings.slots import require_slot_in_window
 from pennant.clubs.models import Club, Section
 from pennant.core.errors import ConflictError, InvalidInputError, NotFoundError
+from pennant.core.query_parameters import CURRENT_TIME
 from pennant.members.family import lock_participant
 from pennant.members.models import Person
 from pennant.members.scope import MemberScope
@@ -71,7 +71,7 @@ async def create_alert(
     await lock_participant(session, scope, scope.person.id)
     resource = await get_resource(session, scope.club.id, request.resource_id)
     slot = require_slot_in_window(scope.club, resource, request.start)
-    if not resource.blocked and not await list_occupancies(session, [resource.id], slot):
+    if not resource.blocked and not await list_occupancies(session, resource, slot):
         raise ConflictError("slot_free", f"start={slot.start.isoformat()} can be booked")
     section = await _get_covered_section(session, resource, request.scope)
 

@@ -1,88 +1,69 @@
-"""The day view of all resources, which is the API's most frequent read."""
+"""The day view of all resources, which is the API's most frequent read. It takes two queries."""
 
-from bisect import bisect_left, bisect_right
-from collections.abc import Sequence
-from datetime import date, datetime, time
+from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, any_, bindparam, null, select, union_all
+from sqlalchemy import (
+    CompoundSelect,
+    Uuid,
+    bindparam,
+    column,
+    func,
+    null,
+    select,
+    true,
+    union_all,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pennant.bookings.alerts import ALERT_COVERS_RESOURCE
-from pennant.bookings.models import Booking, Resource, SlotAlert
-from pennant.bookings.occupancy import RESOURCE_IDS, list_occupancies
-from pennant.bookings.queries import (
-    CURRENT_TIME,
-    IS_ACTIVE,
-    IS_FAMILY_PERSON,
-    get_family_parameters,
+from pennant.bookings.models import Booking, Resource, ResourceBlock, SlotAlert
+from pennant.bookings.occupancy import (
+    BLOCK_OCCUPIES_PERIOD,
+    BOOKING_OCCUPIES_PERIOD,
+    get_period_parameters,
 )
-from pennant.bookings.resources import list_resources
+from pennant.bookings.resources import CLUB_RESOURCES_QUERY
 from pennant.bookings.schemas import (
     AvailabilityResponse,
     ResourceAvailability,
     ResourceResponse,
-    SlotResponse,
-    SlotState,
 )
-from pennant.bookings.slots import (
-    BookingWindow,
-    Period,
-    add_club_days,
-    generate_slots,
-    get_booking_window,
-    get_cancel_deadline,
-    get_date_period,
-)
-from pennant.clubs.models import Club
+from pennant.bookings.slot_grid import SlotGrid, SlotGridFactory
+from pennant.bookings.slots import get_booking_window, get_date_period
+from pennant.core.query_parameters import CURRENT_TIME
 from pennant.members.models import Person
-from pennant.members.scope import MemberScope
+from pennant.members.scope import IS_FAMILY_PERSON, MemberScope
 
-# The family's bookings and the member's alerts, in one round trip. An alert has no person_id.
-OWN_ENTRIES_QUERY: CompoundSelect[UUID, datetime, datetime, UUID, UUID | None] = union_all(
-    select(Booking.resource_id, Booking.start, Booking.end, Booking.id, Booking.person_id)
+BOOKED_TIMES = (
+    select(func.array_agg(Booking.start).label("starts"), func.array_agg(Booking.end).label("ends"))
+    .where(Booking.resource_id == Resource.id, BOOKING_OCCUPIES_PERIOD)
+    .lateral()
+)
+# One row per resource is much cheaper to read than one per booking.
+BOOKED_RESOURCES_QUERY = CLUB_RESOURCES_QUERY.add_columns(BOOKED_TIMES).join(BOOKED_TIMES, true())
+
+NO_ID = null().cast(Uuid)
+# Columns: resource_id, start, end, block_reason, booking_id, person_id, alert_id.
+# Alerts are last, because they mark only slots that are already occupied.
+SLOT_DETAILS_QUERY: CompoundSelect[UUID, datetime, datetime, str, UUID, UUID, UUID] = union_all(
+    select(Resource.id, ResourceBlock.start, ResourceBlock.end)
+    .add_columns(ResourceBlock.reason, NO_ID, NO_ID, NO_ID.label("alert_id"))
+    .join_from(Resource, ResourceBlock)
+    .where(Resource.club_id == bindparam("club_id"), BLOCK_OCCUPIES_PERIOD),
+    select(Booking.resource_id, Booking.start, Booking.end)
+    .add_columns(null(), Booking.id, Booking.person_id, NO_ID)
     .join(Person)
-    .where(
-        Booking.resource_id == any_(RESOURCE_IDS),
-        IS_FAMILY_PERSON,
-        IS_ACTIVE,
-        Booking.start >= bindparam("day_start"),
-        Booking.start < bindparam("day_end"),
-    ),
-    select(Resource.id, SlotAlert.start, SlotAlert.end, SlotAlert.id, null())
+    .where(IS_FAMILY_PERSON, BOOKING_OCCUPIES_PERIOD),
+    select(Resource.id, SlotAlert.start, SlotAlert.end)
+    .add_columns(null(), NO_ID, NO_ID, SlotAlert.id)
     .join_from(SlotAlert, Resource, ALERT_COVERS_RESOURCE)
     .where(
-        Resource.id == any_(RESOURCE_IDS),
+        Resource.club_id == bindparam("club_id"),
         SlotAlert.person_id == bindparam("person_id"),
-        SlotAlert.start >= bindparam("day_start"),
-        SlotAlert.start < bindparam("day_end"),
         SlotAlert.start > CURRENT_TIME,
     ),
-)
-
-
-class SlotGrid:
-    """One resource's slots on one day. They start free; each mark replaces the previous state."""
-
-    def __init__(self, periods: list[Period], free_slots: list[SlotResponse]) -> None:
-        self._starts = [period.start for period in periods]
-        self._ends = [period.end for period in periods]
-        self.slots = list(free_slots)
-
-    def mark_occupied(
-        self, start: datetime, end: datetime, state: SlotState, **details: object
-    ) -> None:
-        for index in range(bisect_right(self._ends, start), bisect_left(self._starts, end)):
-            slot = self.slots[index]
-            self.slots[index] = SlotResponse(
-                start=slot.start, end=slot.end, state=state, is_bookable=False, **details
-            )
-
-    def mark_alert(self, start: datetime, alert_id: UUID) -> None:
-        if start in self._starts:
-            index = self._starts.index(start)
-            if self.slots[index].state in (SlotState.BOOKED, SlotState.BLOCKED):
-                self.slots[index].alert_id = alert_id
+).order_by(column("alert_id").nulls_first())
 
 
 async def get_availability(
@@ -93,89 +74,49 @@ async def get_availability(
     today = club.to_local_time(window.now).date()
     day = requested_date or today
     day_period = get_date_period(club, day, day)
+    parameters = {
+        **scope.family_parameters,
+        **get_period_parameters(day_period),
+        "person_id": scope.person.id,
+    }
 
-    resources = await list_resources(session, club.id)
-    grids = _build_free_grids(club, window, resources, day)
-    await _mark_occupancies(session, grids, day_period)
-    for resource in resources:
+    grid_factory = SlotGridFactory(club, window, day)
+    resources, grids = [], {}
+    for row in await session.execute(BOOKED_RESOURCES_QUERY, parameters):
+        resource = ResourceResponse.model_validate(row._asdict())
+        grid = grids[resource.id] = grid_factory.create_free_grid(resource)
+        for start, end in zip(row.starts or [], row.ends or [], strict=True):
+            grid.mark_occupied(start, end, "booked")
         if resource.blocked:
-            grids[resource.id].mark_occupied(*day_period, SlotState.BLOCKED)
-    await _mark_own_entries(session, scope, grids, day_period)
+            grid.mark_occupied(*day_period, "blocked")
+        resources.append(resource)
+    await _mark_slot_details(session, grids, parameters)
 
     return AvailabilityResponse(
         date=day,
         first_date=today,
         last_date=club.to_local_time(window.end).date(),
         items=[
-            ResourceAvailability(
-                resource=ResourceResponse.model_validate(resource), slots=grids[resource.id].slots
-            )
+            ResourceAvailability(resource=resource, slots=grids[resource.id].slots)
             for resource in resources
         ],
     )
 
 
-def _build_free_grids(
-    club: Club, window: BookingWindow, resources: Sequence[Resource], day: date
-) -> dict[UUID, SlotGrid]:
-    # Most resources of a club share their opening hours, and therefore their free slots.
-    slots_by_schedule: dict[tuple[time, time, int], tuple[list[Period], list[SlotResponse]]] = {}
-    grids = {}
-    for resource in resources:
-        schedule = (resource.open_from, resource.open_to, resource.slot_minutes)
-        if schedule not in slots_by_schedule:
-            periods = generate_slots(club, resource, day)
-            free_slots = [_build_free_slot(club, window, period) for period in periods]
-            slots_by_schedule[schedule] = (periods, free_slots)
-        grids[resource.id] = SlotGrid(*slots_by_schedule[schedule])
-    return grids
-
-
-def _build_free_slot(club: Club, window: BookingWindow, period: Period) -> SlotResponse:
-    details = {}
-    cancel_deadline = get_cancel_deadline(club, period.start)
-    if period.start > window.end:
-        opens_at = add_club_days(club, period.start, -club.booking_window_days)
-        details["bookable_from"] = club.to_local_time(opens_at)
-    elif cancel_deadline >= window.now:
-        details["cancel_deadline"] = club.to_local_time(cancel_deadline)
-    return SlotResponse(
-        start=club.to_local_time(period.start),
-        end=club.to_local_time(period.end),
-        state=SlotState.FREE,
-        is_bookable=period.start in window,
-        **details,
-    )
-
-
-async def _mark_occupancies(
-    session: AsyncSession, grids: dict[UUID, SlotGrid], day_period: Period
+async def _mark_slot_details(
+    session: AsyncSession, grids: dict[UUID, SlotGrid], parameters: dict[str, object]
 ) -> None:
-    occupancies = await list_occupancies(session, list(grids), day_period)
-    for resource_id, start, end, block_reason in occupancies:
-        if block_reason is None:
-            grids[resource_id].mark_occupied(start, end, SlotState.BOOKED)
+    rows = await session.execute(SLOT_DETAILS_QUERY, parameters)
+    for resource_id, start, end, block_reason, booking_id, person_id, alert_id in rows:
+        grid = grids.get(resource_id)
+        if grid is None:
+            # The resource was created between the two queries.
+            continue
+        if alert_id:
+            grid.mark_alert(start, alert_id)
+        elif booking_id:
+            for slot in grid.mark_occupied(start, end, "mine"):
+                slot["booking_id"], slot["person_id"] = booking_id, person_id
         else:
-            grids[resource_id].mark_occupied(
-                start, end, SlotState.BLOCKED, block_reason=block_reason
-            )
-
-
-async def _mark_own_entries(
-    session: AsyncSession, scope: MemberScope, grids: dict[UUID, SlotGrid], day_period: Period
-) -> None:
-    parameters = {
-        **get_family_parameters(scope),
-        "resource_ids": list(grids),
-        "person_id": scope.person.id,
-        "day_start": day_period.start,
-        "day_end": day_period.end,
-    }
-    rows = await session.execute(OWN_ENTRIES_QUERY, parameters)
-    for resource_id, start, end, entry_id, person_id in rows:
-        if person_id:
-            grids[resource_id].mark_occupied(
-                start, end, SlotState.MINE, booking_id=entry_id, person_id=person_id
-            )
-        else:
-            grids[resource_id].mark_alert(start, entry_id)
+            for slot in grid.mark_occupied(start, end, "blocked"):
+                slot["block_reason"] = block_reason

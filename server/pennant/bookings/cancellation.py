@@ -12,7 +12,7 @@ from pennant.bookings.alerts import delete_person_alerts
 from pennant.bookings.models import Booking, BookingStatus, CancellationReason
 from pennant.bookings.notifications import (
     get_recipient_ids,
-    publish_booking_update,
+    publish_slot_freed,
     queue_booking_push,
     render_booking_text,
 )
@@ -134,7 +134,7 @@ async def _apply_cancellation(
     booking.hold_expires_at = None
     set_reminder(booking, None)
     await withdraw_pushes(session, [booking.id])
-    publish_booking_update(session, booking)
+    publish_slot_freed(session, booking)
     await notify_freed_booking(session, booking)
 
 

@@ -4,9 +4,10 @@ from pennant.bookings.alert_delivery import notify_freed_booking
 from pennant.bookings.models import Booking, SlotAlert
 from pennant.bookings.notifications import get_recipient_ids
 from pennant.bookings.payment import expire_hold
-from pennant.bookings.queries import CURRENT_TIME, IS_EXPIRED_HOLD, claim_bookings
+from pennant.bookings.queries import IS_EXPIRED_HOLD, claim_bookings
 from pennant.bookings.reminders import build_reminder_push
 from pennant.core.context import AppContext
+from pennant.core.query_parameters import CURRENT_TIME
 from pennant.notifications.pushes import queue_push
 
 

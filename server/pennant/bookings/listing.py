@@ -11,10 +11,8 @@ from pennant.bookings.queries import (
     FAMILY_BOOKING_QUERY,
     IS_ACTIVE_IN_FUTURE,
     IS_CONFIRMED,
-    IS_FAMILY_PERSON,
     IS_UPCOMING,
     get_family_booking,
-    get_family_parameters,
 )
 from pennant.bookings.responses import build_booking_response, build_booking_responses
 from pennant.bookings.schemas import (
@@ -27,7 +25,7 @@ from pennant.bookings.slots import get_date_period
 from pennant.core.errors import InvalidInputError
 from pennant.core.pagination import Page, PageRequest, build_page, paginate_query
 from pennant.members.models import Membership, MembershipStatus, Person
-from pennant.members.scope import MemberScope
+from pennant.members.scope import IS_FAMILY_PERSON, MemberScope
 
 MAX_DATE_RANGE_DAYS = 100
 
@@ -62,7 +60,7 @@ async def get_booking(
 
 async def get_next_booking(session: AsyncSession, scope: MemberScope) -> BookingResponse | None:
     """Return the family's running or next booking, which can be a hold."""
-    booking = await session.scalar(NEXT_BOOKING_QUERY, get_family_parameters(scope))
+    booking = await session.scalar(NEXT_BOOKING_QUERY, scope.family_parameters)
     return await build_booking_response(session, scope, booking) if booking else None
 
 
@@ -92,7 +90,7 @@ async def list_bookings_in_date_range(
 
 async def list_bookable_persons(session: AsyncSession, scope: MemberScope) -> BookablePersonList:
     limit = scope.club.max_active_bookings
-    rows = await session.execute(BOOKABLE_PERSONS_QUERY, get_family_parameters(scope))
+    rows = await session.execute(BOOKABLE_PERSONS_QUERY, scope.family_parameters)
     items = [
         BookablePerson(
             person_id=person.id,
@@ -110,5 +108,5 @@ async def list_bookable_persons(session: AsyncSession, scope: MemberScope) -> Bo
 async def _list_responses(
     session: AsyncSession, scope: MemberScope, query: Select[Booking], **parameters: object
 ) -> list[BookingResponse]:
-    bookings = await session.scalars(query, get_family_parameters(scope) | parameters)
+    bookings = await session.scalars(query, scope.family_parameters | parameters)
     return await build_booking_responses(session, scope, bookings.all())

@@ -1,4 +1,4 @@
-from datetime import datetime, time
+from datetime import datetime, time, timedelta
 from enum import StrEnum
 from uuid import UUID
 
@@ -12,6 +12,8 @@ from pennant.core.database import Base, UuidPrimaryKey
 from pennant.members.models import Person
 
 MAX_SLOT_MINUTES = 24 * 60
+# Turns a lower bound on Booking.end into one on Booking.start, which is indexed.
+MAX_SLOT_DURATION = timedelta(minutes=MAX_SLOT_MINUTES)
 
 
 class BookingStatus(StrEnum):
@@ -76,7 +78,7 @@ class Booking(Base):
             "(status = 'awaiting_payment') = (hold_expires_at IS NOT NULL)", name="hold_expiry"
         ),
         UniqueConstraint("booked_by", "request_id"),
-        Index(None, "resource_id", "end"),
+        Index(None, "resource_id", "start"),
         Index(None, "person_id", "start"),
         Index(None, "hold_expires_at", postgresql_where=text("hold_expires_at IS NOT NULL")),
         Index(None, "remind_at", postgresql_where=text("is_reminder_pending")),

@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pennant.bookings.models import Booking
 from pennant.core.localization import LocalizedText, MessageTemplate, TemplateValue
 from pennant.notifications.pushes import Push, queue_push
-from pennant.notifications.schemas import LiveTopic, PushKind
+from pennant.notifications.schemas import LiveTopic, PushKind, TakenSlot
 from pennant.notifications.updates import publish_club_update, publish_user_update
 
 
@@ -27,7 +27,21 @@ async def queue_booking_push(session: AsyncSession, booking: Booking, text: Loca
     await queue_push(session, get_recipient_ids(booking), push)
 
 
-def publish_booking_update(session: AsyncSession, booking: Booking) -> None:
+def publish_family_update(session: AsyncSession, booking: Booking) -> None:
+    for topic in (LiveTopic.BOOKINGS, LiveTopic.AVAILABILITY):
+        publish_user_update(session, booking.club_id, topic, get_recipient_ids(booking))
+
+
+def publish_slot_taken(session: AsyncSession, booking: Booking) -> None:
+    """The update names the slot, so that a booking does not make every viewer refetch the day."""
+    # First, so that the family's devices refetch the slot as "mine" instead of marking it booked.
+    publish_family_update(session, booking)
+    start = booking.club.to_local_time(booking.start)
+    taken_slot = TakenSlot(resource_id=booking.resource_id, start=start)
+    publish_club_update(session, booking.club_id, LiveTopic.AVAILABILITY, start.date(), taken_slot)
+
+
+def publish_slot_freed(session: AsyncSession, booking: Booking) -> None:
+    publish_family_update(session, booking)
     day = booking.club.to_local_time(booking.start).date()
     publish_club_update(session, booking.club_id, LiveTopic.AVAILABILITY, day)
-    publish_user_update(session, booking.club_id, LiveTopic.BOOKINGS, get_recipient_ids(booking))

@@ -10,7 +10,8 @@ from pennant.auth.models import User
 from pennant.bookings.messages import BOOKING_CONFIRMED
 from pennant.bookings.models import Booking, BookingStatus
 from pennant.bookings.notifications import (
-    publish_booking_update,
+    publish_family_update,
+    publish_slot_freed,
     queue_booking_push,
     render_booking_text,
 )
@@ -73,7 +74,7 @@ async def confirm_paid_booking(session: AsyncSession, booking: Booking) -> bool:
     booking.hold_expires_at = None
     set_reminder(booking, get_reminder_time(booking.start))
     await queue_booking_push(session, booking, render_booking_text(BOOKING_CONFIRMED, booking))
-    publish_booking_update(session, booking)
+    publish_family_update(session, booking)
     return True
 
 
@@ -81,4 +82,4 @@ async def expire_hold(session: AsyncSession, hold: Booking) -> None:
     hold.status = BookingStatus.EXPIRED
     hold.hold_expires_at = None
     await request_intent_cancellation(session, [hold.id])
-    publish_booking_update(session, hold)
+    publish_slot_freed(session, hold)

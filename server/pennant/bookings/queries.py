@@ -6,20 +6,16 @@ Lock order, throughout the package: Person, Resource, Booking, Payment.
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, DateTime, Select, and_, bindparam, or_, select
+from sqlalchemy import ColumnElement, Select, and_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
-from pennant.bookings.models import Booking, BookingStatus
-from pennant.core.clock import get_current_time
+from pennant.bookings.models import MAX_SLOT_DURATION, Booking, BookingStatus
 from pennant.core.errors import NotFoundError
-from pennant.members.models import Person
-from pennant.members.scope import MemberScope
+from pennant.core.query_parameters import CURRENT_TIME
+from pennant.members.scope import IS_FAMILY_PERSON, MemberScope
 
 JOB_BATCH_SIZE = 100
-
-# Evaluated at each execution, so that statements which use it can be built once.
-CURRENT_TIME = bindparam("now", callable_=get_current_time, type_=DateTime(timezone=True))
 
 IS_CONFIRMED = Booking.status == BookingStatus.CONFIRMED
 IS_ACTIVE = or_(
@@ -27,12 +23,11 @@ IS_ACTIVE = or_(
     and_(Booking.hold_expires_at.is_not(None), Booking.hold_expires_at > CURRENT_TIME),
 )
 # Includes a running booking.
-IS_UPCOMING = and_(IS_ACTIVE, Booking.end > CURRENT_TIME)
+IS_UPCOMING = and_(
+    IS_ACTIVE, Booking.end > CURRENT_TIME, Booking.start > CURRENT_TIME - MAX_SLOT_DURATION
+)
 IS_ACTIVE_IN_FUTURE = and_(IS_ACTIVE, Booking.start > CURRENT_TIME)
 IS_EXPIRED_HOLD = Booking.hold_expires_at <= CURRENT_TIME
-IS_FAMILY_PERSON = and_(
-    Person.manager_user_id == bindparam("user_id"), Person.club_id == bindparam("club_id")
-)
 
 BOOKING_QUERY = (
     select(Booking)
@@ -46,14 +41,10 @@ FAMILY_BOOKING_QUERY = BOOKING_QUERY.where(IS_FAMILY_PERSON)
 SINGLE_BOOKING_QUERY = FAMILY_BOOKING_QUERY.where(Booking.id == bindparam("booking_id"))
 
 
-def get_family_parameters(scope: MemberScope) -> dict[str, object]:
-    return {"user_id": scope.user_id, "club_id": scope.club.id}
-
-
 async def get_family_booking(
     session: AsyncSession, scope: MemberScope, booking_id: UUID
 ) -> Booking:
-    parameters = {**get_family_parameters(scope), "booking_id": booking_id}
+    parameters = {**scope.family_parameters, "booking_id": booking_id}
     booking = await session.scalar(SINGLE_BOOKING_QUERY, parameters)
     if booking is None:
         raise NotFoundError("booking_not_found", f"booking_id={booking_id} does not exist")

@@ -7,13 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pennant.bookings.models import Booking
 from pennant.bookings.occupancy import is_slot_free, list_occupancies
-from pennant.bookings.queries import (
-    CURRENT_TIME,
-    FAMILY_BOOKING_QUERY,
-    IS_CONFIRMED,
-    get_family_booking,
-    get_family_parameters,
-)
+from pennant.bookings.queries import FAMILY_BOOKING_QUERY, IS_CONFIRMED, get_family_booking
 from pennant.bookings.schemas import RebookingSuggestion
 from pennant.bookings.slots import (
     DAYS_PER_WEEK,
@@ -23,6 +17,7 @@ from pennant.bookings.slots import (
     get_booking_window,
 )
 from pennant.clubs.models import Club
+from pennant.core.query_parameters import CURRENT_TIME
 from pennant.members.scope import MemberScope
 
 LATEST_BOOKING_QUERY = (
@@ -43,7 +38,7 @@ async def get_latest_rebooking_suggestion(
     session: AsyncSession, scope: MemberScope
 ) -> RebookingSuggestion | None:
     """Return the suggestion for the family's most recently completed booking."""
-    booking = await session.scalar(LATEST_BOOKING_QUERY, get_family_parameters(scope))
+    booking = await session.scalar(LATEST_BOOKING_QUERY, scope.family_parameters)
     return await _find_suggestion(session, scope, booking) if booking else None
 
 
@@ -55,7 +50,7 @@ async def _find_suggestion(
     if not scope.is_active or resource.blocked or not slots:
         return None
     period = Period(slots[0].start, slots[-1].end)
-    occupancies = await list_occupancies(session, [resource.id], period)
+    occupancies = await list_occupancies(session, resource, period)
     for slot in slots:
         if is_slot_free(slot, occupancies):
             return RebookingSuggestion(

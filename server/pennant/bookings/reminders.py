@@ -7,10 +7,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pennant.auth.models import User
 from pennant.bookings.messages import BOOKING_REMINDER
 from pennant.bookings.models import Booking
-from pennant.bookings.queries import BOOKING_WITH_CLUB_QUERY, CURRENT_TIME
+from pennant.bookings.queries import BOOKING_WITH_CLUB_QUERY
 from pennant.bookings.schemas import ReminderResponse
 from pennant.clubs.models import Club
 from pennant.core.clock import get_current_time
+from pennant.core.query_parameters import CURRENT_TIME
 from pennant.members.models import Person
 from pennant.notifications.pushes import Push
 from pennant.notifications.schemas import PushKind

@@ -1,16 +1,15 @@
-from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
 
 from pennant.bookings.models import Resource
+from pennant.clubs.models import Section
 from pennant.core.errors import NotFoundError
 
 CLUB_RESOURCES_QUERY = (
-    select(Resource)
-    .options(joinedload(Resource.section))
+    select(Resource.__table__, Section.name.label("section_name"))
+    .outerjoin(Section)
     .where(Resource.club_id == bindparam("club_id"))
     .order_by(Resource.sort_index, Resource.name, Resource.id)
 )
@@ -25,10 +24,6 @@ LOCK_RESOURCE_QUERY = (
 class ResourceNotFoundError(NotFoundError):
     def __init__(self, resource_id: UUID) -> None:
         super().__init__("resource_not_found", f"resource_id={resource_id} does not exist")
-
-
-async def list_resources(session: AsyncSession, club_id: UUID) -> Sequence[Resource]:
-    return (await session.scalars(CLUB_RESOURCES_QUERY, {"club_id": club_id})).all()
 
 
 async def get_resource(session: AsyncSession, club_id: UUID, resource_id: UUID) -> Resource:

@@ -35,7 +35,7 @@ router = APIRouter(prefix="/clubs/{club_id}", tags=["Bookings"])
 reminders_router = APIRouter(tags=["Bookings"])
 
 
-@router.get("/availability", response_model_exclude_unset=True)
+@router.get("/availability")
 async def get_availability(
     session: DatabaseSession, scope: ActiveMember, date: CalendarDate | None = None
 ) -> AvailabilityResponse:

@@ -1,18 +1,19 @@
 import datetime
 from enum import StrEnum
+from typing import Annotated, Literal, NotRequired
 from uuid import UUID
+
+from pydantic import WithJsonSchema, with_config
+from typing_extensions import TypedDict
 
 from pennant.bookings.models import BookingStatus, CancellationReason
 from pennant.core.schemas import RequestModel, ResponseModel, Timestamp
 from pennant.notifications.schemas import PushMessage
 from pennant.payments.schemas import PaymentSummary
 
-
-class SlotState(StrEnum):
-    FREE = "free"
-    BOOKED = "booked"
-    MINE = "mine"
-    BLOCKED = "blocked"
+# Formatted once for all resources that share a slot time.
+FormattedTimestamp = Annotated[str, WithJsonSchema({"type": "string", "format": "date-time"})]
+SlotState = Literal["free", "booked", "mine", "blocked"]
 
 
 class BookingPeriod(StrEnum):
@@ -37,22 +38,24 @@ class ResourceResponse(ResponseModel):
     blocked: bool
 
 
-class SlotResponse(ResponseModel):
-    start: datetime.datetime
-    end: datetime.datetime
+# Not a model: a day view has hundreds of slots, and a dict is much cheaper to create.
+@with_config(use_attribute_docstrings=True)
+class SlotResponse(TypedDict):
+    start: FormattedTimestamp
+    end: FormattedTimestamp
     state: SlotState
     is_bookable: bool
-    cancel_deadline: datetime.datetime | None = None
+    cancel_deadline: NotRequired[FormattedTimestamp]
     """Set on a bookable slot, unless the deadline has already passed."""
-    bookable_from: datetime.datetime | None = None
+    bookable_from: NotRequired[FormattedTimestamp]
     """Set on a free slot that is beyond the booking window."""
-    block_reason: str | None = None
+    block_reason: NotRequired[str]
     """Set on a slot that a ResourceBlock covers."""
-    booking_id: UUID | None = None
+    booking_id: NotRequired[UUID]
     """Set if state is mine."""
-    person_id: UUID | None = None
+    person_id: NotRequired[UUID]
     """Set if state is mine."""
-    alert_id: UUID | None = None
+    alert_id: NotRequired[UUID]
     """Set on a booked or blocked slot that one of the member's alerts covers."""
 
 

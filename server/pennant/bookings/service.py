@@ -13,7 +13,8 @@ from pennant.bookings.alerts import delete_fulfilled_alerts
 from pennant.bookings.messages import BOOKING_CONFIRMED, BOOKING_RESCHEDULED
 from pennant.bookings.models import Booking, BookingStatus, Resource
 from pennant.bookings.notifications import (
-    publish_booking_update,
+    publish_slot_freed,
+    publish_slot_taken,
     queue_booking_push,
     render_booking_text,
 )
@@ -24,7 +25,6 @@ from pennant.bookings.queries import (
     IS_ACTIVE_IN_FUTURE,
     IS_EXPIRED_HOLD,
     get_family_booking,
-    get_family_parameters,
     lock_and_refresh_booking,
     lock_bookings,
 )
@@ -63,7 +63,7 @@ async def create_booking(
         booking = await _insert_booking(session, scope, request)
     except ApiError:
         # A repeated request is always refused: at the latest, by the unique request_id.
-        parameters = {**get_family_parameters(scope), "request_id": request.request_id}
+        parameters = {**scope.family_parameters, "request_id": request.request_id}
         original_booking = await session.scalar(ORIGINAL_BOOKING_QUERY, parameters)
         if original_booking is None:
             raise
@@ -135,7 +135,7 @@ async def _insert_booking(
     await delete_fulfilled_alerts(session, booking)
     if booking.status == BookingStatus.CONFIRMED:
         await queue_booking_push(session, booking, render_booking_text(BOOKING_CONFIRMED, booking))
-    publish_booking_update(session, booking)
+    publish_slot_taken(session, booking)
     return booking
 
 
@@ -155,7 +155,7 @@ async def _move_booking(
     session: AsyncSession, booking: Booking, resource: Resource, slot: Period
 ) -> None:
     previous_resource, previous_period = booking.resource, Period(booking.start, booking.end)
-    publish_booking_update(session, booking)
+    publish_slot_freed(session, booking)
     booking.resource = resource
     booking.start, booking.end = slot
     set_reminder(booking, get_reminder_time(slot.start))
@@ -168,7 +168,7 @@ async def _move_booking(
     await delete_fulfilled_alerts(session, booking)
     await withdraw_pushes(session, [booking.id])
     await queue_booking_push(session, booking, render_booking_text(BOOKING_RESCHEDULED, booking))
-    publish_booking_update(session, booking)
+    publish_slot_taken(session, booking)
     await notify_freed_period(session, booking.club, previous_resource, previous_period)
 
 
@@ -184,7 +184,7 @@ async def _require_below_limit(session: AsyncSession, club: Club, person_id: UUI
 async def _require_free_slot(
     session: AsyncSession, resource: Resource, slot: Period, ignored_booking_id: UUID | None = None
 ) -> None:
-    occupancies = await list_occupancies(session, [resource.id], slot, ignored_booking_id)
+    occupancies = await list_occupancies(session, resource, slot, ignored_booking_id)
     if resource.blocked or any(occupancy.block_reason for occupancy in occupancies):
         raise ConflictError("slot_blocked", f"start={slot.start.isoformat()} is blocked")
     if occupancies:

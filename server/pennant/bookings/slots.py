@@ -5,7 +5,7 @@ Results are in UTC, because Python adds and compares datetimes of one time zone 
 
 from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
-from typing import NamedTuple
+from typing import NamedTuple, Protocol
 
 from pennant.bookings.models import Booking, Resource
 from pennant.clubs.models import Club
@@ -13,6 +13,12 @@ from pennant.core.clock import get_current_time
 from pennant.core.errors import ConflictError, InvalidInputError
 
 DAYS_PER_WEEK = 7
+
+
+class OpeningHours(Protocol):
+    open_from: time
+    open_to: time
+    slot_minutes: int
 
 
 class Period(NamedTuple):
@@ -41,12 +47,12 @@ def get_date_period(club: Club, first_date: date, last_date: date) -> Period:
     )
 
 
-def generate_slots(club: Club, resource: Resource, day: date) -> list[Period]:
+def generate_slots(club: Club, hours: OpeningHours, day: date) -> list[Period]:
     """Each slot lasts `slot_minutes` of elapsed time. A partial last slot is dropped."""
-    closing_day = day + timedelta(days=1) if resource.open_to == time.min else day
-    opens_at = combine_club_time(club, day, resource.open_from)
-    closes_at = combine_club_time(club, closing_day, resource.open_to)
-    duration = timedelta(minutes=resource.slot_minutes)
+    closing_day = day + timedelta(days=1) if hours.open_to == time.min else day
+    opens_at = combine_club_time(club, day, hours.open_from)
+    closes_at = combine_club_time(club, closing_day, hours.open_to)
+    duration = timedelta(minutes=hours.slot_minutes)
     starts = (opens_at + index * duration for index in range((closes_at - opens_at) // duration))
     return [Period(start, start + duration) for start in starts]
 

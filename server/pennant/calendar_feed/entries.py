@@ -6,12 +6,13 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pennant.bookings.models import Booking
-from pennant.bookings.queries import FAMILY_BOOKING_QUERY, IS_CONFIRMED, IS_FAMILY_PERSON
+from pennant.bookings.queries import FAMILY_BOOKING_QUERY, IS_CONFIRMED
 from pennant.calendar_feed.icalendar import CalendarEntry
 from pennant.clubs.models import Club
 from pennant.core.clock import get_current_time
 from pennant.events.models import Event, EventRegistration, RegistrationStatus
 from pennant.members.models import Person
+from pennant.members.scope import IS_FAMILY_PERSON
 
 HISTORY_DURATION = timedelta(days=90)
 

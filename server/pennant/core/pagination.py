@@ -4,7 +4,8 @@ from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Annotated, Generic, TypeVarTuple
+from functools import lru_cache
+from typing import Annotated, Any, Generic, TypeVarTuple
 from uuid import UUID
 
 from fastapi import Depends, Query
@@ -60,7 +61,19 @@ def paginate_query(
     """Select `limit + 1` rows: the extra row tells build_page that a next page exists."""
     if page_request.cursor:
         query = query.where(tuple_(timestamp_column, id_column) < page_request.cursor)
-    return query.order_by(timestamp_column.desc(), id_column.desc()).limit(page_request.limit + 1)
+    return _order_and_limit(query, page_request.limit + 1, timestamp_column, id_column)
+
+
+# SQLAlchemy traverses each new statement object, which for a complex one takes about as long as
+# executing it. The cache lets the first page of a module-level query reuse one object.
+@lru_cache
+def _order_and_limit(
+    query: Select[*tuple[Any, ...]],
+    limit: int,
+    timestamp_column: InstrumentedAttribute[datetime | None],
+    id_column: InstrumentedAttribute[UUID],
+) -> Select[*tuple[Any, ...]]:
+    return query.order_by(timestamp_column.desc(), id_column.desc()).limit(limit)
 
 
 def build_page(

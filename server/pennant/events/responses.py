@@ -11,7 +11,7 @@ from pennant.events.models import Event, EventKind, EventRegistration, Registrat
 from pennant.events.schemas import EventParticipant, EventResponse, EventSummary
 from pennant.events.visibility import IS_ELIGIBLE
 from pennant.members.models import Membership, MembershipStatus, Person
-from pennant.members.scope import MemberScope
+from pennant.members.scope import IS_FAMILY_PERSON, MemberScope
 
 SummaryRow = Row[Event, str, int, int]
 
@@ -66,8 +66,7 @@ FAMILY_QUERY = (
         ),
     )
     .where(
-        Person.manager_user_id == bindparam("user_id"),
-        Person.club_id == bindparam("club_id"),
+        IS_FAMILY_PERSON,
         Membership.status != MembershipStatus.ENDED,
     )
     .order_by(Person.user_id.is_(None), Person.date_of_birth, Person.id)
@@ -99,8 +98,7 @@ async def build_responses(
 ) -> list[EventResponse]:
     summaries = [build_summary(scope.club, row) for row in rows]
     parameters = {
-        "user_id": scope.user_id,
-        "club_id": scope.club.id,
+        **scope.family_parameters,
         "event_ids": [summary.id for summary in summaries],
     }
     family_rows = (await session.execute(FAMILY_QUERY, parameters)).all()

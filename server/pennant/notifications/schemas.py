@@ -79,12 +79,19 @@ class SocketReadyMessage(ResponseModel):
     type: Literal["ready"] = "ready"
 
 
+class TakenSlot(ResponseModel):
+    resource_id: UUID
+    start: datetime.datetime
+
+
 class SocketUpdateMessage(ResponseModel):
     type: Literal["update"] = "update"
     club_id: UUID
     topic: LiveTopic
     date: datetime.date | None
     """For availability, the changed day in club time; null means every day."""
+    taken_slot: TakenSlot | None = None
+    """Set if the only change is that this slot was booked, which needs no refetch."""
 
 
 class SocketPushMessage(ResponseModel):

@@ -9,7 +9,7 @@ from pydantic import BaseModel
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pennant.core.signals import emit_signal
-from pennant.notifications.schemas import LiveTopic, SocketUpdateMessage
+from pennant.notifications.schemas import LiveTopic, SocketUpdateMessage, TakenSlot
 
 
 class UpdateSignal(BaseModel):
@@ -19,10 +19,14 @@ class UpdateSignal(BaseModel):
 
 
 def publish_club_update(
-    session: AsyncSession, club_id: UUID, topic: LiveTopic, date: datetime.date | None = None
+    session: AsyncSession,
+    club_id: UUID,
+    topic: LiveTopic,
+    date: datetime.date | None = None,
+    taken_slot: TakenSlot | None = None,
 ) -> None:
     """On commit, tell every connected member of the club that `topic` changed."""
-    update = SocketUpdateMessage(club_id=club_id, topic=topic, date=date)
+    update = SocketUpdateMessage(club_id=club_id, topic=topic, date=date, taken_slot=taken_slot)
     emit_signal(session, UpdateSignal(update=update))
 
 

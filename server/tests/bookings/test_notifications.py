@@ -11,10 +11,14 @@ async def list_push_texts(outbox, device):
     return [(push.title, push.body) for push in await outbox.list_pushes(device)]
 
 
-async def list_updated_dates(live_updates):
+async def list_club_updates(live_updates):
+    """Return the date and taken_slot of each club-wide update."""
     await live_updates.list_topics()
-    updates = [signal["update"] for signal in live_updates.signals if signal["type"] == "update"]
-    return {update["date"] for update in updates if update["topic"] == "availability"}
+    return [
+        (signal["update"]["date"], signal["update"]["taken_slot"])
+        for signal in live_updates.signals
+        if signal["type"] == "update" and signal["user_id"] is None
+    ]
 
 
 @pytest.mark.parametrize(
@@ -106,19 +110,37 @@ async def test_reschedule_push_names_new_slot(client, factory, outbox, member, d
     ]
 
 
-async def test_booking_publishes_club_and_user_updates(client, live_updates, member, court):
+async def test_booking_publishes_taken_slot_to_club(client, live_updates, member, court):
+    await post_booking(client, member, court, build_time(16))
+
+    assert await list_club_updates(live_updates) == [
+        ("2027-05-15", {"resource_id": str(court.id), "start": "2027-05-15T16:00:00+02:00"})
+    ]
+
+
+async def test_booking_makes_own_devices_refetch(client, live_updates, member, court):
     await post_booking(client, member, court)
 
-    assert await live_updates.list_topics() == {"availability"}
-    assert await live_updates.list_topics(member.user.id) == {"bookings"}
+    assert await live_updates.list_topics(member.user.id) == {"availability", "bookings"}
 
 
-async def test_reschedule_publishes_both_dates(client, factory, live_updates, member, court):
-    booking = await create_booking(factory, member, court, start=build_time(9, day=15))
+async def test_cancellation_publishes_date(client, factory, live_updates, member):
+    booking = await create_booking(factory, member, start=build_time(9, day=15))
+
+    await cancel_booking(client, member, booking.id)
+
+    assert await list_club_updates(live_updates) == [("2027-05-15", None)]
+
+
+async def test_reschedule_publishes_both_slots(client, factory, live_updates, member, court):
+    booking = await create_booking(factory, member, start=build_time(9, day=15))
 
     await reschedule_booking(client, member, booking.id, court, build_time(9, day=16))
 
-    assert await list_updated_dates(live_updates) == {"2027-05-15", "2027-05-16"}
+    assert await list_club_updates(live_updates) == [
+        ("2027-05-15", None),
+        ("2027-05-16", {"resource_id": str(court.id), "start": "2027-05-16T09:00:00+02:00"}),
+    ]
 
 
 async def test_hold_expiry_publishes_date_in_club_time(context, factory, live_updates, member):
@@ -126,4 +148,4 @@ async def test_hold_expiry_publishes_date_in_club_time(context, factory, live_up
 
     await expire_holds(context)
 
-    assert await list_updated_dates(live_updates) == {"2027-05-16"}
+    assert await list_club_updates(live_updates) == [("2027-05-16", None)]

@@ -56,6 +56,7 @@ async def test_member_receives_a_club_update(socket_url, context, factory):
             "club_id": str(member.club_id),
             "topic": "availability",
             "date": "2027-05-15",
+            "taken_slot": None,
         }
 
 

@@ -15,12 +15,13 @@ from pennant.admin.resources.schemas import (
 from pennant.bookings.alert_delivery import notify_freed_period
 from pennant.bookings.cancellation import cancel_as_club
 from pennant.bookings.models import Booking, CancellationReason, Resource, ResourceBlock
-from pennant.bookings.queries import CURRENT_TIME, IS_UPCOMING, lock_bookings
+from pennant.bookings.queries import IS_UPCOMING, lock_bookings
 from pennant.bookings.resources import lock_resource
 from pennant.bookings.slots import DAYS_PER_WEEK, Period, add_club_days
 from pennant.clubs.models import Club
 from pennant.core.clock import get_current_time
 from pennant.core.errors import InvalidInputError, NotFoundError
+from pennant.core.query_parameters import CURRENT_TIME
 from pennant.notifications.schemas import LiveTopic
 from pennant.notifications.updates import publish_club_update
 

@@ -21,7 +21,7 @@ router = APIRouter(prefix="/clubs/{club_id}/admin", tags=["Board: Resources and 
 @router.get("/resources")
 async def list_resources(session: DatabaseSession, scope: Admin) -> ItemList[AdminResourceResponse]:
     """Lists the courts, pitches and rooms in the order in which members see them."""
-    return ItemList(items=await service.list_club_resources(session, scope.club))
+    return ItemList(items=await service.list_resources(session, scope.club.id))
 
 
 @router.post("/resources", status_code=201)

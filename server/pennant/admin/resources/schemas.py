@@ -2,7 +2,7 @@ from datetime import datetime, time
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, model_validator
+from pydantic import AfterValidator, ConfigDict, Field, model_validator
 
 from pennant.admin.club.schemas import FeeCents, Name
 from pennant.bookings.models import MAX_SLOT_MINUTES
@@ -23,7 +23,7 @@ SortIndex = Annotated[int, Field(ge=0, le=10_000)]
 
 class ResourceCreateRequest(RequestModel):
     name: Name = Field(examples=["Court 1"])
-    section_id: UUID | None = Field(default=None, examples=[None])
+    section_id: UUID | None = None
     slot_minutes: SlotMinutes = Field(examples=[60])
     open_from: WallClockTime = Field(examples=["08:00"])
     open_to: WallClockTime = Field(examples=["22:00"])
@@ -35,13 +35,15 @@ class ResourceCreateRequest(RequestModel):
 class ResourceUpdateRequest(RequestModel):
     """A field that is omitted or null keeps its value, but a null section_id is stored."""
 
+    model_config = ConfigDict(json_schema_extra={"examples": [{"name": "Court 1"}]})
+
     name: Name | None = None
     section_id: UUID | None = None
     slot_minutes: SlotMinutes | None = None
-    open_from: WallClockTime | None = Field(default=None, examples=["08:00"])
-    open_to: WallClockTime | None = Field(default=None, examples=["22:00"])
+    open_from: WallClockTime | None = None
+    open_to: WallClockTime | None = None
     price_cents: FeeCents | None = None
-    blocked: bool | None = Field(default=None, examples=[False])
+    blocked: bool | None = None
     sort_index: SortIndex | None = None
     """Members see resources in ascending order of sort_index, then by name."""
 
@@ -56,7 +58,7 @@ class ResourceBlockRequest(RequestModel):
     end: Timestamp = Field(examples=["2027-05-15T15:00:00+02:00"])
     reason: Name = Field(examples=["Junior training"])
     """Members see it on the slot and in the message about a cancelled booking."""
-    repeat_weekly_until: CalendarDate | None = Field(default=None, examples=[None])
+    repeat_weekly_until: CalendarDate | None = None
     """The last date on which a weekly closure may start. Omit it for a single closure."""
 
     @model_validator(mode="after")

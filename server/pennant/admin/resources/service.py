@@ -14,7 +14,7 @@ from pennant.bookings.cancellation import cancel_as_club
 from pennant.bookings.messages import RESOURCE_BLOCKED_EXPLANATION
 from pennant.bookings.models import Booking, CancellationReason, Resource
 from pennant.bookings.queries import IS_UPCOMING, lock_bookings
-from pennant.bookings.resources import list_resources, lock_resource
+from pennant.bookings.resources import CLUB_RESOURCES_QUERY, lock_resource
 from pennant.bookings.slots import Period, generate_slots, get_booking_window
 from pennant.clubs.models import Club
 from pennant.clubs.service import validate_section_ids
@@ -23,9 +23,9 @@ from pennant.notifications.schemas import LiveTopic
 from pennant.notifications.updates import publish_club_update
 
 
-async def list_club_resources(session: AsyncSession, club: Club) -> list[AdminResourceResponse]:
-    resources = await list_resources(session, club.id)
-    return [AdminResourceResponse.model_validate(resource) for resource in resources]
+async def list_resources(session: AsyncSession, club_id: UUID) -> list[AdminResourceResponse]:
+    rows = await session.execute(CLUB_RESOURCES_QUERY, {"club_id": club_id})
+    return [AdminResourceResponse.model_validate(row) for row in rows]
 
 
 async def create_resource(
