@@ -581,7 +581,7 @@ def upgrade() -> None:
         postgresql_where=sa.text("is_reminder_pending"),
     )
     op.create_index(
-        op.f("ix_bookings_resource_id_end"), "bookings", ["resource_id", "end"], unique=False
+        op.f("ix_bookings_resource_id_start"), "bookings", ["resource_id", "start"], unique=False
     )
     op.create_table(
         "change_requests",
@@ -870,7 +870,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_dues_membership_id"), table_name="dues")
     op.drop_table("dues")
     op.drop_table("change_requests")
-    op.drop_index(op.f("ix_bookings_resource_id_end"), table_name="bookings")
+    op.drop_index(op.f("ix_bookings_resource_id_start"), table_name="bookings")
     op.drop_index(
         op.f("ix_bookings_remind_at"),
         table_name="bookings",
