@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, exists, select
+from sqlalchemy import Result, Select, bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pennant.clubs.models import Club
@@ -18,7 +18,7 @@ from pennant.dues.schemas import (
     OutstandingDues,
 )
 from pennant.members.models import Membership, Person
-from pennant.members.scope import MemberScope
+from pennant.members.scope import IS_FAMILY_PERSON, MemberScope
 from pennant.payments.models import IN_PROGRESS_STATUSES, Payment, PaymentStatus
 from pennant.payments.schemas import PaymentSummary
 from pennant.payments.service import get_payment_summaries
@@ -27,6 +27,16 @@ DUES_QUERY = select(Due, Person).join_from(Due, Membership).join(Person)
 OUTSTANDING_CONDITION = UNPAID_CONDITION & ~exists().where(
     Payment.reference_id == Due.id, Payment.status.in_(IN_PROGRESS_STATUSES)
 )
+FAMILY_DUES_QUERY = DUES_QUERY.where(IS_FAMILY_PERSON)
+FAMILY_DUE_QUERY = FAMILY_DUES_QUERY.where(Due.id == bindparam("due_id"))
+HISTORY_QUERY = FAMILY_DUES_QUERY.where(~UNPAID_CONDITION)
+UNPAID_QUERY = FAMILY_DUES_QUERY.where(UNPAID_CONDITION).order_by(Due.due_date, Due.id)
+OUTSTANDING_QUERY = (
+    FAMILY_DUES_QUERY.with_only_columns(Due.id, Due.title, Due.due_date, Due.amount_cents)
+    .where(OUTSTANDING_CONDITION)
+    .order_by(Due.due_date, Due.id)
+)
+
 OUTSTANDING_STATES = (DueState.OPEN, DueState.NOT_COMPLETED, DueState.FAILED)
 STATES_BY_PAYMENT_STATUS = {
     PaymentStatus.SUBMITTED: DueState.DEBIT_SUBMITTED,
@@ -42,25 +52,24 @@ STATES_BY_DUE_STATUS = {
 }
 
 
+class DueNotFoundError(NotFoundError):
+    def __init__(self, due_id: UUID) -> None:
+        super().__init__("due_not_found", f"due_id={due_id} does not exist")
+
+
 async def list_family_dues(
     session: AsyncSession, scope: MemberScope, page_request: PageRequest
 ) -> FamilyDuePage:
-    family_query = DUES_QUERY.where(scope.family_condition)
-    unpaid_rows = await _load_rows(
-        session, family_query.where(UNPAID_CONDITION).order_by(Due.due_date, Due.id)
-    )
-    history_query = family_query.where(
-        # A due that was paid since the first query must not be listed twice.
-        ~UNPAID_CONDITION,
-        Due.id.not_in([due.id for due, _ in unpaid_rows]),
-    )
-    history_rows = await _load_rows(
-        session, paginate_query(history_query, page_request, Due.created_at, Due.id)
-    )
+    unpaid_rows = _list_rows(await session.execute(UNPAID_QUERY, scope.family_parameters))
+    history_query = paginate_query(HISTORY_QUERY, page_request, Due.created_at, Due.id)
     history_page = build_page(
-        history_rows, page_request, lambda row: (row[0].created_at, row[0].id)
+        _list_rows(await session.execute(history_query, scope.family_parameters)),
+        page_request,
+        lambda row: (row[0].created_at, row[0].id),
     )
-    dues = await _build_responses(session, scope.club, [*unpaid_rows, *history_page.items])
+    # A due that was paid between the two queries is in both results.
+    history_rows = [row for row in history_page.items if row not in unpaid_rows]
+    dues = await _build_responses(session, scope.club, unpaid_rows + history_rows)
     page_dues = dues[len(unpaid_rows) :] if page_request.cursor else dues
     return FamilyDuePage(
         items=[_add_permissions(due, scope) for due in page_dues],
@@ -73,29 +82,22 @@ async def list_family_dues(
 async def get_family_due(
     session: AsyncSession, scope: MemberScope, due_id: UUID
 ) -> FamilyDueResponse:
-    return _add_permissions(
-        await get_due(session, scope.club, due_id, scope.family_condition), scope
-    )
-
-
-async def get_due(
-    session: AsyncSession, club: Club, due_id: UUID, *conditions: ColumnElement[bool]
-) -> DueResponse:
-    dues = await load_dues(session, club, DUES_QUERY.where(Due.id == due_id, *conditions))
+    result = await session.execute(FAMILY_DUE_QUERY, scope.family_parameters | {"due_id": due_id})
+    dues = await _build_responses(session, scope.club, _list_rows(result))
     if not dues:
-        raise NotFoundError("due_not_found", f"due_id={due_id} does not exist")
+        raise DueNotFoundError(due_id)
+    return _add_permissions(dues[0], scope)
+
+
+async def get_due(session: AsyncSession, club: Club, due_id: UUID) -> DueResponse:
+    dues = await load_dues(session, club, DUES_QUERY.where(Due.id == due_id))
+    if not dues:
+        raise DueNotFoundError(due_id)
     return dues[0]
 
 
 async def get_outstanding_dues(session: AsyncSession, scope: MemberScope) -> OutstandingDues | None:
-    query = (
-        select(Due)
-        .join(Membership)
-        .join(Person)
-        .where(scope.family_condition, OUTSTANDING_CONDITION)
-        .order_by(Due.due_date, Due.id)
-    )
-    dues = (await session.scalars(query)).all()
+    dues = (await session.execute(OUTSTANDING_QUERY, scope.family_parameters)).all()
     if not dues:
         return None
     return OutstandingDues(
@@ -111,12 +113,12 @@ async def load_dues(
     session: AsyncSession, club: Club, query: Select[Due, Person]
 ) -> list[DueResponse]:
     """Run `query`, a narrowed DUES_QUERY, within `club`."""
-    rows = await _load_rows(session, query.where(Membership.club_id == club.id))
-    return await _build_responses(session, club, rows)
+    result = await session.execute(query.where(Membership.club_id == club.id))
+    return await _build_responses(session, club, _list_rows(result))
 
 
-async def _load_rows(session: AsyncSession, query: Select[Due, Person]) -> list[tuple[Due, Person]]:
-    return [(due, person) for due, person in await session.execute(query)]
+def _list_rows(result: Result[Due, Person]) -> list[tuple[Due, Person]]:
+    return [(due, person) for due, person in result]
 
 
 async def _build_responses(

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -10,7 +10,7 @@ from pennant.clubs.models import Club
 from pennant.core.errors import NotFoundError
 from pennant.core.pagination import Page, PageRequest, build_page, paginate_query
 from pennant.members.models import Person
-from pennant.members.scope import MemberScope
+from pennant.members.scope import IS_FAMILY_PERSON, MemberScope
 from pennant.payments.models import Payment, PaymentPurpose, PaymentStatus
 from pennant.payments.schemas import PaymentResponse
 
@@ -19,6 +19,12 @@ SUCCEEDED_PAYMENTS_QUERY = (
     .join_from(Payment, Person)
     .where(Payment.status == PaymentStatus.SUCCEEDED)
     .options(joinedload(Payment.refund))
+)
+FAMILY_PAYMENTS_QUERY = SUCCEEDED_PAYMENTS_QUERY.where(
+    IS_FAMILY_PERSON, Payment.purpose.in_(bindparam("purposes"))
+)
+FAMILY_PAYMENT_QUERY = SUCCEEDED_PAYMENTS_QUERY.where(
+    IS_FAMILY_PERSON, Payment.id == bindparam("payment_id")
 )
 
 
@@ -33,11 +39,9 @@ async def list_payments(
     purpose: PaymentPurpose | None,
     page_request: PageRequest,
 ) -> Page[PaymentResponse]:
-    query = SUCCEEDED_PAYMENTS_QUERY.where(scope.family_condition)
-    if purpose:
-        query = query.where(Payment.purpose == purpose)
     payments = await session.scalars(
-        paginate_query(query, page_request, Payment.paid_at, Payment.id)
+        paginate_query(FAMILY_PAYMENTS_QUERY, page_request, Payment.paid_at, Payment.id),
+        scope.family_parameters | {"purposes": [purpose] if purpose else list(PaymentPurpose)},
     )
     items = [build_payment_response(payment, scope.club) for payment in payments]
     return build_page(items, page_request, lambda item: (item.paid_at, item.id))
@@ -47,7 +51,7 @@ async def get_payment(
     session: AsyncSession, scope: MemberScope, payment_id: UUID
 ) -> PaymentResponse:
     payment = await session.scalar(
-        SUCCEEDED_PAYMENTS_QUERY.where(scope.family_condition, Payment.id == payment_id)
+        FAMILY_PAYMENT_QUERY, scope.family_parameters | {"payment_id": payment_id}
     )
     if payment is None:
         raise PaymentNotFoundError(payment_id)

@@ -3,7 +3,7 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
@@ -11,6 +11,17 @@ from pennant.core.clock import get_current_time
 from pennant.integrations.payment_provider import PaymentFailureReason, RefundStatus
 from pennant.payments.models import FINAL_STATUSES, Payment, PaymentStatus, Refund
 from pennant.payments.schemas import PaymentSummary
+
+SUMMARY_QUERY = (
+    select(Payment)
+    .where(
+        Payment.reference_id == any_(bindparam("reference_ids")),
+        Payment.status != PaymentStatus.CANCELLED,
+    )
+    # The last row of a reference is the one that get_payment_summaries keeps.
+    .order_by(Payment.receipt_number.desc().nulls_first())
+    .options(joinedload(Payment.refund))
+)
 
 
 async def lock_payments(
@@ -81,11 +92,5 @@ async def get_payment_summaries(
     """Return each reference's succeeded payment or, without one, its live payment."""
     if not reference_ids:
         return {}
-    payments = await session.scalars(
-        select(Payment)
-        .where(Payment.reference_id.in_(reference_ids), Payment.status != PaymentStatus.CANCELLED)
-        # The last row of a reference is the one that stays in the dictionary.
-        .order_by(Payment.receipt_number.desc().nulls_first())
-        .options(joinedload(Payment.refund))
-    )
+    payments = await session.scalars(SUMMARY_QUERY, {"reference_ids": list(reference_ids)})
     return {payment.reference_id: PaymentSummary.model_validate(payment) for payment in payments}
