@@ -76,8 +76,10 @@ class MemberDirectory:
     def find_by_account(self, user: User) -> Member | None:
         """Return the account's application, or its membership from `pennant grant-admin`."""
         member = self._account_holders.get(user.id)
-        if member and member.membership.billing_start_date:
-            raise RowError("email", f"the address belongs to member {member.membership.number}")
+        if member is None or (number := member.membership.number) is None:
+            return member
+        if member.membership.billing_start_date or self.has_left(number):
+            raise RowError("email", f"the address belongs to member {number}")
         return member
 
     def find_unapproved_dependant(self, row: MemberRow, manager: Member) -> Member | None:
