@@ -38,3 +38,15 @@ async def test_no_route_answers_bad_input_with_a_server_error(start_server, fact
     await asyncio.gather(*(run_client() for _ in range(CLIENT_COUNT)))
 
     assert not failures, "\n".join(failures)
+
+
+async def test_every_paged_route_refuses_more_than_100_items(client, factory):
+    admin = await factory.create_admin()
+    details = set()
+    for operation in OPERATIONS:
+        if limit := {each: 101 for each in operation.parameters if each.name == "limit"}:
+            values = build_valid_values(operation, {"club_id": admin.club_id}) | limit
+            response = await send_request(client, operation.build_request(values), admin)
+            details.add(response.json()["detail"])
+
+    assert details == {"query.limit: Input should be less than or equal to 100"}

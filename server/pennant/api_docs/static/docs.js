@@ -4,12 +4,22 @@ const LEADING_TAGS = ['Sign-in', 'Board: Club', 'Board'];
 
 let refreshTimer;
 
+const spec = await (await fetch('/openapi.json')).json();
+const operations = Object.values(spec.paths).flatMap(Object.values);
+operations
+  .flatMap(operation => Object.entries(operation.requestBody?.content ?? {}))
+  .forEach(([mediaType, body]) =>
+    replaceGeneratedExamples(mediaType, body.schema),
+  );
+
 const ui = SwaggerUIBundle({
-  url: '/openapi.json',
+  spec,
   dom_id: '#swagger-ui',
   deepLinking: true,
   tryItOutEnabled: true,
   defaultModelsExpandDepth: -1,
+  // Highlighting the result of a large import would freeze the page.
+  syntaxHighlight: false,
   tagsSorter: (left, right) =>
     getTagRank(left) - getTagRank(right) || left.localeCompare(right),
   responseInterceptor: response => {
@@ -20,6 +30,22 @@ const ui = SwaggerUIBundle({
     return response;
   },
 });
+
+/** Swagger UI would prefill these fields with random text, made-up ids and `true`. */
+function replaceGeneratedExamples(mediaType, schema) {
+  const emptyValue = mediaType === 'application/json' ? null : '';
+  const model = spec.components.schemas[schema.$ref?.split('/').pop()];
+  const fields = Object.values(model?.properties ?? {}).filter(
+    field => !field.examples && field.default === undefined,
+  );
+  for (const field of fields) {
+    if (field.anyOf?.some(option => option.type === 'null')) {
+      field.examples = [emptyValue];
+    } else if (field.pattern) {
+      field.examples = [field.title];
+    }
+  }
+}
 
 function getTagRank(tag) {
   const index = LEADING_TAGS.findIndex(prefix => tag.startsWith(prefix));
@@ -52,14 +78,12 @@ async function fillInClubId(session) {
   if (clubs.length !== 1) {
     return;
   }
-  const document = ui.specSelectors.specJson().toJS();
-  Object.values(document.paths)
-    .flatMap(operations => Object.values(operations))
+  operations
     .flatMap(operation => operation.parameters ?? [])
     .filter(parameter => parameter.name === 'club_id')
     .forEach(parameter => {
       parameter.example = clubs[0].id;
       parameter.description = clubs[0].name;
     });
-  ui.specActions.updateSpec(JSON.stringify(document));
+  ui.specActions.updateSpec(JSON.stringify(spec));
 }
