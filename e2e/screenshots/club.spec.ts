@@ -54,6 +54,34 @@ test('documents and viewers', async ({memberPage: page}) => {
   await captureScreen(page, 'documents-offline');
 });
 
+test('a club that has published nothing', async ({memberPage: page}) => {
+  await page.route(/\/(events\?.*|documents)$/, route =>
+    route.fulfill({json: {items: [], next_cursor: null}}),
+  );
+  await openClubTab(page, 'Events');
+  await expect(page.getByText('No events coming up')).toBeVisible();
+  await captureScreen(page, 'events-empty');
+
+  await openClubTab(page, 'Documents');
+  await expect(page.getByText('No documents yet')).toBeVisible();
+  await captureScreen(page, 'documents-empty');
+});
+
+test('a cancelled event and a failed month', async ({memberPage: page}) => {
+  await page.route(/\/events\//, route =>
+    route.fulfill({status: 404, json: {code: 'event_not_found'}}),
+  );
+  await openClubTab(page, 'Events');
+  await page.getByRole('button', {name: 'Junior camp'}).click();
+  await expect(page.getByText('No longer available')).toBeVisible();
+  await captureScreen(page, 'event-unavailable');
+
+  await goBack(page);
+  await openClubTab(page, 'Calendar');
+  await expect(page.getByText('This month didn’t load')).toBeVisible();
+  await captureScreen(page, 'calendar-error');
+});
+
 for (const status of ['pending', 'suspended'] as const) {
   test(`club tab of a ${status} member`, async ({club, openApp}) => {
     const page = await openApp(club.accounts[status]);

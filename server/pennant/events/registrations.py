@@ -12,7 +12,7 @@ from pennant.events.schemas import EventResponse
 from pennant.events.service import get_visible_event
 from pennant.members.family import PersonNotFoundError, lock_participant
 from pennant.members.models import Person
-from pennant.members.scope import MemberScope
+from pennant.members.scope import IS_FAMILY_PERSON, MemberScope
 from pennant.notifications.schemas import LiveTopic
 from pennant.notifications.updates import publish_club_update
 
@@ -70,8 +70,8 @@ async def unregister_person(
     session: AsyncSession, scope: MemberScope, event_id: UUID, person_id: UUID
 ) -> None:
     """Delete the person's registration or waitlist entry. Idempotent."""
-    is_in_family = exists().where(Person.id == person_id, scope.family_condition)
-    if not await session.scalar(select(is_in_family)):
+    is_in_family = exists().where(Person.id == person_id, IS_FAMILY_PERSON)
+    if not await session.scalar(select(is_in_family), scope.family_parameters):
         raise PersonNotFoundError(person_id)
     event = await lock_event(session, scope.club, event_id)
     await get_open_event(session, scope, event_id)
