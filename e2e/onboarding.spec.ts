@@ -139,3 +139,19 @@ test('a deactivated club explains itself and offers Switch club', async ({
   await expect(page.getByText('This club isn’t active')).toBeVisible();
   await expect(page.getByRole('button', {name: 'Switch club'})).toBeVisible();
 });
+
+test('the next user after a sign-out sees only their own card', async ({
+  memberPage: page,
+  club,
+}) => {
+  await page.getByRole('tab', {name: 'Profile'}).click();
+  await page.getByRole('button', {name: 'Sign out'}).click();
+
+  await signIn(page, club.accounts.second_member);
+
+  await page.getByRole('tab', {name: 'Profile'}).click();
+  await expect(
+    page.getByRole('button', {name: 'Membership card'}),
+  ).toContainText('Jonas');
+  await expect(page.getByText('Anna')).toHaveCount(0);
+});
