@@ -26,10 +26,13 @@ interface AvatarProps {
   /** The person's full name. */
   name: string;
   size?: keyof typeof sizes;
+  /** `solid` is the violet avatar of the hero card. */
+  variant?: 'soft' | 'solid';
 }
 
-export function Avatar({name, size = 'medium'}: AvatarProps) {
+export function Avatar({name, size = 'medium', variant = 'soft'}: AvatarProps) {
   const tone = getNameTone(name);
+  const isSolid = variant === 'solid';
   const {sizeClass, textVariant} = sizes[size];
 
   return (
@@ -38,12 +41,12 @@ export function Avatar({name, size = 'medium'}: AvatarProps) {
       className={joinClasses(
         'items-center justify-center rounded-full',
         sizeClass,
-        toneFillClasses[tone],
+        isSolid ? 'bg-own' : toneFillClasses[tone],
       )}>
       <Text
         variant={textVariant}
         weight="semibold"
-        tone={tone}
+        tone={isSolid ? 'onOwn' : tone}
         allowFontScaling={false}>
         {getInitials(name)}
       </Text>

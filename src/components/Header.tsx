@@ -14,7 +14,7 @@ interface HeaderProps {
 /** The large title of a tab's root screen. */
 export function TabHeader({title, action}: HeaderProps) {
   return (
-    <View className="mb-3.5 mt-2 min-h-11 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 px-5">
+    <View className="mb-3.5 mt-2 min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3 gap-y-1 px-5">
       <Text role="heading" variant="title" className="shrink">
         {title}
       </Text>

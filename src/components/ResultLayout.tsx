@@ -9,8 +9,7 @@ import {useAnnouncement} from './useAnnouncement';
 
 interface ResultLayoutProps extends StatusMessageProps {
   tone: Tone;
-  /** Centred below the message. */
-  badge?: ReactNode;
+
   /** Buttons, at the bottom of the screen. */
   actions: ReactNode;
   /** Details, usually a ListGroup of DetailRow. */
@@ -19,7 +18,6 @@ interface ResultLayoutProps extends StatusMessageProps {
 
 /** A whole screen that reports an outcome and glows in its colour. */
 export function ResultLayout({
-  badge,
   actions,
   children,
   ...messageProps
@@ -29,9 +27,8 @@ export function ResultLayout({
   return (
     <Screen glowTone={messageProps.tone}>
       <ScrollContainer>
-        <View className="gap-3 pb-5 pt-12">
+        <View className="pb-4 pt-8">
           <StatusMessage {...messageProps} />
-          {badge ? <View className="items-center">{badge}</View> : null}
         </View>
         {children}
         <View className="grow justify-end gap-2 pt-2">{actions}</View>

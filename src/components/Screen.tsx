@@ -1,11 +1,12 @@
 import {createContext, useContext, type ReactNode} from 'react';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {brandColors} from '../theme/colors';
 import {useTheme} from '../theme/ThemeProvider';
 import type {Tone} from '../theme/tones';
 import {Glow} from './Artwork';
+import {useIsAnySheetOpen} from './openSheets';
 
 const MIN_TOP_INSET = 12;
 
@@ -31,10 +32,13 @@ interface ScreenProps {
 export function Screen({glowTone, children}: ScreenProps) {
   const insets = useSafeAreaInsets();
   const banner = useContext(ScreenBannerContext);
+  // Android has no accessibilityViewIsModal, which confines VoiceOver to a sheet on iOS.
+  const isCovered = useIsAnySheetOpen() && Platform.OS === 'android';
   const opacity = useTheme().colorScheme === 'dark' ? 0.28 : 0.5;
 
   return (
     <View
+      importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
       className="flex-1 bg-background"
       style={{
         paddingTop: Math.max(insets.top, MIN_TOP_INSET),

@@ -4,8 +4,10 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import {NavigationContext} from '@react-navigation/native';
 import {
   useCallback,
+  useContext,
   useEffect,
   useLayoutEffect,
   useRef,
@@ -18,6 +20,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {durationsMs} from '../theme/metrics';
 import {useTheme} from '../theme/ThemeProvider';
+import {useRegisterOpenSheet} from './openSheets';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 import {useAnnouncement} from './useAnnouncement';
@@ -58,6 +61,24 @@ function useAndroidBackButton(onPress: () => void): void {
   }, [onPress]);
 }
 
+/** A sheet is drawn above the navigator, so it would cover a screen that a push opens. */
+function useScreenBlur(onBlur: () => void): void {
+  const navigation = useContext(NavigationContext);
+  useEffect(
+    () => navigation?.addListener('blur', onBlur),
+    [navigation, onBlur],
+  );
+}
+
+/** A sibling of the navigator, because accessibilityViewIsModal hides only siblings. */
+function ModalContainer({children}: {children?: ReactNode}) {
+  return (
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
+  );
+}
+
 function OpenSheet({
   title,
   header,
@@ -84,6 +105,8 @@ function OpenSheet({
     }
   };
   useAndroidBackButton(requestClose);
+  useScreenBlur(requestClose);
+  useRegisterOpenSheet();
   useAnnouncement(title);
 
   const handleDismiss = () => {
@@ -120,6 +143,7 @@ function OpenSheet({
       enablePanDownToClose={!isLocked}
       enableOverDrag={false}
       animationConfigs={ANIMATION}
+      containerComponent={ModalContainer}
       backdropComponent={renderBackdrop}
       backgroundComponent={null}
       handleComponent={null}
@@ -170,5 +194,6 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
+  container: {position: 'absolute', inset: 0, pointerEvents: 'box-none'},
   sheet: {marginHorizontal: SHEET_MARGIN, borderRadius: 32},
 });

@@ -1,9 +1,12 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {useId} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Animated from 'react-native-reanimated';
+import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 
 import {joinClasses} from '../theme/joinClasses';
 import {durationsMs, shadows} from '../theme/metrics';
+import {useTheme} from '../theme/ThemeProvider';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -34,6 +37,32 @@ function TabBadge({count}: {count: number}) {
         allowFontScaling={false}>
         {count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count}
       </Text>
+    </View>
+  );
+}
+
+/** Fades out the content that scrolls past the bar. */
+function BottomFade({height}: {height: number}) {
+  const {background} = useTheme().colors;
+  const gradientId = useId();
+
+  return (
+    <View
+      aria-hidden
+      className="pointer-events-none absolute bottom-0 left-0 right-0">
+      <Svg
+        width="100%"
+        height={height}
+        viewBox="0 0 1 1"
+        preserveAspectRatio="none">
+        <Defs>
+          <LinearGradient id={gradientId} x2={0} y2={1}>
+            <Stop offset={0} stopColor={background} stopOpacity={0} />
+            <Stop offset={0.7} stopColor={background} stopOpacity={0.96} />
+          </LinearGradient>
+        </Defs>
+        <Rect width={1} height={1} fill={`url(#${gradientId})`} />
+      </Svg>
     </View>
   );
 }
@@ -111,43 +140,46 @@ export function TabBar({state, descriptors, navigation}: BottomTabBarProps) {
   const isCompact = useWindowDimensions().width < COMPACT_BELOW_WIDTH;
 
   return (
-    <View
-      role="tablist"
-      className={joinClasses(
-        'absolute flex-row items-center rounded-full border border-card-border bg-surface px-[7px]',
-        isCompact ? 'left-2 right-2' : 'left-[18px] right-[18px]',
-      )}
-      style={[shadows.floating, {bottom, height: TAB_BAR_HEIGHT}]}>
-      {state.routes.map((route, index) => {
-        const options = descriptors[route.key]?.options;
-        const label = options?.title ?? route.name;
-        const isSelected = index === state.index;
+    <>
+      <BottomFade height={bottom + TAB_BAR_HEIGHT} />
+      <View
+        role="tablist"
+        className={joinClasses(
+          'absolute flex-row items-center rounded-full border border-card-border bg-surface px-[7px]',
+          isCompact ? 'left-2 right-2' : 'left-[18px] right-[18px]',
+        )}
+        style={[shadows.floating, {bottom, height: TAB_BAR_HEIGHT}]}>
+        {state.routes.map((route, index) => {
+          const options = descriptors[route.key]?.options;
+          const label = options?.title ?? route.name;
+          const isSelected = index === state.index;
 
-        const handlePress = () => {
-          const event = navigation.emit({
-            type: 'tabPress',
-            target: route.key,
-            canPreventDefault: true,
-          });
-          if (!isSelected && !event.defaultPrevented) {
-            navigation.navigate(route.name, route.params);
-          }
-        };
+          const handlePress = () => {
+            const event = navigation.emit({
+              type: 'tabPress',
+              target: route.key,
+              canPreventDefault: true,
+            });
+            if (!isSelected && !event.defaultPrevented) {
+              navigation.navigate(route.name, route.params);
+            }
+          };
 
-        return (
-          <Tab
-            key={route.key}
-            icon={routeIcons[route.name] ?? 'home'}
-            label={label}
-            accessibilityLabel={options?.tabBarAccessibilityLabel ?? label}
-            badgeCount={Number(options?.tabBarBadge ?? 0)}
-            isSelected={isSelected}
-            isCompact={isCompact}
-            onPress={handlePress}
-          />
-        );
-      })}
-    </View>
+          return (
+            <Tab
+              key={route.key}
+              icon={routeIcons[route.name] ?? 'home'}
+              label={label}
+              accessibilityLabel={options?.tabBarAccessibilityLabel ?? label}
+              badgeCount={Number(options?.tabBarBadge ?? 0)}
+              isSelected={isSelected}
+              isCompact={isCompact}
+              onPress={handlePress}
+            />
+          );
+        })}
+      </View>
+    </>
   );
 }
 

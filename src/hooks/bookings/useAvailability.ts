@@ -81,13 +81,20 @@ export function useAvailabilityQuery(date: string) {
   });
 }
 
-/** The club's sections that have a resource. They are the same on every day. */
-export function useBookableSections() {
-  const {sections} = useClub();
-  const {data: sectionIds} = useQuery({
-    ...createAvailabilityQuery(useClubScope(), useClubToday()),
-    select: items => items.map(item => item.resource.section_id),
-  });
+function listSections(items: ResourceAvailability[]) {
+  const namesById = new Map(
+    items.map(({resource}) => [resource.section_id, resource.section_name]),
+  );
+  return [...namesById].flatMap(([id, name]) =>
+    id && name ? [{id, name}] : [],
+  );
+}
 
-  return sections.filter(section => sectionIds?.includes(section.id));
+/** The sections that have a resource, in the resources' order. They are the same on every day. */
+export function useBookableSections() {
+  const {data: sections = []} = useQuery({
+    ...createAvailabilityQuery(useClubScope(), useClubToday()),
+    select: listSections,
+  });
+  return sections;
 }

@@ -15,6 +15,7 @@ import {
   listBookablePersons,
   listBookings,
 } from '../../services/bookings';
+import {createHomeQuery} from '../home/useHomeQuery';
 import {type ClubScope, useClubScope} from '../session/useClubScope';
 import {getBookingRefetchDelay} from './refetchDelay';
 
@@ -58,19 +59,22 @@ export function createBookingQuery(
   });
 }
 
-/** Starts from the lists' copy, so that a listed booking opens at once and offline. */
+/** Starts from the copy in a list or on Home, so that the booking opens at once and offline. */
 export function useBookingQuery(bookingId: string) {
   const scope = useClubScope();
   const queryClient = useQueryClient();
 
-  const findListedBooking = () =>
-    BOOKING_PERIODS.map(period => createBookingListQuery(scope, period))
+  const findCachedBooking = () => {
+    const home = queryClient.getQueryData(createHomeQuery(scope).queryKey);
+    return BOOKING_PERIODS.map(period => createBookingListQuery(scope, period))
       .flatMap(({queryKey}) => flattenPages(queryClient.getQueryData(queryKey)))
+      .concat(home?.next_booking ?? [])
       .find(booking => booking.id === bookingId);
+  };
 
   return useQuery({
     ...createBookingQuery(scope, bookingId),
-    initialData: findListedBooking,
+    initialData: findCachedBooking,
     initialDataUpdatedAt: 0,
     refetchInterval: ({state}) =>
       state.data ? getBookingRefetchDelay([state.data]) : false,

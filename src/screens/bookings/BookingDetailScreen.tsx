@@ -1,6 +1,9 @@
 import {useTranslation} from 'react-i18next';
 
 import {BackHeader} from '../../components/Header';
+import {IconCircle} from '../../components/IconCircle';
+import {ListGroup} from '../../components/ListGroup';
+import {ListRow} from '../../components/ListRow';
 import {QueryFallback} from '../../components/QueryFallback';
 import {Screen} from '../../components/Screen';
 import {ScrollContainer} from '../../components/ScrollContainer';
@@ -16,7 +19,10 @@ import {BookingStatusNotice} from './components/BookingStatusNotice';
 import {RebookingCard} from './components/RebookingCard';
 import {ShareBookingButton} from './components/ShareBookingButton';
 
-export function BookingDetailScreen({route}: RootScreenProps<'BookingDetail'>) {
+export function BookingDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'BookingDetail'>) {
   const {t} = useTranslation();
   const membership = useMembership();
   const query = useBookingQuery(route.params.bookingId);
@@ -30,6 +36,7 @@ export function BookingDetailScreen({route}: RootScreenProps<'BookingDetail'>) {
       </Screen>
     );
   }
+  const {payment} = booking;
   const phase = getBookingPhase(booking);
   const canBookAgain = !isUpcoming(booking) && membership.status === 'active';
 
@@ -44,8 +51,19 @@ export function BookingDetailScreen({route}: RootScreenProps<'BookingDetail'>) {
       <ScrollContainer onRefresh={query.refetch}>
         <BookingHero booking={booking} />
         <BookingStatusNotice booking={booking} />
-        <PaymentAdjustmentNotice payment={booking.payment} />
+        <PaymentAdjustmentNotice payment={payment} />
         <BookingDetails booking={booking} />
+        {payment?.receipt_url ? (
+          <ListGroup>
+            <ListRow
+              leading={<IconCircle icon="receipt" tone="success" />}
+              title={t('payments.viewReceipt')}
+              onPress={() =>
+                navigation.navigate('Receipt', {paymentId: payment.id})
+              }
+            />
+          </ListGroup>
+        ) : null}
         {canBookAgain && <RebookingCard booking={booking} />}
         <BookingActions booking={booking} />
       </ScrollContainer>

@@ -1,4 +1,3 @@
-import type {TFunction} from 'i18next';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -13,6 +12,8 @@ import {Spinner} from '../../components/Spinner';
 import {useErrorMessage} from '../../hooks/app/useErrorMessage';
 import {useBookingQuery} from '../../hooks/bookings/useBookingQueries';
 import {usePayBooking} from '../../hooks/bookings/usePayBooking';
+import {useNotificationPermission} from '../../hooks/notifications/useNotificationPermission';
+import {usePushPrefs} from '../../hooks/notifications/usePushPrefs';
 import type {RootScreenProps} from '../../navigation/types';
 import type {Booking} from '../../services/bookings';
 import type {Tone} from '../../theme/tones';
@@ -21,9 +22,8 @@ import {PaymentAdjustmentNotice} from '../payments/components/PaymentAdjustmentN
 import {formatFailureReason} from '../payments/paymentText';
 import {type BookingOutcome, getBookingOutcome} from './bookingState';
 import {BookingSummary} from './components/BookingDetails';
-import {HoldCountdown} from './components/BookingStatusBadge';
 import {HoldActions} from './components/HoldActions';
-import {ReceiptButton} from './components/ReceiptButton';
+import {HoldTimer} from './components/HoldTimer';
 
 const outcomeStyles: Record<BookingOutcome, {tone: Tone; icon: IconName}> = {
   confirmed: {tone: 'success', icon: 'checkCircle'},
@@ -34,28 +34,31 @@ const outcomeStyles: Record<BookingOutcome, {tone: Tone; icon: IconName}> = {
   cancelled: {tone: 'info', icon: 'calendarRemove'},
 };
 
-function getOutcomeText(
-  booking: Booking,
-  outcome: BookingOutcome,
-  t: TFunction,
-) {
-  if (outcome !== 'confirmed') {
-    return {
-      title: t(`bookings.result.${outcome}.title`),
-      message: t(`bookings.result.${outcome}.message`, {
-        reason: formatFailureReason(booking.payment, t),
-      }),
-    };
-  }
-  return {
-    title: booking.is_self
-      ? t('bookings.result.confirmed.title')
-      : t('bookings.result.confirmed.dependantTitle', {
-          name: booking.person_first_name,
+function useOutcomeText() {
+  const {t} = useTranslation();
+  const {permission} = useNotificationPermission();
+  const areRemindersOn = usePushPrefs()?.bookings && permission === 'granted';
+
+  return (booking: Booking, outcome: BookingOutcome) => {
+    if (outcome !== 'confirmed') {
+      return {
+        title: t(`bookings.result.${outcome}.title`),
+        message: t(`bookings.result.${outcome}.message`, {
+          reason: formatFailureReason(booking.payment, t),
         }),
-    message: booking.remind_at
-      ? t('bookings.result.confirmed.reminder')
-      : t('bookings.result.confirmed.startsSoon'),
+      };
+    }
+    return {
+      title: booking.is_self
+        ? t('bookings.result.confirmed.title')
+        : t('bookings.result.confirmed.dependantTitle', {
+            name: booking.person_first_name,
+          }),
+      message:
+        booking.remind_at && areRemindersOn
+          ? t('bookings.result.confirmed.reminder')
+          : t('bookings.result.confirmed.message'),
+    };
   };
 }
 
@@ -66,6 +69,7 @@ export function BookingResultScreen({
   const {bookingId, initialAction} = route.params;
   const {t} = useTranslation();
   const getErrorMessage = useErrorMessage();
+  const getOutcomeText = useOutcomeText();
   const query = useBookingQuery(bookingId);
   const {mutate: payBooking, ...payment} = usePayBooking(bookingId);
   const booking = query.data;
@@ -86,18 +90,13 @@ export function BookingResultScreen({
     );
   }
   const outcome = getBookingOutcome(booking, payment.data);
+  const receiptPaymentId = booking.payment?.receipt_url && booking.payment.id;
   const isUnpaid = outcome === 'held' || outcome === 'failed';
 
   return (
     <ResultLayout
       {...outcomeStyles[outcome]}
-      {...getOutcomeText(booking, outcome, t)}
-      badge={
-        isUnpaid &&
-        booking.hold_expires_at !== null && (
-          <HoldCountdown expiresAt={booking.hold_expires_at} />
-        )
-      }
+      {...getOutcomeText(booking, outcome)}
       actions={
         isUnpaid ? (
           <>
@@ -118,12 +117,24 @@ export function BookingResultScreen({
         ) : (
           <>
             <Button label={t('payments.done')} onPress={navigation.goBack} />
-            <ReceiptButton payment={booking.payment} />
+            {receiptPaymentId ? (
+              <Button
+                variant="text"
+                size="small"
+                label={t('payments.viewReceipt')}
+                onPress={() =>
+                  navigation.navigate('Receipt', {paymentId: receiptPaymentId})
+                }
+              />
+            ) : null}
           </>
         )
       }>
       {isUnpaid && payment.error && (
         <Notice tone="error" message={getErrorMessage(payment.error)} />
+      )}
+      {isUnpaid && booking.hold_expires_at !== null && (
+        <HoldTimer expiresAt={booking.hold_expires_at} />
       )}
       <PaymentAdjustmentNotice payment={booking.payment} />
       <BookingSummary booking={booking} />

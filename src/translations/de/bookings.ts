@@ -55,8 +55,8 @@ export const bookings: Translation<typeof english> = {
   confirm: {
     title: 'Buchung bestätigen',
     player: 'Wer spielt?',
-    usage_one: '{{used}} von {{count}} Buchung',
-    usage_other: '{{used}} von {{count}} Buchungen',
+    usage_one: '{{used}} von {{count}} genutzt',
+    usage_other: '{{used}} von {{count}} genutzt',
     action: 'Jetzt buchen',
     pay: 'Buchen und bezahlen',
   },
@@ -111,7 +111,7 @@ export const bookings: Translation<typeof english> = {
       title: 'Der Platz gehört dir',
       dependantTitle: 'Für {{name}} gebucht',
       reminder: 'Wir erinnern dich zwei Stunden vorher.',
-      startsSoon: 'Gleich geht’s los. Viel Spaß!',
+      message: 'Viel Spaß!',
     },
     held: {
       title: 'Für dich reserviert',
@@ -140,6 +140,7 @@ export const bookings: Translation<typeof english> = {
   hold: {
     countdown: 'Noch {{countdown}}',
     pay: '{{price}} zahlen',
+    timeLeft: 'Zeit zum Bezahlen',
   },
   phases: {
     held: 'Reserviert',
@@ -170,6 +171,8 @@ export const bookings: Translation<typeof english> = {
   },
   details: {
     title: 'Buchung',
+    club: 'Verein',
+    duration: 'Dauer',
     resource: 'Wo',
     time: 'Wann',
     player: 'Für',

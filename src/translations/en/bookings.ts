@@ -68,9 +68,9 @@ export const bookings = {
   limit: {
     title: 'Booking limit reached',
     self_one:
-      'You already have an upcoming booking. Play, move or cancel it first.',
+      'You already have an upcoming booking. You can move or cancel it.',
     self_other:
-      'You already have {{count}} upcoming bookings. Play, move or cancel one first.',
+      'You already have {{count}} upcoming bookings. You can move or cancel one.',
     dependant_one:
       '{{name}} already has an upcoming booking. You can move or cancel it.',
     dependant_other:
@@ -105,7 +105,7 @@ export const bookings = {
       title: 'You’re booked in',
       dependantTitle: '{{name}} is booked in',
       reminder: 'We’ll remind you two hours before.',
-      startsSoon: 'It starts soon. Have a good game!',
+      message: 'Have a good game!',
     },
     held: {
       title: 'Held for you',
@@ -131,6 +131,7 @@ export const bookings = {
   hold: {
     countdown: 'Held {{countdown}}',
     pay: 'Pay {{price}}',
+    timeLeft: 'Time left to pay',
   },
   phases: {
     held: 'Held',
@@ -159,6 +160,8 @@ export const bookings = {
   },
   details: {
     title: 'Booking',
+    club: 'Club',
+    duration: 'Duration',
     resource: 'Where',
     time: 'When',
     player: 'Player',
@@ -195,8 +198,8 @@ export const bookings = {
     action: 'Move booking',
     hint: 'Pick a new time. {{resource}} on {{start}} stays yours until you confirm.',
     title: 'Move to this time?',
-    current: 'Now',
-    new: 'New',
+    current: 'From',
+    new: 'To',
     paymentKept: 'Your payment moves with it, so there is nothing more to pay.',
     slotTaken: 'Slot just taken. Your booking stays as it was.',
     success: 'Booking moved',
@@ -205,7 +208,7 @@ export const bookings = {
     active: 'Alert on',
     create: 'Tell me if it frees up',
     explanation:
-      'If this time frees up, you get a notification and an e-mail. Whoever books first gets it.',
+      'If this time frees up, you get a notification and an e-mail. First come, first served.',
     blocked: 'Closed by your club',
     blockedIndefinitely: 'Until further notice',
     resourceScope: 'Only {{resource}}',

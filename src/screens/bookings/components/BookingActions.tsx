@@ -8,7 +8,6 @@ import {useIsOffline} from '../../../hooks/connection/useIsOffline';
 import type {Booking} from '../../../services/bookings';
 import {CancelBookingSheet} from './CancelBookingSheet';
 import {HoldActions} from './HoldActions';
-import {ReceiptButton} from './ReceiptButton';
 
 export function BookingActions({booking}: {booking: Booking}) {
   const {t} = useTranslation();
@@ -20,7 +19,6 @@ export function BookingActions({booking}: {booking: Booking}) {
   return (
     <View className="grow justify-end gap-2.5">
       {isHeld && <HoldActions booking={booking} size="large" />}
-      <ReceiptButton payment={booking.payment} />
       {booking.can_reschedule && (
         <Button
           icon="calendarEdit"

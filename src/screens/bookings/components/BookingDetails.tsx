@@ -2,7 +2,9 @@ import {useTranslation} from 'react-i18next';
 
 import {DetailRow} from '../../../components/DetailRow';
 import {ListGroup} from '../../../components/ListGroup';
+import {MINUTE_MS} from '../../../formatters/calendarDates';
 import {useFormatters} from '../../../formatters/useFormatters';
+import {useClub} from '../../../hooks/session/useClub';
 import type {Booking} from '../../../services/bookings';
 import {isPaid, isUpcoming} from '../bookingState';
 import {formatPlayerFullName, useBookingText} from '../useBookingText';
@@ -58,8 +60,18 @@ function CancellationRow({booking}: BookingProps) {
 
 /** What BookingHero leaves out. */
 export function BookingDetails({booking}: BookingProps) {
+  const {t} = useTranslation();
+  const club = useClub();
+  const minutes =
+    (Date.parse(booking.end) - Date.parse(booking.start)) / MINUTE_MS;
+
   return (
     <ListGroup>
+      <DetailRow label={t('bookings.details.club')} value={club.name} />
+      <DetailRow
+        label={t('bookings.details.duration')}
+        value={t('bookings.duration', {minutes})}
+      />
       <PriceRow booking={booking} />
       {isUpcoming(booking) && <CancellationRow booking={booking} />}
     </ListGroup>

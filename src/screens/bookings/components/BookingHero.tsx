@@ -1,16 +1,21 @@
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Avatar} from '../../../components/Avatar';
+import {Badge} from '../../../components/Badge';
 import {HeroCard} from '../../../components/Card';
 import {CourtLines} from '../../../components/CourtLines';
 import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../formatters/useFormatters';
 import type {Booking} from '../../../services/bookings';
+import {getBookingPhase} from '../bookingState';
 import {formatPlayerFullName} from '../useBookingText';
-import {BookingStatusBadge} from './BookingStatusBadge';
+import {phaseTones} from './BookingStatusBadge';
 
 export function BookingHero({booking}: {booking: Booking}) {
+  const {t} = useTranslation();
   const {formatDate, formatTimeRange} = useFormatters();
+  const phase = getBookingPhase(booking);
   const playerName = formatPlayerFullName(booking);
 
   return (
@@ -20,7 +25,10 @@ export function BookingHero({booking}: {booking: Booking}) {
         <Text variant="subheading" className="shrink">
           {booking.resource_name}
         </Text>
-        <BookingStatusBadge booking={booking} />
+        <Badge
+          tone={phase === 'confirmed' ? 'solid' : phaseTones[phase]}
+          label={t(`bookings.phases.${phase}`)}
+        />
       </View>
       <View accessible>
         <Text variant="display">
@@ -31,7 +39,7 @@ export function BookingHero({booking}: {booking: Booking}) {
         </Text>
       </View>
       <View className="flex-row items-center gap-2">
-        <Avatar size="small" name={playerName} />
+        <Avatar size="small" variant="solid" name={playerName} />
         <Text className="flex-1">{playerName}</Text>
       </View>
     </HeroCard>

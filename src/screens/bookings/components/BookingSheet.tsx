@@ -12,6 +12,7 @@ import {useErrorMessage} from '../../../hooks/app/useErrorMessage';
 import {useCreateBooking} from '../../../hooks/bookings/useBookingMutations';
 import {useBookablePersonsQuery} from '../../../hooks/bookings/useBookingQueries';
 import {useIsOffline} from '../../../hooks/connection/useIsOffline';
+import {useClub} from '../../../hooks/session/useClub';
 import {useMembership} from '../../../hooks/session/useMembership';
 import type {
   BookablePerson,
@@ -72,6 +73,7 @@ function OpenBookingSheet({
   const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
+  const club = useClub();
   const {mutate: createBooking, isPending, error} = useCreateBooking();
   const [personId, setPersonId] = useState(useMembership().person_id);
   // Every attempt sends the same id, so a retry after a lost response finds its booking.
@@ -80,6 +82,9 @@ function OpenBookingSheet({
   const {resource, slot} = target;
   const person = persons.find(candidate => candidate.person_id === personId);
   const hasPrice = resource.price_cents > 0;
+  const isUnpayable = hasPrice && !club.accepts_payments;
+  // The member's own booking raises the count before its response arrives.
+  const isAtLimit = person?.can_book === false && !isPending;
   const closeSheet = () => onSelect(null);
 
   const showResult = (booking: Booking) => {
@@ -112,10 +117,17 @@ function OpenBookingSheet({
           <PlayerOptions personId={personId} onChange={setPersonId} />
           <PriceRow priceCents={resource.price_cents} />
           {slot.is_bookable && <CancellationTerms {...target} />}
-          {person?.can_book === false && !isPending ? (
+          {isUnpayable && (
+            <Notice
+              tone="warning"
+              message={t('apiErrors.payments_not_enabled')}
+            />
+          )}
+          {isAtLimit && (
             <BookingLimitNotice person={person} onNavigate={closeSheet} />
-          ) : (
-            error && <Notice tone="error" message={getErrorMessage(error)} />
+          )}
+          {error && !isAtLimit && (
+            <Notice tone="error" message={getErrorMessage(error)} />
           )}
           <Button
             variant={hasPrice ? 'accent' : 'primary'}
@@ -125,7 +137,7 @@ function OpenBookingSheet({
                 : t('bookings.confirm.action')
             }
             isLoading={isPending}
-            disabled={isOffline || !person?.can_book}
+            disabled={isOffline || isUnpayable || !person?.can_book}
             onPress={confirmBooking}
           />
         </>

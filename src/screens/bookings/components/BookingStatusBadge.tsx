@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {Badge} from '../../../components/Badge';
-import {formatCountdown} from '../../../formatters/formatters';
-import {useClockValue} from '../../../hooks/bookings/useClockValue';
+import {useCountdown} from '../../../hooks/bookings/useCountdown';
 import type {Booking} from '../../../services/bookings';
 import type {Tone} from '../../../theme/tones';
 import {
@@ -11,7 +10,7 @@ import {
 } from '../../payments/paymentAdjustment';
 import {type BookingPhase, getBookingPhase} from '../bookingState';
 
-const phaseTones: Record<BookingPhase, Tone> = {
+export const phaseTones: Record<BookingPhase, Tone> = {
   held: 'warning',
   confirmed: 'success',
   completed: 'neutral',
@@ -21,15 +20,14 @@ const phaseTones: Record<BookingPhase, Tone> = {
 
 export function HoldCountdown({expiresAt}: {expiresAt: string}) {
   const {t} = useTranslation();
-  const countdown = useClockValue(nowMs =>
-    formatCountdown(Date.parse(expiresAt) - nowMs),
-  );
+  const countdown = useCountdown(expiresAt);
 
   return (
     <Badge tone="warning" label={t('bookings.hold.countdown', {countdown})} />
   );
 }
 
+/** The phase, unless a hold's countdown or a refund says more. */
 export function BookingStatusBadge({booking}: {booking: Booking}) {
   const {t} = useTranslation();
   const adjustment = getPaymentAdjustment(booking.payment);

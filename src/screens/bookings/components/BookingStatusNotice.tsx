@@ -2,20 +2,15 @@ import {useTranslation} from 'react-i18next';
 
 import {Notice} from '../../../components/Notice';
 import type {Booking} from '../../../services/bookings';
+import {HoldTimer} from './HoldTimer';
 
-/** Explains a status that the member did not choose. */
+/** A hold's remaining time, or why the booking ended without the member's action. */
 export function BookingStatusNotice({booking}: {booking: Booking}) {
   const {t} = useTranslation();
   const {status, cancellation_reason: reason} = booking;
 
-  if (status === 'awaiting_payment') {
-    return (
-      <Notice
-        tone="warning"
-        icon="timer"
-        message={t('bookings.result.held.message')}
-      />
-    );
+  if (booking.hold_expires_at !== null) {
+    return <HoldTimer expiresAt={booking.hold_expires_at} />;
   }
   if (status === 'expired') {
     return (

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {ConfirmationSheet} from '../../../components/ConfirmationSheet';
@@ -32,10 +31,7 @@ export function CancelBookingSheet({
     isPending,
     error,
   } = useCancelBooking(booking.id);
-  // Fixed on opening, because a released hold is `cancelled` while the sheet closes.
-  const [wording] = useState<'release' | 'cancel'>(
-    booking.status === 'awaiting_payment' ? 'release' : 'cancel',
-  );
+  const wording = booking.status === 'awaiting_payment' ? 'release' : 'cancel';
   const isRefundable = isPaid(booking) && !booking.payment?.is_reversed;
 
   const handleSuccess = () => {
