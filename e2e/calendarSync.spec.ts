@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 
 import {expect, test} from './support/fixtures';
-import {openProfileScreen} from './support/notificationSteps';
+import {openProfile} from './support/profileSteps';
 
 async function shareFeedUrl(page: Page): Promise<string> {
   await page.getByRole('button', {name: 'Copy or share the link'}).click();
@@ -12,9 +12,7 @@ async function shareFeedUrl(page: Page): Promise<string> {
   return feedUrl;
 }
 
-test.beforeEach(({memberPage}) =>
-  openProfileScreen(memberPage, 'Calendar sync'),
-);
+test.beforeEach(({memberPage}) => openProfile(memberPage, 'Calendar sync'));
 
 test('a new link serves the calendar in place of the old one', async ({
   memberPage: page,

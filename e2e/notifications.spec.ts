@@ -1,11 +1,12 @@
 import {expect, test} from './support/fixtures';
 import {
   getPushBanner,
-  openProfileScreen,
+  openTomorrowsAvailability,
   publishPost,
   restartUntilRegistered,
   togglePreference,
 } from './support/notificationSteps';
+import {openProfile} from './support/profileSteps';
 
 test.beforeEach(({memberPage}) => restartUntilRegistered(memberPage));
 
@@ -44,7 +45,7 @@ test('no news message arrives while its preference is off', async ({
   club,
   memberPage: page,
 }) => {
-  await openProfileScreen(page, 'Notifications');
+  await openProfile(page, 'Notifications');
 
   await togglePreference(page, 'News');
   await publishPost(club, 'Published while off');
@@ -52,4 +53,27 @@ test('no news message arrives while its preference is off', async ({
   await publishPost(club, 'Published while on');
 
   expect(await getPushBanner(page).innerText()).toContain('Published while on');
+});
+
+test('the booking result asks for the permission, and granting it schedules the reminder', async ({
+  memberPage: page,
+}) => {
+  await openTomorrowsAvailability(page);
+  await page
+    .getByRole('button', {name: /^Book Court 1 at/})
+    .first()
+    .click();
+  const bookingResponse = page.waitForResponse(
+    response => response.status() === 201,
+  );
+  await page.getByRole('button', {name: 'Confirm', exact: true}).click();
+  const booking = await (await bookingResponse).json();
+
+  await page.getByRole('button', {name: 'Turn on reminders'}).click();
+
+  await expect
+    .poll(() =>
+      page.evaluate(() => localStorage.getItem('pennant.reminderTimes')),
+    )
+    .toContain(String(Date.parse(booking.remind_at)));
 });

@@ -3,14 +3,14 @@ import {expect, test} from '../support/fixtures';
 import {
   denyNotificationPermission,
   getPushBanner,
-  openProfileScreen,
   publishPost,
   restartUntilRegistered,
   togglePreference,
 } from '../support/notificationSteps';
+import {openProfile} from '../support/profileSteps';
 
 test('notification settings', async ({memberPage: page}) => {
-  await openProfileScreen(page, 'Notifications');
+  await openProfile(page, 'Notifications');
   await captureScreen(page, 'notifications-request');
 
   await page.getByRole('button', {name: 'Allow notifications'}).click();
@@ -27,17 +27,19 @@ test('denied permission and in-app banner', async ({
 }) => {
   await denyNotificationPermission(page);
   await restartUntilRegistered(page);
-  await openProfileScreen(page, 'Notifications');
+  await openProfile(page, 'Notifications');
   await captureScreen(page, 'notifications-denied');
 
-  await publishPost(club, 'Floodlights repaired');
+  // One banner hides before every variant is captured, so several are queued.
+  for (const courtNumber of [1, 2, 3, 4]) {
+    await publishPost(club, `New floodlights on Court ${courtNumber}`);
+  }
   await expect(getPushBanner(page)).toBeVisible();
-  await getPushBanner(page).hover();
   await captureScreen(page, 'notifications-banner');
 });
 
 test('calendar sync', async ({memberPage: page}) => {
-  await openProfileScreen(page, 'Calendar sync');
+  await openProfile(page, 'Calendar sync');
   const shareButton = page.getByRole('button', {
     name: 'Copy or share the link',
   });

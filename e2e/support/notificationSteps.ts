@@ -1,4 +1,4 @@
-import {expect, type Locator, type Page} from '@playwright/test';
+import type {Locator, Page} from '@playwright/test';
 
 import {PERMISSION_STORAGE_KEY} from '../../dev/adapters/preview/storageKeys';
 import {connectApi, type SampleClub} from './devApi';
@@ -56,12 +56,4 @@ export async function openTomorrowsAvailability(page: Page): Promise<void> {
     .getByRole('radio')
     .nth(1)
     .click();
-}
-
-export async function openProfileScreen(
-  page: Page,
-  name: string,
-): Promise<void> {
-  await page.getByRole('tab', {name: 'Profile'}).click();
-  await page.getByRole('button', {name}).click();
 }

@@ -16,7 +16,7 @@ function subscribeToNavigation(listener: () => void): () => void {
 function hasMemberRoutes(): boolean {
   return (
     navigationRef.isReady() &&
-    navigationRef.getRootState().routeNames.includes('Tabs')
+    navigationRef.getRootState()?.routeNames.includes('Tabs') === true
   );
 }
 

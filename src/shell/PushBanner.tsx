@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Animated, {FadeInUp} from 'react-native-reanimated';
@@ -36,19 +36,15 @@ function BannerCard({
 }: PushBannerProps & {message: PushMessage}) {
   const {t} = useTranslation();
   const {permission, openSystemSettings} = useNotificationPermission();
-  const [isHovered, setIsHovered] = useState(false);
   useAnnouncement(`${message.title}. ${message.body}`);
 
   useEffect(() => {
-    if (isHovered) {
-      return undefined;
-    }
     const timer = setTimeout(
       () => dismissPushBanner(message.id),
       VISIBILITY_MS,
     );
     return () => clearTimeout(timer);
-  }, [isHovered, message.id]);
+  }, [message.id]);
 
   function openMessage(): void {
     dismissPushBanner(message.id);
@@ -59,8 +55,6 @@ function BannerCard({
     <View
       role="log"
       aria-label={t('notifications.banner.label')}
-      onPointerEnter={() => setIsHovered(true)}
-      onPointerLeave={() => setIsHovered(false)}
       className="rounded-3xl border border-card-border bg-surface"
       style={shadows.floating}>
       <View className="flex-row items-center pr-1">

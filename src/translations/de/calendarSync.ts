@@ -7,7 +7,7 @@ export const calendarSync: Translation<typeof english> = {
   explanation:
     'Die Buchungen und Anmeldungen deiner Familie erscheinen automatisch und bleiben aktuell, wenn sich etwas ändert.',
   subscribe: 'Kalender abonnieren',
-  share: 'Link kopieren/teilen',
+  share: 'Link teilen',
   hints: {
     ios: 'Öffnet den Apple-Kalender. Für Google Kalender oder Outlook kopierst du den Link und abonnierst ihn dort. Änderungen können einige Stunden brauchen.',
     android:
