@@ -2,6 +2,7 @@
 
 import unicodedata
 from dataclasses import dataclass
+from itertools import chain
 from pathlib import Path
 
 from fpdf import FPDF
@@ -9,6 +10,7 @@ from fpdf import FPDF
 from pennant.payments.visual_text import convert_to_visual_order
 
 FONT_DIRECTORY = Path(__file__).parent / "fonts"
+FALLBACK_FONT_NAMES = ("DejaVuSans", "NotoSansThai-Regular", "DroidSansFallback")
 MARGIN = 14
 PADDING = 7
 LABEL_WIDTH = 38
@@ -51,6 +53,11 @@ class ReceiptContent:
     rows: list[tuple[str, str]]
     footer: str
 
+    @property
+    def full_text(self) -> str:
+        header = (self.club_name, self.club_contact, self.title, self.status, self.amount)
+        return " ".join(chain(header, self.warnings, *self.rows, [self.footer]))
+
 
 def render_receipt(content: ReceiptContent) -> bytes:
     pdf = _create_document(content)
@@ -77,13 +84,28 @@ def _create_document(content: ReceiptContent) -> FPDF:
     pdf.set_lang(content.language)
     pdf.add_font("Poppins", fname=FONT_DIRECTORY / "Poppins-Regular.ttf")
     pdf.add_font("Poppins", style="B", fname=FONT_DIRECTORY / "Poppins-SemiBold.ttf")
-    pdf.add_font("DejaVu", fname=FONT_DIRECTORY / "DejaVuSans.ttf")
-    # Poppins is listed too, so that get_fallback_font reports the glyphs of both families.
-    pdf.set_fallback_fonts(["DejaVu", "Poppins"], exact_match=False)
+    _add_fallback_fonts(pdf, _normalize_text(content.full_text))
     pdf.set_margin(MARGIN)
     pdf.c_margin = 0
     pdf.add_page()
     return pdf
+
+
+def _add_fallback_fonts(pdf: FPDF, text: str) -> None:
+    """Add fonts only until `text` is covered, because parsing them dominates the rendering time."""
+    # Poppins is listed too, so that get_fallback_font also reports its glyphs.
+    font_names = ["Poppins"]
+    pdf.set_fallback_fonts(font_names, exact_match=False)
+    for font_name in FALLBACK_FONT_NAMES:
+        if all(pdf.get_fallback_font(character) for character in text):
+            return
+        pdf.add_font(font_name, fname=FONT_DIRECTORY / f"{font_name}.ttf")
+        font_names.append(font_name)
+        pdf.set_fallback_fonts(font_names, exact_match=False)
+
+
+def _normalize_text(text: str) -> str:
+    return convert_to_visual_order(" ".join(unicodedata.normalize("NFC", text).split()))
 
 
 def _draw_amount_card(pdf: FPDF, content: ReceiptContent) -> None:
@@ -110,10 +132,9 @@ def _draw_row(pdf: FPDF, label: str, value: str) -> None:
 
 
 def _draw_text(pdf: FPDF, text: str, style: TextStyle, indent: float = 0) -> None:
-    single_line = " ".join(unicodedata.normalize("NFC", text).split())
     printable_text = "".join(
         character if pdf.get_fallback_font(character) else "\N{REPLACEMENT CHARACTER}"
-        for character in convert_to_visual_order(single_line)
+        for character in _normalize_text(text)
     )
     pdf.set_font("Poppins", style.emphasis, style.size)
     pdf.set_text_color(style.color)

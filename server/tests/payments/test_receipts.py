@@ -47,7 +47,21 @@ async def test_booking_receipt_in_german_has_club_time(payer, factory, member, h
     assert "12,00 € Leistung Court 1 Termin 15. Mai 2027, 16:00" in await read_receipt(payer)
 
 
-@pytest.mark.parametrize("name", ["Łukasz", "Şahin", "Nguyễn", "Олена", "Σοφία", "**<b>{0}"])
+@pytest.mark.parametrize(
+    "name",
+    [
+        "Łukasz",
+        "Şahin",
+        "Nguyễn",
+        "Олена",
+        "Σοφία",
+        "李",
+        "髙橋あい",
+        "민준",
+        "สมศักดิ์",
+        "**<b>{0}",
+    ],
+)
 async def test_receipt_prints_name_unchanged(payer, factory, member, due, name):
     await factory.update_row(member.user, first_name=name)
     await payer.complete_payment(due)
@@ -56,7 +70,7 @@ async def test_receipt_prints_name_unchanged(payer, factory, member, due, name):
 
 
 async def test_receipt_marks_character_without_glyph(payer, factory, member, due):
-    await factory.update_row(member.user, first_name="李")
+    await factory.update_row(member.user, first_name="\N{ETHIOPIC SYLLABLE HA}")
     await payer.complete_payment(due)
 
     assert "Paid by \N{REPLACEMENT CHARACTER} Keller" in await read_receipt(payer)
