@@ -12,12 +12,16 @@ STATUS_ORDER = (RefundStatus.PENDING, RefundStatus.SUCCEEDED, RefundStatus.FAILE
 
 
 def apply_refund_event(payment: Payment, provider_refund: ProviderRefund) -> None:
+    """A refund from the provider's dashboard has no idempotency_key, and replaces a failed one."""
     if payment.refund is None:
-        # The club made this refund in the provider's dashboard.
-        payment.refund = Refund(status=RefundStatus.PENDING)
-        store_provider_refund(payment.refund, provider_refund)
+        payment.refund = Refund()
+        _adopt_provider_refund(payment.refund, provider_refund)
     elif is_current_attempt(payment.refund, provider_refund):
         store_provider_refund(payment.refund, provider_refund)
+    elif payment.refund.status is RefundStatus.FAILED and provider_refund.idempotency_key is None:
+        # Late events of the failed attempt must not match any more.
+        payment.refund.idempotency_key = uuid4()
+        _adopt_provider_refund(payment.refund, provider_refund)
 
 
 def is_current_attempt(refund: Refund, provider_refund: ProviderRefund) -> bool:
@@ -28,8 +32,7 @@ def is_current_attempt(refund: Refund, provider_refund: ProviderRefund) -> bool:
 def store_provider_refund(refund: Refund, provider_refund: ProviderRefund) -> None:
     is_newer = STATUS_ORDER.index(provider_refund.status) > STATUS_ORDER.index(refund.status)
     if refund.provider_refund_id is None or is_newer:
-        refund.provider_refund_id = provider_refund.id
-        _set_refund_status(refund, provider_refund.status, provider_refund.failure_code)
+        _adopt_provider_refund(refund, provider_refund)
 
 
 def store_refusal(refund: Refund, failure_code: str) -> None:
@@ -48,6 +51,11 @@ def restart_refund(payment: Payment) -> None:
     refund.idempotency_key = uuid4()
     refund.provider_refund_id = None
     refund.next_attempt_at = get_current_time()
+
+
+def _adopt_provider_refund(refund: Refund, provider_refund: ProviderRefund) -> None:
+    refund.provider_refund_id = provider_refund.id
+    _set_refund_status(refund, provider_refund.status, provider_refund.failure_code)
 
 
 def _set_refund_status(refund: Refund, status: RefundStatus, failure_code: str | None) -> None:

@@ -155,6 +155,16 @@ async def test_event_records_refund_made_in_dashboard(payer, payment_provider, d
     assert await get_refund_status(payer) == "succeeded"
 
 
+async def test_refund_made_in_dashboard_replaces_failed_refund(payer, context, intent):
+    await send_refunds(context)
+    await payer.deliver_refund_status(intent.id, RefundStatus.FAILED)
+    intent.refunds.append(ProviderRefund("re_dashboard", None, 1200, RefundStatus.PENDING))
+
+    await payer.deliver_refund_status(intent.id, RefundStatus.SUCCEEDED)
+
+    assert await get_refund_status(payer) == "succeeded"
+
+
 async def test_success_after_hold_expiry_is_refunded(payer, context, clock, payment_provider, hold):
     intent_id = await payer.start_payment(hold)
     clock.shift(timedelta(minutes=10))
