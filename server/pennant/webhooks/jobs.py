@@ -30,8 +30,7 @@ async def _reconcile_account(context: AppContext, account: ProviderAccount) -> N
     started_at = get_current_time()
     since = account.reconciled_until - RECONCILIATION_OVERLAP
     for event in await context.integrations.payment_provider.list_events(account.id, since):
-        async with context.session_factory.begin() as session:
-            await handle_event(session, event)
+        await handle_event(context, event)
     async with context.session_factory.begin() as session:
         await session.execute(
             update(ProviderAccount)

@@ -1,4 +1,4 @@
-"""Messages that tell a payer about an outcome that arrived after the sheet closed."""
+"""Messages about an outcome that arrived after the sheet closed."""
 
 from datetime import timedelta
 
@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pennant.clubs.models import Club
 from pennant.core.clock import get_current_time
 from pennant.core.localization import Amount, MessageTemplate, MessageText
+from pennant.members.models import Person
 from pennant.notifications.emails import queue_email
 from pennant.notifications.pushes import Push, queue_push
 from pennant.notifications.schemas import PushKind
@@ -41,24 +42,24 @@ UNCONFIRMED_BOOKING_REFUNDED = MessageTemplate(
 DEBIT_FAILED = MessageTemplate(
     en=MessageText(
         "Your payment did not go through",
-        "Your bank did not complete the payment of {amount} to {club} for “{item}”. "
+        "The bank did not complete the payment of {amount} to {club} for “{item}”. "
         "Please try again in the app.",
     ),
     de=MessageText(
         "Deine Zahlung ist fehlgeschlagen",
-        "Deine Bank hat die Zahlung über {amount} an {club} für „{item}“ nicht ausgeführt. "
+        "Die Bank hat die Zahlung über {amount} an {club} für „{item}“ nicht ausgeführt. "
         "Bitte versuche es in der App noch einmal.",
     ),
 )
 PAYMENT_REVERSED = MessageTemplate(
     en=MessageText(
         "Your payment was reversed",
-        "Your bank took back the payment of {amount} to {club} for “{item}”, so the amount is "
+        "The bank took back the payment of {amount} to {club} for “{item}”, so the amount is "
         "open again. You can pay it in the app, or write to {contact_email}.",
     ),
     de=MessageText(
         "Deine Zahlung wurde zurückgebucht",
-        "Deine Bank hat die Zahlung über {amount} an {club} für „{item}“ zurückgebucht. Der "
+        "Die Bank hat die Zahlung über {amount} an {club} für „{item}“ zurückgebucht. Der "
         "Betrag ist wieder offen. Du kannst ihn in der App bezahlen oder an {contact_email} "
         "schreiben.",
     ),
@@ -66,7 +67,19 @@ PAYMENT_REVERSED = MessageTemplate(
 
 
 async def notify_payer(session: AsyncSession, payment: Payment, template: MessageTemplate) -> None:
-    if payment.payer_user_id is None:
+    await _notify_user(session, payment.payer_user_id, payment, template)
+
+
+async def notify_debtor(session: AsyncSession, payment: Payment, template: MessageTemplate) -> None:
+    """Tell the user who can pay now, who is not the payer once a dependant has their own login."""
+    person = await session.get_one(Person, payment.person_id)
+    await _notify_user(session, person.manager_user_id, payment, template)
+
+
+async def _notify_user(
+    session: AsyncSession, user_id: str | None, payment: Payment, template: MessageTemplate
+) -> None:
+    if user_id is None:
         return
     club = await session.get_one(Club, payment.club_id)
     text = template.render_text(
@@ -75,9 +88,9 @@ async def notify_payer(session: AsyncSession, payment: Payment, template: Messag
         club=club.name,
         contact_email=club.contact_email,
     )
-    await queue_email(session, [payment.payer_user_id], text)
+    await queue_email(session, [user_id], text)
     # No push kind or preference covers dues.
     if payment.purpose is PaymentPurpose.BOOKING:
         expires_at = get_current_time() + PUSH_LIFETIME
         push = Push(club, PushKind.BOOKING, payment.reference_id, text, expires_at)
-        await queue_push(session, [payment.payer_user_id], push)
+        await queue_push(session, [user_id], push)

@@ -6,9 +6,16 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pennant.bookings.payment import confirm_paid_booking, lock_booking
+from pennant.core.context import AppContext
 from pennant.core.localization import MessageTemplate
 from pennant.dues.service import create_replacement_due, lock_due, mark_due_paid, sync_due_status
-from pennant.integrations.payment_provider import ProviderEvent, RefundStatus
+from pennant.integrations.payment_provider import (
+    IntentStatus,
+    PaymentProviderError,
+    ProviderEvent,
+    ProviderEventKind,
+    RefundStatus,
+)
 from pennant.payments.events import apply_event, matches_payment, record_event
 from pennant.payments.models import Payment, PaymentPurpose, PaymentStatus
 from pennant.payments.service import lock_payment, schedule_refund
@@ -18,7 +25,33 @@ from pennant.webhooks import messages
 logger = logging.getLogger(__name__)
 
 
-async def handle_event(session: AsyncSession, event: ProviderEvent) -> None:
+async def handle_event(context: AppContext, event: ProviderEvent) -> None:
+    if event.kind is ProviderEventKind.PAYMENT_FAILED and await _has_newer_attempt(context, event):
+        return
+    async with context.session_factory.begin() as session:
+        await _process_event(session, event)
+
+
+async def _has_newer_attempt(context: AppContext, failure: ProviderEvent) -> bool:
+    """Whether `failure` concerns an attempt before the submitted one, such as a declined card.
+
+    A status from refresh_payment has no event time to compare, so this reads the intent.
+    """
+    async with context.session_factory() as session:
+        query = select(Payment.status).where(Payment.intent_id == failure.intent_id)
+        if await session.scalar(query) is not PaymentStatus.SUBMITTED:
+            return False
+    provider = context.integrations.payment_provider
+    try:
+        intent = await provider.get_intent(failure.account_id, failure.intent_id)
+    except PaymentProviderError as error:
+        # Should there be a newer attempt, its own event corrects the status.
+        logger.warning("intent of event_id=%s was not read: %s", failure.id, error)
+        return False
+    return intent.status in (IntentStatus.PROCESSING, IntentStatus.SUCCEEDED)
+
+
+async def _process_event(session: AsyncSession, event: ProviderEvent) -> None:
     payment = await session.scalar(select(Payment).where(Payment.intent_id == event.intent_id))
     # An intent's id is committed before its client secret is returned, so an unknown intent is
     # one that the club created elsewhere.
@@ -37,7 +70,7 @@ async def handle_event(session: AsyncSession, event: ProviderEvent) -> None:
     else:
         await _handle_booking_event(session, payment, event)
     if _is_owed_again(payment) and await create_replacement_due(session, payment):
-        await messages.notify_payer(session, payment, messages.PAYMENT_REVERSED)
+        await messages.notify_debtor(session, payment, messages.PAYMENT_REVERSED)
     await publish_payment_update(session, payment)
 
 
@@ -68,7 +101,7 @@ async def _update_payment(session: AsyncSession, payment: Payment, event: Provid
         transition == (PaymentStatus.SUBMITTED, PaymentStatus.FAILED)
         and not payment.cancel_requested_at
     ):
-        await messages.notify_payer(session, payment, messages.DEBIT_FAILED)
+        await messages.notify_debtor(session, payment, messages.DEBIT_FAILED)
     return payment.status is PaymentStatus.SUCCEEDED and previous_status is not payment.status
 
 

@@ -59,6 +59,36 @@ async def test_declined_card_sends_no_email(payer, member, due, outbox):
     assert await outbox.list_emails(member.user.email) == []
 
 
+async def deliver_card_decline_after_debit(payer, due):
+    """The app's refresh reports the debit before the earlier decline's event arrives."""
+    intent_id = await payer.start_payment(due)
+    payer.provider.decline_intent(intent_id)
+    payer.provider.submit_debit(intent_id)
+    await payer.post(f"/dues/{due.id}/payment/refresh")
+    await payer.provider.deliver_event(payer.client, payer.provider.undelivered_events.pop(0))
+
+
+async def test_late_card_decline_sends_no_email(payer, member, due, outbox):
+    await deliver_card_decline_after_debit(payer, due)
+
+    assert await outbox.list_emails(member.user.email) == []
+
+
+async def test_late_card_decline_keeps_debit_submitted(payer, due):
+    await deliver_card_decline_after_debit(payer, due)
+
+    assert (await payer.get_item(due))["state"] == "debit_submitted"
+
+
+async def test_debit_fails_while_provider_is_unreachable(payer, payment_provider, due):
+    intent_id = await payer.submit_debit(due)
+    payment_provider.behavior = ProviderBehavior.UNREACHABLE
+
+    await payer.deliver_decline(intent_id)
+
+    assert (await payer.get_item(due))["state"] == "failed"
+
+
 @pytest.mark.parametrize("order", list(permutations(range(3))))
 @pytest.mark.parametrize(
     ("outcomes", "expected_state"),
