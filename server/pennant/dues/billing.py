@@ -1,34 +1,30 @@
 """Creates periodic dues. `Membership.billed_until` only advances, so no day is billed twice."""
 
-from collections.abc import Collection
-from datetime import date, timedelta
-from uuid import UUID
+from datetime import date
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pennant.clubs.models import FeePlan
-from pennant.dues.coverage import (
-    APPROVED_STATUSES,
-    Coverage,
-    extend_validity,
-    lock_coverage,
-    publish_member_update,
-)
+from pennant.dues.coverage import APPROVED_STATUSES, Coverage, extend_validity, lock_coverage
 from pennant.dues.models import Due
 from pennant.dues.periods import Period, generate_periods
-from pennant.members.models import Membership, MembershipStatus, Person
-from pennant.notifications.schemas import LiveTopic
+from pennant.members.family import Family
+from pennant.members.models import Membership, MembershipStatus
+from pennant.payments.schemas import MIN_CHARGE_CENTS
 
 
-async def generate_dues(session: AsyncSession, membership_ids: Collection[UUID]) -> None:
-    """Bill every period that has started. With several ids, the caller has locked their family."""
-    for membership_id in membership_ids:
+async def generate_dues(session: AsyncSession, family: Family) -> list[Due]:
+    """Bill every period that has started. The caller passes the result to announce_dues."""
+    dues = []
+    for membership_id in family.membership_ids:
         coverage = await lock_coverage(session, membership_id)
         has_family_cover = coverage.plan.family and coverage.member.is_dependant
         if coverage.member.membership.status in APPROVED_STATUSES and not has_family_cover:
-            await _bill_started_periods(session, coverage)
+            last_date = await _get_last_billable_date(session, family, coverage.member.membership)
+            dues += _bill_started_periods(session, coverage, last_date)
+    session.add_all(dues)
     await session.flush()
+    return dues
 
 
 def build_periodic_due(membership: Membership, plan: FeePlan, period: Period) -> Due:
@@ -42,47 +38,51 @@ def build_periodic_due(membership: Membership, plan: FeePlan, period: Period) ->
     )
 
 
-async def _bill_started_periods(session: AsyncSession, coverage: Coverage) -> None:
-    membership = coverage.member.membership
-    last_start = await _get_last_start_date(session, coverage)
-    for period in generate_periods(membership, coverage.plan.interval, last_start):
-        if coverage.club.active and membership.status == MembershipStatus.ACTIVE:
-            _bill_period(session, coverage, period)
-        elif period.end >= coverage.club.get_current_date():
-            # A period that ends while billing is paused is skipped. This one can still be billed.
-            return
-        _advance_billed_until(coverage, period)
+async def _get_last_billable_date(
+    session: AsyncSession, family: Family, membership: Membership
+) -> date:
+    """Return the last day on the current plan, or `date.max` if no change is scheduled.
 
-
-async def _get_last_start_date(session: AsyncSession, coverage: Coverage) -> date:
-    """Return today, or the last day before a notice or plan change takes effect.
-
-    A plan change sets the price of the next period, so it must be applied first. Those of the
-    manager count too, because they can end a dependant's membership or give it family cover.
+    The manager's notice also ends a dependant's membership, and their change from an individual
+    plan to a family plan gives it cover.
     """
-    managers = await session.scalars(
-        select(Membership)
-        .join(Person)
-        .where(
-            Person.user_id == coverage.member.person.manager_user_id,
-            Person.club_id == coverage.club.id,
-        )
-    )
-    last_dates = [coverage.club.get_current_date()]
-    for membership in (coverage.member.membership, *managers):
-        if membership.ends_on:
-            last_dates.append(membership.ends_on)
-        if membership.next_plan_id and membership.first_unbilled_date:
-            last_dates.append(membership.first_unbilled_date - timedelta(days=1))
-    return min(last_dates)
+    manager = family.manager.membership
+    last_dates = [membership.ends_on, manager.ends_on]
+    if membership.next_plan_id:
+        last_dates.append(membership.last_billed_date)
+    if manager.next_plan_id:
+        plan = await session.get_one(FeePlan, manager.plan_id)
+        next_plan = await session.get_one(FeePlan, manager.next_plan_id)
+        if next_plan.family and not plan.family:
+            last_dates.append(manager.last_billed_date)
+    return min(filter(None, last_dates), default=date.max)
 
 
-def _bill_period(session: AsyncSession, coverage: Coverage, period: Period) -> None:
-    if coverage.plan.amount_cents == 0:
-        extend_validity(session, coverage, period.end)
-        return
-    session.add(build_periodic_due(coverage.member.membership, coverage.plan, period))
-    publish_member_update(session, coverage.member, LiveTopic.DUES)
+def _bill_started_periods(session: AsyncSession, coverage: Coverage, last_date: date) -> list[Due]:
+    membership, plan = coverage.member.membership, coverage.plan
+    last_start = min(last_date, coverage.club.get_current_date())
+    is_paused = not coverage.club.active or membership.status != MembershipStatus.ACTIVE
+    dues = []
+    for full_period in generate_periods(membership, plan.interval, last_start):
+        period = Period(full_period.start, min(full_period.end, last_date))
+        if is_paused:
+            if not _is_skipped_while_paused(coverage, period):
+                break
+        elif plan.amount_cents == 0:
+            extend_validity(session, coverage, period.end)
+        else:
+            due = build_periodic_due(membership, plan, period)
+            prorated_cents = plan.amount_cents * period.day_count // full_period.day_count
+            due.amount_cents = max(prorated_cents, MIN_CHARGE_CENTS)
+            dues.append(due)
+        _advance_billed_until(coverage, period)
+    return dues
+
+
+def _is_skipped_while_paused(coverage: Coverage, period: Period) -> bool:
+    # A club imports its members before its first activation, with their first unpaid day.
+    awaits_activation = not coverage.club.active and coverage.member.membership.billed_until is None
+    return period.end < coverage.club.get_current_date() and not awaits_activation
 
 
 def _advance_billed_until(coverage: Coverage, period: Period) -> None:

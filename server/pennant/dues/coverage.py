@@ -44,7 +44,7 @@ async def lock_coverage(session: AsyncSession, membership_id: UUID) -> Coverage:
 
 def extend_validity(session: AsyncSession, coverage: Coverage, period_end: date) -> None:
     for membership in coverage.memberships:
-        membership.valid_until = max(membership.valid_until or period_end, period_end)
+        membership.extend_validity(period_end)
     publish_member_update(session, coverage.member, LiveTopic.MEMBERSHIP)
 
 

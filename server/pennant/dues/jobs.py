@@ -1,13 +1,16 @@
 from sqlalchemy import exists, or_, select
 
+from pennant.auth.models import User
 from pennant.clubs.models import Club
 from pennant.core.context import AppContext
+from pennant.dues.announcements import announce_dues
 from pennant.dues.billing import generate_dues
 from pennant.dues.coverage import APPROVED_STATUSES
 from pennant.dues.models import Due
 from pennant.dues.service import withdraw_due
 from pennant.integrations.payment_provider import RefundStatus
-from pennant.members.models import Membership
+from pennant.members.family import lock_family_if_exists
+from pennant.members.models import Membership, Person
 from pennant.payments.models import Payment, Refund
 
 
@@ -41,13 +44,19 @@ async def withdraw_replacement_dues(context: AppContext) -> None:
 
 async def _bill_club(context: AppContext, club: Club) -> None:
     today = club.get_current_date()
-    query = select(Membership.id).where(
-        Membership.club_id == club.id,
-        Membership.status.in_(APPROVED_STATUSES),
-        Membership.billing_start_date <= today,
-        or_(Membership.billed_until.is_(None), Membership.billed_until < today),
+    manager_user_ids = (
+        select(Person.manager_user_id)
+        .join(Membership)
+        .where(
+            Membership.club_id == club.id,
+            Membership.status.in_(APPROVED_STATUSES),
+            Membership.billing_start_date <= today,
+            or_(Membership.billed_until.is_(None), Membership.billed_until < today),
+        )
     )
+    query = select(User.id).where(User.id.in_(manager_user_ids))
     async with context.session_factory() as session:
-        for membership_id in (await session.scalars(query)).all():
-            await generate_dues(session, [membership_id])
+        for user_id in (await session.scalars(query)).all():
+            if family := await lock_family_if_exists(session, club, user_id):
+                await announce_dues(session, family, await generate_dues(session, family))
             await session.commit()

@@ -21,6 +21,10 @@ class Period:
     start: date
     end: date
 
+    @property
+    def day_count(self) -> int:
+        return (self.end - self.start).days + 1
+
 
 def generate_periods(
     membership: Membership, interval: BillingInterval, last_start: date

@@ -19,8 +19,7 @@ from pennant.family.applications import lock_account
 from pennant.family.messages import INVITATION, INVITATION_ACCEPTED
 from pennant.family.models import Invitation
 from pennant.family.notifications import publish_family_update, render_message
-from pennant.family.plans import end_family_cover, update_billing
-from pennant.family.transfer import transfer_person
+from pennant.family.transfer import detach_dependant, transfer_member
 from pennant.members.family import Family, Member, lock_family, lock_family_of_member
 from pennant.members.models import Membership
 from pennant.members.responses import get_membership_response
@@ -142,9 +141,8 @@ async def accept_invitation(
 
     # Only this address received the code.
     user.email_verified_at = user.email_verified_at or get_current_time()
-    await update_billing(session, family)
-    await end_family_cover(session, dependant)
-    await transfer_person(session, scope.club, dependant.person, user)
+    await detach_dependant(session, family, dependant)
+    await transfer_member(session, scope.club, dependant, user)
     text = render_message(INVITATION_ACCEPTED, family, dependant)
     await queue_email(session, [family.user_id], text, about_user_id=user.id)
     publish_family_update(session, family)

@@ -51,11 +51,11 @@ async def apply_family_changes(session: AsyncSession, club_id: UUID, user_id: st
     family = await lock_family_if_exists(session, club, user_id)
     if family is None:
         return
+    await update_billing(session, family)
     today = club.get_current_date()
     for member in family.members:
         if not member.has_ended and member.membership.is_termination_due(today):
             await end_membership_as_club(session, family, member, MEMBERSHIP_ENDED)
-    await update_billing(session, family)
     publish_family_update(session, family)
 
 

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pennant.clubs.models import FeePlan
 from pennant.clubs.service import get_plan
 from pennant.core.errors import ConflictError
+from pennant.dues.announcements import announce_dues
 from pennant.dues.billing import generate_dues
 from pennant.members.family import Family, Member
 from pennant.members.models import MembershipStatus
@@ -61,8 +62,7 @@ async def end_family_cover(session: AsyncSession, member: Member) -> None:
 def inherit_validity(family: Family, member: Member, plan: FeePlan) -> None:
     """Extend a newly covered dependant's card to the period that the manager has settled."""
     if member.is_dependant and plan.family:
-        dates = (member.membership.valid_until, family.manager.membership.valid_until)
-        member.membership.valid_until = max(filter(None, dates))
+        member.membership.extend_validity(family.manager.membership.valid_until)
 
 
 async def apply_scheduled_plans(session: AsyncSession, family: Family) -> None:
@@ -71,7 +71,7 @@ async def apply_scheduled_plans(session: AsyncSession, family: Family) -> None:
     # The manager comes first, because their change schedules the dependants' changes.
     for member in family.members:
         membership = member.membership
-        if not membership.is_plan_change_due(today):
+        if not membership.is_plan_change_due(today) or membership.is_termination_due(today):
             continue
         previous_plan = await session.get_one(FeePlan, membership.plan_id)
         plan = await session.get_one(FeePlan, membership.next_plan_id)
@@ -115,7 +115,8 @@ async def update_billing(session: AsyncSession, family: Family) -> None:
     old price, whether or not a job has reached it yet.
     """
     # The first call bills the dependants' periods that began before their manager's change.
-    await generate_dues(session, family.membership_ids)
+    dues = await generate_dues(session, family)
     await apply_scheduled_plans(session, family)
-    await generate_dues(session, family.membership_ids)
+    dues += await generate_dues(session, family)
     await extend_family_cover(session, family)
+    await announce_dues(session, family, dues)

@@ -1,24 +1,47 @@
+"""Moves a Person, with their membership and history, to another account."""
+
+from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pennant.auth.models import User
-from pennant.clubs.models import Club
+from pennant.clubs.models import Club, FeePlan
 from pennant.core.errors import ConflictError
+from pennant.dues.models import Due
 from pennant.family.ending import end_membership_as_member
 from pennant.family.notifications import publish_family_update
-from pennant.members.family import lock_family_if_exists
-from pennant.members.models import Person
+from pennant.family.plans import end_family_cover, update_billing
+from pennant.members.family import Family, Member, lock_family_if_exists
+from pennant.members.service import delete_change_request
 
 
-async def transfer_person(session: AsyncSession, club: Club, person: Person, user: User) -> None:
-    """Make `person` the user's own Person, in place of an application that was never approved."""
+async def detach_dependant(session: AsyncSession, family: Family, dependant: Member) -> None:
+    """Make the membership independent of the manager's plan, from the next period."""
+    membership = dependant.membership
+    await update_billing(session, family)
+    if (await session.get_one(FeePlan, membership.plan_id)).family:
+        # The manager's later payment for these days would no longer reach this membership.
+        membership.extend_validity(membership.last_billed_date)
+    await end_family_cover(session, dependant)
+    # Approving a request that names the family plan would now bill that plan in full.
+    await delete_change_request(session, membership)
+
+
+async def transfer_member(session: AsyncSession, club: Club, member: Member, user: User) -> None:
+    """Make `member` the user's own, in place of an application that was never approved."""
     if family := await lock_family_if_exists(session, club, user.id):
-        if family.manager.membership.number is not None:
+        applicant = family.manager
+        if applicant.membership.number is not None:
             raise ConflictError(
                 "membership_exists", f"the user already has a membership in club_id={club.id}"
             )
-        await end_membership_as_member(session, family, family.manager)
-        family.manager.person.anonymize()
+        await end_membership_as_member(session, family, applicant)
+        await session.execute(
+            update(Due)
+            .where(Due.membership_id == applicant.membership.id)
+            .values(membership_id=member.membership.id)
+        )
+        applicant.person.anonymize()
         publish_family_update(session, family)
-        # The unique (user_id, club_id) pair must be free before `person` takes it.
+        # The unique (user_id, club_id) pair must be free before `member` takes it.
         await session.flush()
-    person.assign_user(user)
+    member.person.assign_user(user)

@@ -131,6 +131,9 @@ class Membership(Base):
         """Days before billing_start_date count as billed: the club settled them elsewhere."""
         return self.first_unbilled_date and self.first_unbilled_date - timedelta(days=1)
 
+    def extend_validity(self, last_date: date | None) -> None:
+        self.valid_until = max(filter(None, (self.valid_until, last_date)), default=None)
+
     def get_earliest_end_date(self, today: date) -> date:
         return max(today, self.last_billed_date or today)
 

@@ -9,7 +9,8 @@ from pennant.integrations.payment_provider import PaymentFailureReason, PaymentM
 from pennant.payments.models import PaymentPurpose, PaymentStatus
 
 # The amounts that the provider can charge.
-ChargeableCents = Annotated[int, Field(ge=50, le=99_999_999)]
+MIN_CHARGE_CENTS = 50
+ChargeableCents = Annotated[int, Field(ge=MIN_CHARGE_CENTS, le=99_999_999)]
 
 
 class PaymentSheetResponse(ResponseModel):

@@ -91,7 +91,18 @@ async def test_no_due_in_deactivated_club(context, factory, club, member):
     assert await factory.list_rows(Due) == []
 
 
+async def test_first_activation_bills_from_billing_start_date(context, factory, club, member):
+    await factory.update_row(club, active=False)
+    await generate_periodic_dues(context)
+    await factory.update_row(club, active=True)
+
+    await generate_periodic_dues(context)
+
+    assert await list_period_starts(factory, member) == ["2027-01-01", "2027-04-01"]
+
+
 async def test_reactivated_club_bills_only_current_period(context, factory, club, member):
+    await factory.update_row(member.membership, billed_until=date(2026, 12, 31))
     await factory.update_row(club, active=False)
     await generate_periodic_dues(context)
     await factory.update_row(club, active=True)

@@ -59,6 +59,11 @@ async def list_billed_periods(factory, member):
     return sorted((due.period_start.isoformat(), due.title) for due in dues)
 
 
+async def list_billed_amounts(factory, member):
+    dues = await factory.list_rows(Due, Due.membership_id == member.membership.id)
+    return sorted((str(due.period_start), str(due.period_end), due.amount_cents) for due in dues)
+
+
 async def test_plan_change_bills_each_period_once_at_its_price(
     client, factory, admin, plans, start_next_year
 ):
@@ -82,6 +87,61 @@ async def test_managers_notice_stops_billing_of_the_whole_family(
 
     assert await list_billed_periods(factory, manager) == [("2027-01-01", "Adult")]
     assert await list_billed_periods(factory, child) == [("2027-01-01", "Junior")]
+
+
+async def test_notice_discards_scheduled_plan(client, factory, admin, plans, start_next_year):
+    member = await factory.create_member(admin.club, plan=plans["Adult"])
+    await update_member(client, admin, member, plan_id=str(plans["Junior"].id))
+
+    await request_termination(client, member, member)
+    await start_next_year()
+
+    assert await list_billed_periods(factory, member) == [("2027-01-01", "Adult")]
+    assert (await factory.reload_row(member.membership)).plan_id == plans["Adult"].id
+
+
+@pytest.mark.parametrize(
+    ("start_date", "expected_cents"), [("2027-10-20", 1196), ("2027-12-31", 50)]
+)
+async def test_dependant_pays_only_for_days_until_managers_notice(
+    client, factory, admin, plans, start_next_year, start_date, expected_cents
+):
+    """73 of 366 days cost 11.96 EUR, and one day is raised to the minimum charge."""
+    manager = await factory.create_member(admin.club, plan=plans["Adult"])
+    child = await factory.create_dependant(manager, plan=plans["Junior"])
+    await factory.update_row(child.membership, billing_start_date=date.fromisoformat(start_date))
+
+    await request_termination(client, manager, manager)
+    await start_next_year()
+
+    assert await list_billed_amounts(factory, child) == [(start_date, "2027-12-31", expected_cents)]
+
+
+async def test_dependant_pays_only_for_days_until_scheduled_family_plan(
+    client, factory, admin, plans, start_next_year
+):
+    manager = await factory.create_member(admin.club, plan=plans["Adult"])
+    child = await factory.create_dependant(manager, plan=plans["Junior"])
+    await factory.update_row(child.membership, billing_start_date=date(2027, 10, 20))
+
+    await update_member(client, admin, manager, plan_id=str(plans["Family"].id))
+    await start_next_year()
+
+    assert await list_billed_amounts(factory, child) == [("2027-10-20", "2027-12-31", 1196)]
+    assert (await factory.reload_row(child.membership)).plan_id == plans["Family"].id
+
+
+async def test_managers_change_between_individual_plans_keeps_dependants_period(
+    client, factory, admin, plans, start_next_year
+):
+    manager = await factory.create_member(admin.club, plan=plans["Adult"])
+    child = await factory.create_dependant(manager, plan=plans["Junior"])
+    await factory.update_row(child.membership, billing_start_date=date(2027, 10, 20))
+
+    await update_member(client, admin, manager, plan_id=str(plans["Junior"].id))
+    await start_next_year()
+
+    assert await list_billed_amounts(factory, child) == [("2027-10-20", "2028-10-19", 6000)]
 
 
 async def test_dependant_who_loses_cover_pays_default_plan_from_next_period(

@@ -99,8 +99,8 @@ async def test_acceptance_removes_dependant_and_tells_manager(
     await accept_invitation(client, invitee, manager.club, code)
 
     assert await list_dependants(client, manager) == []
-    [email] = await outbox.list_emails(manager.user.email)
-    assert email.body.startswith("Mia Keller now has their own login")
+    bodies = {email.subject: email.body for email in await outbox.list_emails(manager.user.email)}
+    assert bodies["Invitation accepted at TC Example"].startswith("Mia Keller now has their own")
 
 
 async def test_acceptance_verifies_the_address(client, factory, manager, invitee, code):

@@ -47,6 +47,7 @@ async def test_notice_of_suspended_member_without_billed_period_is_for_today(cli
 async def test_repeated_notice_emails_member_and_board_once(client, factory, outbox):
     admin = await factory.create_admin()
     member = await factory.create_member(admin.club)
+    await factory.update_row(member.membership, billed_until=date(2027, 12, 31))
 
     await request_termination(client, member, member)
     await request_termination(client, member, member)

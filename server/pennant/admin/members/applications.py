@@ -103,17 +103,17 @@ async def approve_application(
     membership.plan_id = plan.id
     membership.billing_start_date = start_date
     if request.valid_until is None:
-        membership.valid_until = max(start_date, membership.valid_until or start_date)
+        membership.extend_validity(start_date)
         inherit_validity(family, member, plan)
     else:
         membership.valid_until = request.valid_until
     if request.section_ids is not None:
         await replace_sections(session, membership, request.section_ids)
 
-    await update_billing(session, family)
     await notify_manager(
         session, family, member, APPLICATION_APPROVED, number=number, plan=plan.name
     )
+    await update_billing(session, family)
     publish_family_update(session, family)
     return await get_member(session, club, membership_id)
 

@@ -9,7 +9,7 @@ from pennant.auth.models import User
 from pennant.auth.service import lock_user
 from pennant.clubs.models import Club
 from pennant.core.errors import ConflictError
-from pennant.family.transfer import transfer_person
+from pennant.family.transfer import transfer_member
 from pennant.members.family import Family, lock_family_of_member, lock_member_list
 
 
@@ -21,7 +21,7 @@ async def link_existing_account(
             "email_taken",
             "email belongs to an account that is unverified or has another date_of_birth",
         )
-    await transfer_person(session, family.club, family.manager.person, account)
+    await transfer_member(session, family.club, family.manager, account)
     for dependant in family.dependants:
         dependant.person.manager_user_id = account.id
     await session.flush()

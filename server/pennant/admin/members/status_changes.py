@@ -38,8 +38,8 @@ async def reinstate_membership(
     # While the status is suspended, billing skips the periods that are over.
     await update_billing(session, family)
     member.membership.status = MembershipStatus.ACTIVE
-    await update_billing(session, family)
     await notify_manager(session, family, member, MEMBERSHIP_REINSTATED)
+    await update_billing(session, family)
     publish_family_update(session, family)
     return await get_member(session, club, membership_id)
 

@@ -79,8 +79,9 @@ async def test_approval_tells_the_applicant(client, factory, admin, outbox, live
 
     await approve_application(client, admin, applicant, number="00412")
 
-    [email] = await outbox.list_emails(applicant.user.email)
-    assert "Membership number: 00412" in email.body
+    bodies = {email.subject: email.body for email in await outbox.list_emails(applicant.user.email)}
+    assert set(bodies) == {"Welcome to TC Example", "Membership fee at TC Example: €120.00"}
+    assert "Membership number: 00412" in bodies["Welcome to TC Example"]
     assert "membership" in await live_updates.list_topics(applicant.user.id)
 
 

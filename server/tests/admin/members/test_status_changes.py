@@ -1,4 +1,4 @@
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
 
 import pytest
 
@@ -25,6 +25,7 @@ async def test_action_changes_status_and_tells_member(
     client, factory, admin, outbox, live_updates, status, action, expected_status, expected_subject
 ):
     member = await factory.create_member(admin.club, status=status)
+    await factory.update_row(member.membership, billed_until=date(2027, 12, 31))
 
     response = await change_status(client, admin, member, action)
 
