@@ -5,13 +5,14 @@ import signal
 import socket
 import subprocess
 import sys
-from contextlib import asynccontextmanager, suppress
+from contextlib import asynccontextmanager, contextmanager, suppress
 from dataclasses import dataclass
 from pathlib import Path
 
 import httpx
 from websockets.asyncio.client import connect
 
+from dev.database import create_database, drop_database, get_database_url
 from tests.operations.polling import TIMEOUT_SECONDS, wait_until
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
@@ -32,11 +33,22 @@ def build_environment(settings, smtp_port):
         "SMTP_SECURITY": "none",
         "SMTP_SENDER": "pennant@example.org",
         "SMTP_USERNAME": "",
-        # `pennant serve` calls Stripe only for payments, and its tests create none.
+        # `pennant serve` calls Stripe only for payments, so run it on a database that has none.
         "STRIPE_SECRET_KEY": "sk_test_unused",
         "STRIPE_PUBLISHABLE_KEY": "pk_test_unused",
         "STRIPE_WEBHOOK_SECRET": "whsec_unused",
     }
+
+
+@contextmanager
+def create_temporary_database(suffix):
+    database_url = get_database_url(suffix)
+    drop_database(database_url)
+    create_database(database_url)
+    try:
+        yield database_url
+    finally:
+        drop_database(database_url)
 
 
 def find_free_port():

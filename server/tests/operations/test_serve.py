@@ -3,16 +3,35 @@
 import asyncio
 import json
 
+import psycopg
 import pytest
 
-from pennant.auth.models import RateLimitCounter
+from pennant.core.migration import migrate_database
 from tests.operations.polling import TIMEOUT_SECONDS
-from tests.operations.server import SERVE_COMMAND
+from tests.operations.server import (
+    SERVE_COMMAND,
+    build_environment,
+    create_temporary_database,
+    run_server,
+)
+from tests.operations.smtp_server import SmtpServer
 
 
 @pytest.fixture(scope="module")
-def server_command():
-    return (*SERVE_COMMAND, "--workers", "2")
+def database_url(worker_id):
+    with create_temporary_database(f"test_{worker_id}_serve") as url:
+        migrate_database(url)
+        yield url
+
+
+@pytest.fixture(scope="module")
+async def shared_server(database_url, settings, tmp_path_factory):
+    directory = tmp_path_factory.mktemp("server")
+    async with SmtpServer() as smtp_server:
+        environment = build_environment(settings, smtp_server.port)
+        environment.update(DATABASE_URL=database_url, FILE_DIRECTORY=str(directory))
+        async with run_server((*SERVE_COMMAND, "--workers", "2"), environment, directory) as server:
+            yield server
 
 
 async def read_status_line(server, request_start):
@@ -54,12 +73,15 @@ async def test_socket_message_above_4_kb_is_refused_before_it_is_sent(shared_ser
     assert socket.close_code == 1009
 
 
-async def test_clients_behind_a_trusted_proxy_are_rate_limited_separately(shared_server, factory):
+async def test_clients_behind_a_trusted_proxy_are_rate_limited_separately(
+    shared_server, database_url
+):
     for address in ("192.0.2.1", "192.0.2.1", "192.0.2.2"):
         await shared_server.client.post("/auth/login", headers={"X-Forwarded-For": address})
 
-    counters = await factory.list_rows(RateLimitCounter)
-    assert sorted(counter.request_count for counter in counters) == [1, 2]
+    async with await psycopg.AsyncConnection.connect(database_url) as connection:
+        cursor = await connection.execute("SELECT request_count FROM rate_limit_counters")
+        assert sorted(await cursor.fetchall()) == [(1,), (2,)]
 
 
 async def test_log_is_json_without_paths_or_client_addresses(shared_server):
