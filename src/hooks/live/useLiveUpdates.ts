@@ -17,6 +17,7 @@ import {
   useClubScope,
 } from '../session/useClubScope';
 import {useMembershipQuery} from '../session/useMembership';
+import {applyTakenSlot} from './applyTakenSlot';
 
 function listAllKeys({userId, clubId}: ClubScope): QueryKey[] {
   return [[userId, clubId], createClubQuery(clubId).queryKey];
@@ -82,7 +83,11 @@ export function useLiveUpdates(): void {
       socketFactory,
       clubId,
       onStateChange: isLive => useLiveStore.setState({isLive}),
-      onUpdate: update => refetchKeys(listKeysToRefetch(scope, update)),
+      onUpdate: update => {
+        if (!applyTakenSlot(queryClient, scope.userId, update)) {
+          refetchKeys(listKeysToRefetch(scope, update));
+        }
+      },
       onReconnect: () => refetchKeys(listAllKeys(scope)),
     });
     connection.connect();
