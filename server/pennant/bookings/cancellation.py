@@ -19,6 +19,7 @@ from pennant.bookings.notifications import (
 from pennant.bookings.queries import (
     BOOKING_WITH_CLUB_QUERY,
     IS_ACTIVE_IN_FUTURE,
+    IS_HELD,
     get_family_booking,
     lock_and_refresh_booking,
     lock_bookings,
@@ -33,6 +34,9 @@ from pennant.members.scope import MemberScope
 from pennant.notifications.emails import queue_email
 from pennant.notifications.pushes import withdraw_pushes
 from pennant.payments.service import request_intent_cancellation, request_refunds
+
+# A hold stays payable after its slot has started.
+ENDS_WITH_MEMBERSHIP = IS_ACTIVE_IN_FUTURE | IS_HELD
 
 
 async def cancel_booking(
@@ -55,7 +59,7 @@ async def preview_member_cancellation(
 ) -> list[CancellationPreview]:
     """Describe what cancel_future_bookings_as_member would do."""
     now = get_current_time()
-    query = BOOKING_WITH_CLUB_QUERY.where(Booking.person_id.in_(person_ids), IS_ACTIVE_IN_FUTURE)
+    query = BOOKING_WITH_CLUB_QUERY.where(Booking.person_id.in_(person_ids), ENDS_WITH_MEMBERSHIP)
     return [
         CancellationPreview(
             booking_id=booking.id,
@@ -145,4 +149,4 @@ def _get_member_refund_cents(booking: Booking, now: datetime) -> int:
 async def _lock_future_bookings(
     session: AsyncSession, person_ids: Collection[UUID]
 ) -> Sequence[Booking]:
-    return await lock_bookings(session, Booking.person_id.in_(person_ids), IS_ACTIVE_IN_FUTURE)
+    return await lock_bookings(session, Booking.person_id.in_(person_ids), ENDS_WITH_MEMBERSHIP)

@@ -18,10 +18,9 @@ from pennant.members.scope import IS_FAMILY_PERSON, MemberScope
 JOB_BATCH_SIZE = 100
 
 IS_CONFIRMED = Booking.status == BookingStatus.CONFIRMED
-IS_ACTIVE = or_(
-    IS_CONFIRMED,
-    and_(Booking.hold_expires_at.is_not(None), Booking.hold_expires_at > CURRENT_TIME),
-)
+# The null check keeps the condition from being NULL, so that it can be negated.
+IS_HELD = and_(Booking.hold_expires_at.is_not(None), Booking.hold_expires_at > CURRENT_TIME)
+IS_ACTIVE = or_(IS_CONFIRMED, IS_HELD)
 # Includes a running booking.
 IS_UPCOMING = and_(
     IS_ACTIVE, Booking.end > CURRENT_TIME, Booking.start > CURRENT_TIME - MAX_SLOT_DURATION

@@ -128,6 +128,14 @@ async def test_cancel_future_bookings_affects_only_future_rows_of_person(
     assert await factory.list_rows(SlotAlert) == []
 
 
+async def test_cancel_future_bookings_releases_hold_on_started_slot(context, factory, member):
+    hold = await create_hold(factory, member, start=NOW)
+
+    await run_for_person(context, cancel_future_bookings_as_member, member.person)
+
+    assert (await factory.reload_row(hold)).status == "cancelled"
+
+
 async def test_cancellation_by_club_sends_push_and_email(context, factory, outbox, member, device):
     await create_booking(factory, member, start=build_time(16))
 
