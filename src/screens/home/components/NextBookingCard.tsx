@@ -53,7 +53,11 @@ export function NextBookingCard({booking}: {booking: Booking}) {
           </Text>
         </View>
         <View className="flex-row items-center gap-2">
-          <Avatar size="small" name={formatPlayerFullName(booking)} />
+          <Avatar
+            size="small"
+            variant="solid"
+            name={formatPlayerFullName(booking)}
+          />
           <Text className="flex-1">{formatPlayer(booking)}</Text>
           <Icon name="arrowRight" size={20} />
         </View>
