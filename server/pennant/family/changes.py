@@ -35,14 +35,12 @@ async def request_change(
     plan = await get_assignable_plan(session, family, member, selection.plan_id)
     sections = await get_sections(session, scope.club.id, selection.section_ids)
     current_section_ids = await get_section_ids(session, member.membership)
-    if (plan.id, selection.section_ids) == (
-        member.membership.upcoming_plan_id,
-        current_section_ids,
-    ):
+    new_plan_id = None if plan.id == member.membership.upcoming_plan_id else plan.id
+    if new_plan_id is None and selection.section_ids == current_section_ids:
         raise ConflictError("nothing_to_change", "plan_id and section_ids are the current values")
 
     await delete_change_request(session, member.membership)
-    session.add(ChangeRequest(membership_id=membership_id, plan_id=plan.id, sections=sections))
+    session.add(ChangeRequest(membership_id=membership_id, plan_id=new_plan_id, sections=sections))
     await notify_board(
         session,
         family,

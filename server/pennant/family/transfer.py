@@ -12,6 +12,7 @@ from pennant.family.notifications import publish_family_update
 from pennant.family.plans import end_family_cover, update_billing
 from pennant.members.family import Family, Member, lock_family_if_exists
 from pennant.members.service import delete_change_request
+from pennant.payments.models import Payment
 
 
 async def detach_dependant(session: AsyncSession, family: Family, dependant: Member) -> None:
@@ -22,8 +23,21 @@ async def detach_dependant(session: AsyncSession, family: Family, dependant: Mem
         # The manager's later payment for these days would no longer reach this membership.
         membership.extend_validity(membership.last_billed_date)
     await end_family_cover(session, dependant)
-    # Approving a request that names the family plan would now bill that plan in full.
+    # Approving a request for family cover would now bill the family plan in full.
     await delete_change_request(session, membership)
+
+
+async def move_dues_and_payments(session: AsyncSession, source: Member, target: Member) -> None:
+    await session.execute(
+        update(Due)
+        .where(Due.membership_id == source.membership.id)
+        .values(membership_id=target.membership.id)
+    )
+    await session.execute(
+        update(Payment)
+        .where(Payment.person_id == source.person.id)
+        .values(person_id=target.person.id)
+    )
 
 
 async def transfer_member(session: AsyncSession, club: Club, member: Member, user: User) -> None:
@@ -35,11 +49,7 @@ async def transfer_member(session: AsyncSession, club: Club, member: Member, use
                 "membership_exists", f"the user already has a membership in club_id={club.id}"
             )
         await end_membership_as_member(session, family, applicant)
-        await session.execute(
-            update(Due)
-            .where(Due.membership_id == applicant.membership.id)
-            .values(membership_id=member.membership.id)
-        )
+        await move_dues_and_payments(session, applicant, member)
         applicant.person.anonymize()
         publish_family_update(session, family)
         # The unique (user_id, club_id) pair must be free before `member` takes it.

@@ -162,9 +162,10 @@ class ChangeRequest(Base):
 
     id: Mapped[UuidPrimaryKey]
     membership_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"), unique=True)
-    plan_id: Mapped[UUID] = mapped_column(ForeignKey("fee_plans.id"))
+    # Null if only the sections are to change, so that approval keeps a plan that changed since.
+    plan_id: Mapped[UUID | None] = mapped_column(ForeignKey("fee_plans.id"))
 
-    plan: Mapped[FeePlan] = relationship(viewonly=True, lazy="raise")
+    plan: Mapped[FeePlan | None] = relationship(viewonly=True, lazy="raise")
     sections: Mapped[list[Section]] = relationship(
         secondary="change_request_sections", order_by=Section.name, lazy="raise"
     )

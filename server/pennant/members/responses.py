@@ -7,7 +7,11 @@ from sqlalchemy.orm import contains_eager, joinedload
 from pennant.clubs.models import Club
 from pennant.core.errors import NotFoundError
 from pennant.members.models import ChangeRequest, Membership
-from pennant.members.schemas import MembershipResponse, ScheduledChangeResponse
+from pennant.members.schemas import (
+    ChangeRequestResponse,
+    MembershipResponse,
+    ScheduledChangeResponse,
+)
 from pennant.members.scope import ClubScope
 
 # Loads what build_membership_response reads. Its result needs unique().
@@ -35,6 +39,10 @@ def build_membership_response(club: Club, membership: Membership) -> MembershipR
         scheduled_change = ScheduledChangeResponse(
             plan=membership.next_plan, starts_on=max(membership.first_unbilled_date or today, today)
         )
+    change_request = None
+    if request := membership.change_request:
+        plan = request.plan or membership.next_plan or membership.plan
+        change_request = ChangeRequestResponse(id=request.id, plan=plan, sections=request.sections)
     return MembershipResponse(
         id=membership.id,
         person_id=membership.person_id,
@@ -46,7 +54,7 @@ def build_membership_response(club: Club, membership: Membership) -> MembershipR
         valid_until=membership.valid_until,
         plan=membership.plan,
         sections=membership.sections,
-        change_request=membership.change_request,
+        change_request=change_request,
         scheduled_change=scheduled_change,
         earliest_end_date=membership.get_earliest_end_date(today),
         ends_on=membership.ends_on,

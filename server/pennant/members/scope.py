@@ -5,7 +5,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends
-from sqlalchemy import ColumnElement, and_, bindparam, select
+from sqlalchemy import and_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pennant.auth.dependencies import AccessClaims
@@ -54,11 +54,6 @@ class MemberScope(ClubScope):
     @property
     def family_parameters(self) -> dict[str, object]:
         return {"user_id": self.user_id, "club_id": self.club.id}
-
-    @property
-    def family_condition(self) -> ColumnElement[bool]:
-        """Matches the Person rows of the member and their dependants."""
-        return and_(Person.manager_user_id == self.user_id, Person.club_id == self.club.id)
 
 
 async def load_scope(session: AsyncSession, claims: SessionClaims, club_id: UUID) -> ClubScope:

@@ -9,6 +9,7 @@ from tests.family.requests import (
     list_dependants,
     request_change,
     send_request,
+    update_member,
 )
 
 
@@ -69,6 +70,26 @@ async def test_approval_changes_sections_at_once(client, factory, admin, member,
     membership = await get_membership(client, member)
     assert [section["name"] for section in membership["sections"]] == ["Padel"]
     assert (membership["change_request"], membership["scheduled_change"]) == (None, None)
+
+
+async def test_request_for_sections_keeps_plan_that_changed_meanwhile(
+    client, factory, admin, member, adult_plan, student_plan
+):
+    padel = await factory.create_section(admin.club, "Padel")
+    await request_change(client, member, member, adult_plan, [padel])
+    await update_member(client, admin, member, plan_id=str(student_plan.id))
+
+    response = await decide_request(client, admin, "approve")
+
+    assert response.json()["scheduled_change"]["plan"]["name"] == "Student"
+
+
+async def test_request_for_sections_shows_the_unchanged_plan(client, factory, member, adult_plan):
+    padel = await factory.create_section(member.club, "Padel")
+
+    await request_change(client, member, member, adult_plan, [padel])
+
+    assert (await get_membership(client, member))["change_request"]["plan"]["name"] == "Adult"
 
 
 async def test_approval_schedules_plan_after_the_billed_period(client, admin, member, student_plan):

@@ -4,7 +4,9 @@ from datetime import date
 
 import pytest
 
+from pennant.payments.models import Payment
 from tests.dues.factories import create_one_off_due
+from tests.family.factories import create_paid_booking
 from tests.family.requests import accept_invitation, invite_dependant, request_change
 from tests.payments.clients import ClubClient, Payer
 
@@ -46,10 +48,11 @@ def transfer_adult(client, mailer, manager, adult, invitee):
     return invite_and_accept
 
 
-async def test_request_naming_family_plan_is_withdrawn(
+async def test_request_for_family_cover_is_withdrawn(
     client, factory, club, family_plan, manager, adult, transfer_adult
 ):
-    await request_change(client, manager, adult, family_plan, [await factory.create_section(club)])
+    await factory.update_row(adult.membership, plan_id=(await factory.create_plan(club)).id)
+    (await request_change(client, manager, adult, family_plan)).raise_for_status()
 
     membership = await transfer_adult()
 
@@ -83,6 +86,20 @@ async def test_due_of_replaced_application_stays_with_invitee(
 
     page = await ClubClient(client, applicant).get_json("/dues")
     assert [item["title"] for item in page["items"]] == ["Trial lesson"]
+
+
+async def test_deletion_anonymizes_payment_of_replaced_application(
+    client, factory, payment_provider, club, invitee, transfer_adult
+):
+    applicant = await factory.create_member(club, user=invitee.user)
+    await create_paid_booking(factory, Payer(client, applicant, payment_provider))
+    await factory.update_row(applicant.membership, status="pending", number=None)
+    await transfer_adult()
+
+    await client.delete("/me", headers=invitee.auth_headers)
+
+    [payment] = await factory.list_rows(Payment)
+    assert payment.person_name is None
 
 
 async def test_invitee_is_told_when_former_managers_debit_fails(

@@ -1,17 +1,13 @@
-from pennant.dues.account_data import anonymize_dues, export_dues
+from pennant.dues.account_data import export_dues
 from pennant.dues.models import Due
-from pennant.dues.service import void_unpaid_dues
-from pennant.payments.account_data import anonymize_payments, export_payments
+from pennant.payments.account_data import export_payments
 from pennant.payments.jobs import send_refunds
 from pennant.payments.models import Payment
 from tests.dues.factories import create_due, create_one_off_due
 
 
-async def erase_payment_data(context, member):
-    async with context.session_factory.begin() as session:
-        await void_unpaid_dues(session, [member.membership.id])
-        await anonymize_dues(session, [member.membership.id])
-        await anonymize_payments(session, member.user.id, [member.person.id])
+async def delete_account(payer):
+    (await payer.client.delete("/me", headers=payer.member.auth_headers)).raise_for_status()
 
 
 async def test_export_lists_dues_of_every_club_and_payments(payer, context, factory, member, due):
@@ -27,11 +23,11 @@ async def test_export_lists_dues_of_every_club_and_payments(payer, context, fact
     assert [payment.amount_cents for payment in payments] == [12000]
 
 
-async def test_anonymization_erases_names_and_keeps_amounts(payer, context, factory, member):
+async def test_anonymization_erases_names_and_keeps_amounts(payer, factory, member):
     due = await create_one_off_due(factory, member, title="Lesson for Anna", amount_cents=4500)
     await payer.complete_payment(due)
 
-    await erase_payment_data(context, member)
+    await delete_account(payer)
 
     [payment] = await factory.list_rows(Payment)
     [due] = await factory.list_rows(Due)
@@ -40,10 +36,10 @@ async def test_anonymization_erases_names_and_keeps_amounts(payer, context, fact
 
 
 async def test_debit_that_succeeds_after_deletion_is_refunded(
-    payer, context, payment_provider, member, due
+    payer, context, payment_provider, due
 ):
     intent_id = await payer.submit_debit(due)
-    await erase_payment_data(context, member)
+    await delete_account(payer)
 
     await payer.deliver_success(intent_id)
     await send_refunds(context)
@@ -52,9 +48,9 @@ async def test_debit_that_succeeds_after_deletion_is_refunded(
     assert refund.amount_cents == 12000
 
 
-async def test_reversal_after_deletion_creates_no_due(payer, context, factory, member, due):
+async def test_reversal_after_deletion_creates_no_due(payer, factory, due):
     intent_id = await payer.complete_payment(due)
-    await erase_payment_data(context, member)
+    await delete_account(payer)
 
     await payer.deliver_reversal(intent_id)
 

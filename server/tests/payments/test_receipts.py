@@ -69,6 +69,14 @@ async def test_receipt_prints_name_unchanged(payer, factory, member, due, name):
     assert f"Paid by {name} Keller" in await read_receipt(payer)
 
 
+@pytest.mark.parametrize(("name", "has_cjk_font"), [("Олена", False), ("李", True)])
+async def test_cjk_font_is_loaded_only_when_needed(payer, factory, member, due, name, has_cjk_font):
+    await factory.update_row(member.user, first_name=name)
+    await payer.complete_payment(due)
+
+    assert (b"DroidSansFallback" in (await download_receipt(payer)).content) is has_cjk_font
+
+
 async def test_receipt_marks_character_without_glyph(payer, factory, member, due):
     await factory.update_row(member.user, first_name="\N{ETHIOPIC SYLLABLE HA}")
     await payer.complete_payment(due)

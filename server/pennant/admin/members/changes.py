@@ -95,7 +95,8 @@ async def approve_change_request(
 ) -> MemberResponse:
     family, member, change_request = await claim_change_request(session, club, request_id)
     section_ids = [section.id for section in change_request.sections]
-    await change_plan_and_sections(session, family, member, change_request.plan_id, section_ids)
+    plan_id = change_request.plan_id or member.membership.upcoming_plan_id
+    await change_plan_and_sections(session, family, member, plan_id, section_ids)
     return await get_member(session, club, member.membership.id)
 
 

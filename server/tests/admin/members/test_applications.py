@@ -4,7 +4,14 @@ from datetime import date
 import pytest
 
 from pennant.dues.models import Due
-from tests.family.requests import approve_application, get_error, reject_application, send_request
+from tests.family.requests import (
+    approve_application,
+    change_status,
+    get_error,
+    reject_application,
+    send_application,
+    send_request,
+)
 
 
 @pytest.fixture
@@ -64,6 +71,18 @@ async def test_approval_bills_the_first_period(client, factory, admin):
 
     [due] = await factory.list_rows(Due)
     assert (due.period_start, due.period_end) == (date(2027, 5, 14), date(2028, 5, 13))
+
+
+async def test_returning_member_is_not_billed_again_for_billed_days(client, factory, admin):
+    plan = await factory.create_plan(admin.club)
+    member = await factory.create_member(admin.club, plan=plan)
+    await change_status(client, admin, member, "end")
+    await send_application(client, member, plan)
+
+    response = await approve_application(client, admin, member)
+
+    assert response.json()["status"] == "active"
+    assert [due.period_start for due in await factory.list_rows(Due)] == [date(2027, 1, 1)]
 
 
 async def test_approval_refuses_billing_start_more_than_a_year_ago(client, factory, admin):
