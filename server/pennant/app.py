@@ -11,14 +11,14 @@ from pydantic.json_schema import models_json_schema
 from pennant.account.router import router as account_router
 from pennant.admin.club.router import managed_clubs_router
 from pennant.admin.club.router import router as admin_club_router
-from pennant.admin.documents import router as admin_documents_router
+from pennant.admin.documents.router import router as admin_documents_router
 from pennant.admin.dues import router as admin_dues_router
-from pennant.admin.events import router as admin_events_router
-from pennant.admin.member_export import router as member_export_router
+from pennant.admin.events.router import router as admin_events_router
+from pennant.admin.member_export.router import router as member_export_router
 from pennant.admin.member_import.router import register_import_error_handler
 from pennant.admin.member_import.router import router as member_import_router
 from pennant.admin.members.router import router as admin_members_router
-from pennant.admin.news import router as admin_news_router
+from pennant.admin.news.router import router as admin_news_router
 from pennant.admin.resources.router import router as admin_resources_router
 from pennant.api_docs.page import API_DESCRIPTION, mount_docs_page
 from pennant.auth.router import router as auth_router

@@ -5,10 +5,10 @@ from zoneinfo import available_timezones
 from babel.numbers import get_currency_precision, is_currency
 from pydantic import AfterValidator, ConfigDict, Field, StringConstraints
 
+from pennant.admin.schemas import FeeCents, Name
 from pennant.auth.schemas import DateOfBirth, PersonName
 from pennant.clubs.models import BillingInterval
-from pennant.core.schemas import SINGLE_LINE_PATTERN, EmailAddress, RequestModel
-from pennant.payments.schemas import ChargeableCents
+from pennant.core.schemas import EmailAddress, RequestModel
 
 list_time_zones = cache(available_timezones)
 
@@ -25,10 +25,8 @@ def validate_time_zone(name: str) -> str:
     return name
 
 
-Name = Annotated[str, StringConstraints(min_length=1, max_length=80, pattern=SINGLE_LINE_PATTERN)]
 Currency = Annotated[str, StringConstraints(to_upper=True), AfterValidator(validate_currency)]
 TimeZoneName = Annotated[str, AfterValidator(validate_time_zone)]
-FeeCents = Literal[0] | ChargeableCents
 
 
 class ClubCreateRequest(RequestModel):

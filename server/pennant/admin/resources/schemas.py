@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, ConfigDict, Field, model_validator
 
-from pennant.admin.club.schemas import FeeCents, Name
+from pennant.admin.schemas import FeeCents, Name
 from pennant.bookings.models import MAX_SLOT_MINUTES
 from pennant.bookings.schemas import ResourceResponse
 from pennant.core.schemas import CalendarDate, ItemList, RequestModel, ResponseModel, Timestamp

@@ -3,12 +3,13 @@ from uuid import UUID
 from fastapi import APIRouter, UploadFile
 from fastapi.responses import FileResponse
 
+from pennant.admin.news import service
+from pennant.admin.news.schemas import PostCreateRequest, PostUpdateRequest
 from pennant.core.context import Context, DatabaseSession
 from pennant.core.downloads import build_download_response
 from pennant.core.pagination import Page, Pagination
 from pennant.members.scope import Admin
-from pennant.news import publishing
-from pennant.news.schemas import PostContentResponse, PostCreateRequest, PostUpdateRequest
+from pennant.news.schemas import PostContentResponse
 
 router = APIRouter(prefix="/clubs/{club_id}/admin/news", tags=["Board: News"])
 
@@ -18,7 +19,7 @@ async def list_posts(
     session: DatabaseSession, scope: Admin, page: Pagination
 ) -> Page[PostContentResponse]:
     """Lists the posts of every section, scheduled ones included, newest first."""
-    return await publishing.list_posts(session, scope.club, page)
+    return await service.list_posts(session, scope.club, page)
 
 
 @router.post("", status_code=201)
@@ -29,7 +30,7 @@ async def create_post(
 
     To add images before anyone is notified, choose a `published_at` in the future.
     """
-    return await publishing.create_post(session, scope.club, request)
+    return await service.create_post(session, scope.club, request)
 
 
 @router.put("/{post_id}")
@@ -37,7 +38,7 @@ async def update_post(
     session: DatabaseSession, scope: Admin, post_id: UUID, request: PostUpdateRequest
 ) -> PostContentResponse:
     """Edits a post. Members are notified again only if it is scheduled for a later time."""
-    return await publishing.update_post(session, scope.club, post_id, request)
+    return await service.update_post(session, scope.club, post_id, request)
 
 
 @router.delete("/{post_id}", status_code=204)
@@ -45,7 +46,7 @@ async def delete_post(
     context: Context, session: DatabaseSession, scope: Admin, post_id: UUID
 ) -> None:
     """Deletes a post and its images."""
-    await publishing.delete_post(session, context.integrations.file_storage, scope.club, post_id)
+    await service.delete_post(session, context.integrations.file_storage, scope.club, post_id)
 
 
 @router.post("/{post_id}/images", status_code=201)
@@ -58,7 +59,7 @@ async def add_image(
     is the post's cover.
     """
     file_storage = context.integrations.file_storage
-    return await publishing.add_image(session, file_storage, scope.club, post_id, file)
+    return await service.add_image(session, file_storage, scope.club, post_id, file)
 
 
 @router.get("/{post_id}/images/{image_key}", response_class=FileResponse)
@@ -66,7 +67,7 @@ async def download_image(
     context: Context, session: DatabaseSession, scope: Admin, post_id: UUID, image_key: str
 ) -> FileResponse:
     """Downloads an image. `image_key` is the last part of its address in `image_urls`."""
-    await publishing.authorize_image_download(session, scope.club, post_id, image_key)
+    await service.authorize_image_download(session, scope.club, post_id, image_key)
     return await build_download_response(context.integrations.file_storage, image_key, image_key)
 
 
@@ -76,4 +77,4 @@ async def delete_image(
 ) -> None:
     """Removes an image from a post."""
     file_storage = context.integrations.file_storage
-    await publishing.delete_image(session, file_storage, scope.club, post_id, image_key)
+    await service.delete_image(session, file_storage, scope.club, post_id, image_key)

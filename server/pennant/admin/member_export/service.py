@@ -2,17 +2,14 @@
 
 from uuid import UUID
 
-from fastapi import APIRouter
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, joinedload, subqueryload
 
 from pennant.admin.member_import.rows import CONTACT_COLUMNS
 from pennant.auth.models import User
-from pennant.core.context import DatabaseSession
-from pennant.core.csv_export import CsvDelimiter, CsvResponse, CsvValue, build_csv_response
+from pennant.core.csv_export import CsvValue
 from pennant.members.models import Membership, MembershipStatus, Person
-from pennant.members.scope import Admin
 
 EXPORT_COLUMNS = (
     "number",
@@ -27,20 +24,6 @@ EXPORT_COLUMNS = (
     "status",
     "billing_start_date",
 )
-
-router = APIRouter(prefix="/clubs/{club_id}/admin", tags=["Board: Members"])
-
-
-@router.get("/member-export", response_class=CsvResponse)
-async def export_members(
-    session: DatabaseSession, scope: Admin, delimiter: CsvDelimiter = "semicolon"
-) -> CsvResponse:
-    """Downloads the current and former members, without applicants, for Excel.
-
-    `billing_start_date` is the first day that has not been billed. The import reads this file.
-    """
-    rows = await list_export_rows(session, scope.club.id)
-    return build_csv_response("members.csv", EXPORT_COLUMNS, rows, delimiter)
 
 
 async def list_export_rows(session: AsyncSession, club_id: UUID) -> list[list[CsvValue]]:

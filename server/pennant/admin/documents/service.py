@@ -6,13 +6,14 @@ from fastapi import UploadFile
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pennant.admin.documents.schemas import DocumentCreateRequest, DocumentUpdateRequest
+from pennant.admin.publications import validate_publication
 from pennant.clubs.models import Club
-from pennant.clubs.publications import validate_publication
 from pennant.core.clock import get_current_time
 from pennant.core.file_types import DOCUMENT_TYPES, TypedFile
 from pennant.core.uploads import read_upload
 from pennant.documents.models import Document
-from pennant.documents.schemas import DocumentCreateRequest, DocumentResponse, DocumentUpdateRequest
+from pennant.documents.schemas import DocumentResponse
 from pennant.documents.service import DocumentNotFoundError, build_document_response
 from pennant.integrations.file_storage import FileStorage
 from pennant.notifications.schemas import LiveTopic

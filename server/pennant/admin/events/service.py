@@ -5,8 +5,13 @@ from uuid import UUID
 from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pennant.admin.events.schemas import (
+    EventCreateRequest,
+    EventRegistrationResponse,
+    EventUpdateRequest,
+)
+from pennant.admin.publications import validate_publication
 from pennant.clubs.models import Club
-from pennant.clubs.publications import validate_publication
 from pennant.core.clock import get_current_time
 from pennant.core.errors import ConflictError
 from pennant.core.pagination import Page, PageRequest, build_page, paginate_query
@@ -14,12 +19,7 @@ from pennant.events import messages
 from pennant.events.capacity import count_registrations, lock_event, promote_waitlist
 from pennant.events.models import Event, EventKind, EventRegistration
 from pennant.events.responses import SUMMARY_QUERY, build_summary
-from pennant.events.schemas import (
-    EventCreateRequest,
-    EventRegistrationResponse,
-    EventSummary,
-    EventUpdateRequest,
-)
+from pennant.events.schemas import EventSummary
 from pennant.events.visibility import EventNotFoundError
 from pennant.members.models import Membership, Person
 from pennant.notifications.pushes import withdraw_pushes

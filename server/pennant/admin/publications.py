@@ -3,11 +3,12 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import ConfigDict, StringConstraints
+from pydantic import StringConstraints
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pennant.admin.schemas import AdminRequest
 from pennant.clubs.service import validate_section_ids
-from pennant.core.schemas import SINGLE_LINE_PATTERN, RequestModel
+from pennant.core.schemas import SINGLE_LINE_PATTERN
 
 TextLine = Annotated[
     str, StringConstraints(min_length=1, max_length=120, pattern=SINGLE_LINE_PATTERN)
@@ -15,10 +16,7 @@ TextLine = Annotated[
 ArticleText = Annotated[str, StringConstraints(max_length=10_000)]
 
 
-class PublicationRequest(RequestModel):
-    # A misspelled section_id must not publish to the whole club.
-    model_config = ConfigDict(extra="forbid")
-
+class PublicationRequest(AdminRequest):
     title: TextLine
     section_id: UUID | None
     """Null for the whole club."""

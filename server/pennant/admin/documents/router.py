@@ -4,11 +4,12 @@ from uuid import UUID
 from fastapi import APIRouter, File, UploadFile
 from fastapi.responses import FileResponse
 
+from pennant.admin.documents import service
+from pennant.admin.documents.schemas import DocumentCreateRequest, DocumentUpdateRequest
 from pennant.core.context import Context, DatabaseSession
 from pennant.core.downloads import build_download_response
 from pennant.core.schemas import ItemList
-from pennant.documents import publishing
-from pennant.documents.schemas import DocumentCreateRequest, DocumentResponse, DocumentUpdateRequest
+from pennant.documents.schemas import DocumentResponse
 from pennant.members.scope import Admin
 
 router = APIRouter(prefix="/clubs/{club_id}/admin/documents", tags=["Board: Documents"])
@@ -17,7 +18,7 @@ router = APIRouter(prefix="/clubs/{club_id}/admin/documents", tags=["Board: Docu
 @router.get("")
 async def list_documents(session: DatabaseSession, scope: Admin) -> ItemList[DocumentResponse]:
     """Lists the documents of every section, by title."""
-    return ItemList(items=await publishing.list_documents(session, scope.club))
+    return ItemList(items=await service.list_documents(session, scope.club))
 
 
 @router.post("", status_code=201)
@@ -33,7 +34,7 @@ async def create_document(
     ODT, ODS, CSV and TXT files open in another app on the member's phone.
     """
     file_storage = context.integrations.file_storage
-    return await publishing.create_document(session, file_storage, scope.club, request)
+    return await service.create_document(session, file_storage, scope.club, request)
 
 
 @router.put("/{document_id}")
@@ -41,7 +42,7 @@ async def update_document(
     session: DatabaseSession, scope: Admin, document_id: UUID, request: DocumentUpdateRequest
 ) -> DocumentResponse:
     """Changes a document's title and who may see it."""
-    return await publishing.update_document(session, scope.club, document_id, request)
+    return await service.update_document(session, scope.club, document_id, request)
 
 
 @router.delete("/{document_id}", status_code=204)
@@ -50,7 +51,7 @@ async def delete_document(
 ) -> None:
     """Deletes a document and its file."""
     file_storage = context.integrations.file_storage
-    await publishing.delete_document(session, file_storage, scope.club, document_id)
+    await service.delete_document(session, file_storage, scope.club, document_id)
 
 
 @router.get("/{document_id}/file", response_class=FileResponse)
@@ -58,7 +59,7 @@ async def download_document(
     context: Context, session: DatabaseSession, scope: Admin, document_id: UUID
 ) -> FileResponse:
     """Downloads a document of any section."""
-    document = await publishing.lock_document(session, scope.club, document_id)
+    document = await service.lock_document(session, scope.club, document_id)
     file_storage = context.integrations.file_storage
     return await build_download_response(file_storage, document.file_key, document.file_name)
 
@@ -69,4 +70,4 @@ async def replace_file(
 ) -> DocumentResponse:
     """Uploads a new version. Each phone replaces its copy when the document is next opened."""
     file_storage = context.integrations.file_storage
-    return await publishing.replace_file(session, file_storage, scope.club, document_id, file)
+    return await service.replace_file(session, file_storage, scope.club, document_id, file)

@@ -6,8 +6,9 @@ from fastapi import UploadFile
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pennant.admin.news.schemas import PostCreateRequest, PostUpdateRequest
+from pennant.admin.publications import validate_publication
 from pennant.clubs.models import Club
-from pennant.clubs.publications import validate_publication
 from pennant.core.clock import get_current_time
 from pennant.core.errors import ConflictError
 from pennant.core.file_types import IMAGE_TYPES
@@ -16,7 +17,7 @@ from pennant.core.uploads import read_upload
 from pennant.integrations.file_storage import FileStorage
 from pennant.news.announcements import announce_post_if_due
 from pennant.news.models import NewsPost
-from pennant.news.schemas import PostContentResponse, PostCreateRequest, PostUpdateRequest
+from pennant.news.schemas import PostContentResponse
 from pennant.news.service import require_image
 from pennant.news.visibility import PostNotFoundError
 from pennant.notifications.pushes import withdraw_pushes
