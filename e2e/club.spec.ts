@@ -1,6 +1,7 @@
 import {addHours} from 'date-fns';
 
-import {goBack, openClubTab} from './support/contentSteps';
+import {goBack} from './support/commonSteps';
+import {openClubTab} from './support/contentSteps';
 import {listMail} from './support/devApi';
 import {expect, test} from './support/fixtures';
 

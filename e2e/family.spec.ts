@@ -4,19 +4,15 @@ import {
   openConfirmSheet,
   openMyBookings,
 } from './support/bookingSteps';
+import {fillField, goBack} from './support/commonSteps';
 import {waitForMailCode} from './support/devApi';
 import {expect, test} from './support/fixtures';
 import {
   createEmailAddress,
-  fillField,
   openSignIn,
   registerAccount,
 } from './support/onboardingSteps';
-import {
-  createAdultDependant,
-  goBack,
-  openProfile,
-} from './support/profileSteps';
+import {createAdultDependant, openProfile} from './support/profileSteps';
 
 test('acceptance 10: a booking for a new child lists the name and counts toward the child’s limit', async ({
   memberPage: page,

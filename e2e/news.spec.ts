@@ -1,4 +1,5 @@
-import {goBack, openNewsTab} from './support/contentSteps';
+import {goBack} from './support/commonSteps';
+import {openNewsTab} from './support/contentSteps';
 import {expect, test} from './support/fixtures';
 
 test('acceptance 11: a Tennis member sees club-wide and Tennis posts, but no Football posts', async ({

@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 
-import {goBack, openClubTab, openNewsTab} from './support/contentSteps';
+import {goBack} from './support/commonSteps';
+import {openClubTab, openNewsTab} from './support/contentSteps';
 import {API_PORT, PREVIEW_URL} from './support/environment';
 import {expect, test} from './support/fixtures';
 import {

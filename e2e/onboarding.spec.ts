@@ -1,11 +1,11 @@
 import {randomUUID} from 'node:crypto';
 
+import {fillField} from './support/commonSteps';
 import {createSampleClub, createSession} from './support/devApi';
 import {expect, test} from './support/fixtures';
 import {
   createEmailAddress,
   enterMailedCode,
-  fillField,
   fillPersonFields,
   openSignIn,
   pickClub,

@@ -1,7 +1,8 @@
 import {readFile} from 'node:fs/promises';
 
+import {fillField} from './support/commonSteps';
 import {expect, test} from './support/fixtures';
-import {fillField, signIn} from './support/onboardingSteps';
+import {signIn} from './support/onboardingSteps';
 import {getMembership, openProfile} from './support/profileSteps';
 
 test('a changed name appears on the card', async ({memberPage: page}) => {

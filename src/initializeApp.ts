@@ -1,8 +1,8 @@
 import type {Adapters} from './adapters/Adapters';
 import type {AppConfig} from './config';
-import {configureHttpClient} from './services/httpClient';
-import {clearUserQueries} from './services/queryClient';
-import {configureSession, restoreSession} from './services/session';
+import {clearUserQueries} from './services/cache/queryClient';
+import {configureHttpClient} from './services/http/httpClient';
+import {configureSession, restoreSession} from './services/http/session';
 import {useClubStore} from './store/clubStore';
 import {useSettingsStore} from './store/settingsStore';
 import {i18n} from './translations/i18n';

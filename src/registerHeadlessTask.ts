@@ -2,7 +2,7 @@ import type {Adapters} from './adapters/Adapters';
 import {registerHeadlessRefresh} from './adapters/native/backgroundFetchRefresh';
 import type {AppConfig} from './config';
 import {initializeApp} from './initializeApp';
-import {refreshInBackground} from './services/backgroundRefresh';
+import {refreshInBackground} from './services/push/backgroundRefresh';
 
 /** A phone's entry point calls this, so that Android refreshes after the app was terminated. */
 export function registerHeadlessTask(

@@ -10,7 +10,7 @@ import type {
   HttpMethod,
   RequestOptions,
   ResponseBody,
-} from '../../src/services/apiTypes';
+} from '../../src/services/http/apiTypes';
 
 interface ReceivedRequest {
   path?: unknown;

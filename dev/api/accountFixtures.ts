@@ -1,6 +1,7 @@
-import type {Schemas} from '../../src/services/apiTypes';
+import type {CurrentUser} from '../../src/services/account';
 import type {Club} from '../../src/services/clubs';
-import type {CurrentUser, OwnMembership} from '../../src/services/currentUser';
+import type {Schemas} from '../../src/services/http/apiTypes';
+import type {Membership} from '../../src/services/memberships';
 import type {Session} from '../../src/store/sessionStore';
 
 export const CLUB_ID = 'club-1';
@@ -78,8 +79,8 @@ export function createUser(overrides: Partial<CurrentUser> = {}): CurrentUser {
 }
 
 export function createMembership(
-  overrides: Partial<OwnMembership> = {},
-): OwnMembership {
+  overrides: Partial<Membership> = {},
+): Membership {
   const {plans, sections} = createClub();
   return {
     id: 'membership-anna',

@@ -1,5 +1,5 @@
 import type {PushMessage} from '../../src/adapters/PushChannel';
-import type {ResponseBody, Schemas} from '../../src/services/apiTypes';
+import type {ResponseBody, Schemas} from '../../src/services/http/apiTypes';
 import {convertPushMessage} from '../../src/services/notifications';
 import {CLUB_ID} from './accountFixtures';
 

@@ -1,4 +1,4 @@
-import type {Schemas} from '../../src/services/apiTypes';
+import type {Schemas} from '../../src/services/http/apiTypes';
 import type {Due, Payment, PaymentIntent} from '../../src/services/payments';
 import {CLUB_ID} from './accountFixtures';
 

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import {initializeApp} from '../../src/initializeApp';
-import {saveSession} from '../../src/services/session';
+import {saveSession} from '../../src/services/http/session';
 import {createInMemoryAdapters} from '../adapters/memory/createInMemoryAdapters';
 import {SESSION} from '../api/accountFixtures';
 import {createServer} from '../api/createServer';

@@ -1,4 +1,9 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  within,
+} from '@testing-library/react-native';
 
 /** Waits until the button exists and is enabled. */
 export async function pressButton(name: string | RegExp): Promise<void> {
@@ -11,4 +16,15 @@ export async function pressButton(name: string | RegExp): Promise<void> {
 export async function fillField(label: string, text: string): Promise<void> {
   // userEvent would also blur the field, which fails if the text closes the screen.
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Presses a button of the sheet named `title`, whose screen may have one of the same name. */
+export async function pressSheetButton(
+  title: string,
+  name: string,
+): Promise<void> {
+  const sheet = within(await screen.findByLabelText(title));
+  await userEvent.press(
+    await sheet.findByRole('button', {name, disabled: false}),
+  );
 }

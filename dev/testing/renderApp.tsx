@@ -11,8 +11,8 @@ import {
 
 import {App} from '../../src/App';
 import {navigationRef} from '../../src/navigation/navigationRef';
-import {queryClient} from '../../src/services/queryClient';
-import {persistOptions} from '../../src/services/queryPersistence';
+import {queryClient} from '../../src/services/cache/queryClient';
+import {persistOptions} from '../../src/services/cache/queryPersistence';
 import {useClubStore} from '../../src/store/clubStore';
 import {useConnectionStore} from '../../src/store/connectionStore';
 import {type Session, useSessionStore} from '../../src/store/sessionStore';

@@ -1,5 +1,6 @@
 import {captureScreen} from '../support/captureScreen';
-import {goBack, openClubTab} from '../support/contentSteps';
+import {goBack} from '../support/commonSteps';
+import {openClubTab} from '../support/contentSteps';
 import {expect, test} from '../support/fixtures';
 
 test('events, registration and waitlist', async ({memberPage: page}) => {

@@ -1,11 +1,7 @@
 import {captureScreen} from '../support/captureScreen';
+import {fillField, goBack} from '../support/commonSteps';
 import {test} from '../support/fixtures';
-import {fillField} from '../support/onboardingSteps';
-import {
-  createAdultDependant,
-  goBack,
-  openProfile,
-} from '../support/profileSteps';
+import {createAdultDependant, openProfile} from '../support/profileSteps';
 
 test('family list, form and removal', async ({memberPage: page}) => {
   await openProfile(page, /^Family/);

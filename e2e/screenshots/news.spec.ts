@@ -1,7 +1,8 @@
 import type {Route} from '@playwright/test';
 
 import {captureScreen} from '../support/captureScreen';
-import {goBack, openNewsTab} from '../support/contentSteps';
+import {goBack} from '../support/commonSteps';
+import {openNewsTab} from '../support/contentSteps';
 import {expect, test} from '../support/fixtures';
 
 const FEED_URL = /\/news(\?.*)?$/;

@@ -1,9 +1,9 @@
 import {captureScreen} from '../support/captureScreen';
+import {fillField} from '../support/commonSteps';
 import {test} from '../support/fixtures';
 import {
   createEmailAddress,
   enterMailedCode,
-  fillField,
   fillPersonFields,
   openSignIn,
   registerAccount,

@@ -1,7 +1,7 @@
 import {captureScreen} from '../support/captureScreen';
+import {fillField, goBack} from '../support/commonSteps';
 import {test} from '../support/fixtures';
-import {fillField} from '../support/onboardingSteps';
-import {getMembership, goBack, openProfile} from '../support/profileSteps';
+import {getMembership, openProfile} from '../support/profileSteps';
 
 test('profile and cards', async ({memberPage: page}) => {
   await openProfile(page);

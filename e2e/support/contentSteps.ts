@@ -11,7 +11,3 @@ export async function openClubTab(
   await page.getByRole('tab', {name: 'Club'}).click();
   await page.getByRole('tab', {name: view}).click();
 }
-
-export async function goBack(page: Page): Promise<void> {
-  await page.getByRole('button', {name: 'Back', exact: true}).click();
-}

@@ -1,7 +1,7 @@
 import {expect} from '@playwright/test';
 import axios, {type AxiosRequestConfig} from 'axios';
 
-import {createApi} from '../../src/services/createApi';
+import {createApi} from '../../src/services/http/createApi';
 import {API_URL} from './environment';
 
 export interface Account {

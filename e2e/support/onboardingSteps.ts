@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 
 import {expect, type Page} from '@playwright/test';
 
+import {fillField} from './commonSteps';
 import {type Account, waitForMailCode} from './devApi';
 
 export function createEmailAddress(): string {
@@ -21,14 +22,6 @@ export async function openSignIn(page: Page, clubName: string): Promise<void> {
   await page.goto('/');
   await pickClub(page, clubName);
   await expect(page.getByRole('heading', {name: clubName})).toBeVisible();
-}
-
-export async function fillField(
-  page: Page,
-  name: string,
-  text: string,
-): Promise<void> {
-  await page.getByRole('textbox', {name, exact: true}).fill(text);
 }
 
 export async function signIn(page: Page, account: Account): Promise<void> {

@@ -13,10 +13,6 @@ export async function openProfile(
   }
 }
 
-export async function goBack(page: Page): Promise<void> {
-  await page.getByRole('button', {name: 'Back', exact: true}).click();
-}
-
 export async function getMembership(club: SampleClub, account: Account) {
   const api = await connectApi(account);
   return api.get('/clubs/{club_id}/membership', {

@@ -4,7 +4,7 @@ import {Linking} from 'react-native';
 import {createInMemoryAdapters} from '../../dev/adapters/memory/createInMemoryAdapters';
 import {SESSION} from '../../dev/api/accountFixtures';
 import {renderApp} from '../../dev/testing/renderApp';
-import {saveSession} from '../services/session';
+import {saveSession} from '../services/http/session';
 import {selectClub, useClubStore} from '../store/clubStore';
 import {getLinkAction, getPushAction} from './linking';
 import {navigationRef} from './navigationRef';

@@ -1,7 +1,7 @@
-import {api} from './api';
-import type {Schemas} from './apiTypes';
-import {startSession} from './authorization';
-import {getSession} from './session';
+import {api} from './http/api';
+import type {Schemas} from './http/apiTypes';
+import {startSession} from './http/authorization';
+import {getSession} from './http/session';
 
 export async function signInWithPassword(
   body: Schemas['LoginRequest'],

@@ -1,5 +1,7 @@
-import {api} from './api';
-import type {Schemas} from './apiTypes';
+import {addDays} from '../formatters/calendarDates';
+import {addMonths} from '../formatters/calendarLayout';
+import {api} from './http/api';
+import type {Schemas} from './http/apiTypes';
 
 export type Booking = Schemas['BookingResponse'];
 export type BookingPeriod = Schemas['BookingPeriod'];
@@ -36,6 +38,21 @@ export function listBookings(
     path: {club_id: clubId},
     query: {period, cursor},
   });
+}
+
+/** The family's confirmed bookings in `month`. */
+export async function listMonthBookings(
+  clubId: string,
+  month: string,
+): Promise<Booking[]> {
+  const {items} = await api.get('/clubs/{club_id}/bookings/calendar', {
+    path: {club_id: clubId},
+    query: {
+      start_date: `${month}-01`,
+      end_date: addDays(`${addMonths(month, 1)}-01`, -1),
+    },
+  });
+  return items;
 }
 
 export function getBooking(

@@ -1,5 +1,5 @@
-import {api} from './api';
-import {resolveApiUrl} from './httpClient';
+import {api} from './http/api';
+import {resolveApiUrl} from './http/httpClient';
 
 const FEED_PATH = '/clubs/{club_id}/calendar-feed';
 

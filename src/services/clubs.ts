@@ -1,6 +1,6 @@
-import {api} from './api';
-import type {ResponseBody} from './apiTypes';
-import {resolveApiUrl} from './httpClient';
+import {api} from './http/api';
+import type {ResponseBody} from './http/apiTypes';
+import {resolveApiUrl} from './http/httpClient';
 
 export type Club = ResponseBody<'get', '/clubs/{club_id}'>;
 export type ClubSummary = ResponseBody<'get', '/clubs'>['items'][number];

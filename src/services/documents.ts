@@ -1,6 +1,6 @@
-import {api} from './api';
-import type {Schemas} from './apiTypes';
 import type {RemoteFile} from './files';
+import {api} from './http/api';
+import type {Schemas} from './http/apiTypes';
 
 export type ClubDocument = Schemas['DocumentResponse'];
 

@@ -1,8 +1,5 @@
-import {addDays} from '../formatters/calendarDates';
-import {addMonths} from '../formatters/calendarLayout';
-import {api} from './api';
-import type {Schemas} from './apiTypes';
-import type {Booking} from './bookings';
+import {api} from './http/api';
+import type {Schemas} from './http/apiTypes';
 
 export type ClubEvent = Schemas['EventResponse'];
 export type EventParticipant = ClubEvent['participants'][number];
@@ -21,21 +18,6 @@ export async function listMonthEvents(
 ): Promise<ClubEvent[]> {
   const {items} = await api.get('/clubs/{club_id}/events/months/{month}', {
     path: {club_id: clubId, month},
-  });
-  return items;
-}
-
-/** The family's confirmed bookings in `month`. */
-export async function listMonthBookings(
-  clubId: string,
-  month: string,
-): Promise<Booking[]> {
-  const {items} = await api.get('/clubs/{club_id}/bookings/calendar', {
-    path: {club_id: clubId},
-    query: {
-      start_date: `${month}-01`,
-      end_date: addDays(`${addMonths(month, 1)}-01`, -1),
-    },
   });
   return items;
 }

@@ -1,7 +1,7 @@
 import {initializeServices} from '../../dev/testing/initializeServices';
 import {DownloadError} from '../adapters/FileStore';
 import {loadFile} from './files';
-import {endSession} from './session';
+import {endSession} from './http/session';
 
 let fileStore;
 

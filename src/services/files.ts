@@ -6,9 +6,9 @@ import {
   type StoredFile,
 } from '../adapters/FileStore';
 import {ApiError, NetworkError} from './ApiError';
-import {getAccessToken, refreshAccessToken} from './authorization';
-import {resolveApiUrl} from './httpClient';
-import {getSession} from './session';
+import {getAccessToken, refreshAccessToken} from './http/authorization';
+import {resolveApiUrl} from './http/httpClient';
+import {getSession} from './http/session';
 
 export interface RemoteFile extends FileDescriptor {
   /** Relative to the API's origin, like `file_url` and `receipt_url`. */

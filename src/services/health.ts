@@ -1,5 +1,5 @@
 import {useConnectionStore} from '../store/connectionStore';
-import {api} from './api';
+import {api} from './http/api';
 
 /** Resolves with whether the API answered, and records that in the connection store. */
 export async function probeServer(): Promise<boolean> {

@@ -1,5 +1,5 @@
-import {api} from './api';
-import type {Schemas} from './apiTypes';
+import {api} from './http/api';
+import type {Schemas} from './http/apiTypes';
 
 export type Home = Schemas['HomeResponse'];
 export type OutstandingDues = Schemas['OutstandingDues'];

@@ -1,8 +1,8 @@
 import type {DevicePlatform} from '../adapters/DeviceInfo';
 import type {Reminder} from '../adapters/LocalNotifications';
 import type {PushMessage, PushPrefs} from '../adapters/PushChannel';
-import {api} from './api';
-import type {Schemas} from './apiTypes';
+import {api} from './http/api';
+import type {Schemas} from './http/apiTypes';
 
 export function convertPushMessage({
   ref_id: refId,

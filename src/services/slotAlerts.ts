@@ -1,5 +1,5 @@
-import {api} from './api';
-import type {Schemas} from './apiTypes';
+import {api} from './http/api';
+import type {Schemas} from './http/apiTypes';
 
 export type SlotAlert = Schemas['SlotAlertResponse'];
 export type SlotAlertRequest = Schemas['SlotAlertRequest'];

@@ -4,8 +4,8 @@ import {OfflineBanner} from '../components/OfflineBanner';
 import {showToast} from '../components/Toast';
 import {useFormatters} from '../formatters/useFormatters';
 import {useIsOffline} from '../hooks/connection/useIsOffline';
+import {getLastUpdateTime} from '../services/cache/queryClient';
 import {probeServer} from '../services/health';
-import {getLastUpdateTime} from '../services/queryClient';
 import {useConnectionStore} from '../store/connectionStore';
 
 export function ConnectionBanner() {

@@ -4,8 +4,8 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import {createInMemoryAdapters} from '../../dev/adapters/memory/createInMemoryAdapters';
 import {createPushMessage} from '../../dev/api/notificationFixtures';
 import {renderApp} from '../../dev/testing/renderApp';
-import {queryClient} from '../services/queryClient';
-import {endSession} from '../services/session';
+import {queryClient} from '../services/cache/queryClient';
+import {endSession} from '../services/http/session';
 import {selectClub} from '../store/clubStore';
 import {setLanguage} from '../store/settingsStore';
 

@@ -5,7 +5,7 @@ import {useAdapters} from '../adapters/AdaptersContext';
 import {Button} from '../components/Button';
 import {ResultLayout} from '../components/ResultLayout';
 import {useIsOffline} from '../hooks/connection/useIsOffline';
-import {clearUserQueries} from '../services/queryClient';
+import {clearUserQueries} from '../services/cache/queryClient';
 
 export function RecoveryScreen({onReload}: {onReload: () => void}) {
   const {t} = useTranslation();

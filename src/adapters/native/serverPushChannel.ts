@@ -1,10 +1,10 @@
-import {subscribeToPushMessages} from '../../services/liveConnection';
 import {
   acknowledgeMessages,
   deleteDevice,
   listPendingMessages,
   saveDevice,
 } from '../../services/notifications';
+import {subscribeToPushMessages} from '../../services/push/liveConnection';
 import type {DevicePlatform} from '../DeviceInfo';
 import type {PushChannel} from '../PushChannel';
 

@@ -6,10 +6,10 @@ import {
   listAvailability,
   type ResourceAvailability,
 } from '../../services/bookings';
+import {useClockValue} from '../app/useClockValue';
 import {useClub} from '../session/useClub';
 import {type ClubScope, useClubScope} from '../session/useClubScope';
 import {getAvailabilityRefetchDelay} from './refetchDelay';
-import {useClockValue} from './useClockValue';
 
 function createAvailabilityQuery(
   {clubId, createQueryKey}: ClubScope,

@@ -1,5 +1,5 @@
 import {formatCountdown} from '../../formatters/formatters';
-import {useClockValue} from './useClockValue';
+import {useClockValue} from '../app/useClockValue';
 
 // Shorter than a second, so that no second is skipped.
 const INTERVAL_MS = 250;

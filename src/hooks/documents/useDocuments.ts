@@ -10,7 +10,7 @@ import {
 import {useIsFileStored, useStoredFile} from '../files/useStoredFile';
 import {useClubScope} from '../session/useClubScope';
 
-export function useDocuments() {
+export function useDocumentsQuery() {
   const {clubId, createQueryKey} = useClubScope();
 
   return useQuery({

@@ -1,6 +1,7 @@
 import {type QueryStatus, useQuery} from '@tanstack/react-query';
 
-import {listMonthBookings, listMonthEvents} from '../../services/events';
+import {listMonthBookings} from '../../services/bookings';
+import {listMonthEvents} from '../../services/events';
 import {useClubScope} from '../session/useClubScope';
 
 /** The club's dates and the family's bookings in `month`, which is `YYYY-MM`. */

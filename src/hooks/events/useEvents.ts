@@ -13,7 +13,7 @@ import {
 import {createHomeQuery} from '../home/useHomeQuery';
 import {useClubScope} from '../session/useClubScope';
 
-export function useUpcomingEvents() {
+export function useUpcomingEventsQuery() {
   const {clubId, createQueryKey} = useClubScope();
 
   return useInfiniteQuery({
@@ -27,7 +27,7 @@ export function useUpcomingEvents() {
 }
 
 /** Starts from the stored list, calendar or Home, so an event seen there opens offline. */
-export function useEvent(eventId: string) {
+export function useEventQuery(eventId: string) {
   const scope = useClubScope();
   const {clubId, createQueryKey} = scope;
   const queryClient = useQueryClient();

@@ -1,7 +1,7 @@
 import type {QueryClient} from '@tanstack/react-query';
 
 import type {ResourceAvailability, Slot} from '../../services/bookings';
-import type {LiveUpdate} from '../../services/liveConnection';
+import type {LiveUpdate} from '../../services/push/liveConnection';
 import {createClubScope} from '../session/useClubScope';
 
 function markBooked(slots: Slot[], start: string): Slot[] {

@@ -6,8 +6,11 @@ import {
 import {useEffect, useSyncExternalStore} from 'react';
 
 import {useAdapters} from '../../adapters/AdaptersContext';
-import {LiveConnection, type LiveUpdate} from '../../services/liveConnection';
-import {RefetchScheduler} from '../../services/RefetchScheduler';
+import {RefetchScheduler} from '../../services/cache/RefetchScheduler';
+import {
+  LiveConnection,
+  type LiveUpdate,
+} from '../../services/push/liveConnection';
 import {useConnectionStore} from '../../store/connectionStore';
 import {useLiveStore} from '../../store/liveStore';
 import {createClubQuery} from '../session/useClub';

@@ -13,7 +13,7 @@ import {
 } from '../../services/news';
 import {useClubScope} from '../session/useClubScope';
 
-export function useNewsFeed(section: SectionFilter) {
+export function useNewsFeedQuery(section: SectionFilter) {
   const {clubId, createQueryKey} = useClubScope();
 
   return useInfiniteQuery({
@@ -27,7 +27,7 @@ export function useNewsFeed(section: SectionFilter) {
 }
 
 /** Starts from the stored feed, so a post seen there opens offline. */
-export function usePost(postId: string) {
+export function usePostQuery(postId: string) {
   const {clubId, createQueryKey} = useClubScope();
   const queryClient = useQueryClient();
 

@@ -1,7 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
 
 import {useAdapters} from '../../adapters/AdaptersContext';
-import {loadDeviceToken, storedPrefs} from '../../services/pushStorage';
+import {loadDeviceToken, storedPrefs} from '../../services/push/pushStorage';
 import {useUserId} from '../session/useClubScope';
 
 /** Registers this device for the signed-in user. Returns true once that has succeeded. */

@@ -3,11 +3,11 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useAdapters} from '../../adapters/AdaptersContext';
-import {refreshInBackground} from '../../services/backgroundRefresh';
+import {refreshInBackground} from '../../services/push/backgroundRefresh';
 import {
   deliverMessages,
   deliverPendingMessages,
-} from '../../services/pushDelivery';
+} from '../../services/push/pushDelivery';
 import {clearPushBanners} from '../../store/pushBannerStore';
 import {useUserId} from '../session/useClubScope';
 import {useDeviceRegistration} from './useDeviceRegistration';

@@ -7,7 +7,7 @@ import {
 
 import {useAdapters} from '../../adapters/AdaptersContext';
 import type {PushPrefs} from '../../adapters/PushChannel';
-import {storedPrefs} from '../../services/pushStorage';
+import {storedPrefs} from '../../services/push/pushStorage';
 
 const prefsQuery = queryOptions({
   queryKey: ['pushPrefs'],

@@ -1,7 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
 
 import {useAdapters} from '../../adapters/AdaptersContext';
-import {syncReminders} from '../../services/pushDelivery';
+import {syncReminders} from '../../services/push/pushDelivery';
 import {useClubScope} from '../session/useClubScope';
 import {useCurrentUserQuery} from '../session/useCurrentUser';
 import {useNotificationPermission} from './useNotificationPermission';

@@ -9,7 +9,7 @@ import {
   signInWithPassword,
   verifyCode,
 } from '../../services/auth';
-import {startSession} from '../../services/authorization';
+import {startSession} from '../../services/http/authorization';
 import {setOnboardingStep} from '../../store/sessionStore';
 import type {
   PersonValues,

@@ -1,8 +1,8 @@
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 
+import {PUBLIC_SCOPE} from '../../services/cache/queryClient';
 import {searchClubs} from '../../services/clubs';
-import {PUBLIC_SCOPE} from '../../services/queryClient';
 
 export const MIN_QUERY_LENGTH = 2;
 const DEBOUNCE_MS = 200;

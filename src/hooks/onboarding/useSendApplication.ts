@@ -1,6 +1,6 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 
-import {type Application, sendApplication} from '../../services/currentUser';
+import {type PlanSelection, sendApplication} from '../../services/memberships';
 import {setOnboardingStep} from '../../store/sessionStore';
 import {useClubScope} from '../session/useClubScope';
 import {useCurrentUserQuery} from '../session/useCurrentUser';
@@ -14,8 +14,8 @@ export function useSendApplication() {
   const {data: user} = useCurrentUserQuery();
 
   return useMutation({
-    mutationFn: (application: Application) =>
-      sendApplication(scope.clubId, application),
+    mutationFn: (selection: PlanSelection) =>
+      sendApplication(scope.clubId, selection),
     onSuccess: membership => {
       if (user?.is_email_verified === false) {
         setOnboardingStep('confirmEmail');

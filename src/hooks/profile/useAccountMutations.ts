@@ -4,14 +4,14 @@ import {useAdapters} from '../../adapters/AdaptersContext';
 import {getDeviceDate} from '../../formatters/calendarDates';
 import {deleteAccount, getAccountExport} from '../../services/account';
 import {changePassword} from '../../services/auth';
-import {endSession} from '../../services/session';
+import {endSession} from '../../services/http/session';
 import type {PersonalDataValues} from '../../validation/profile';
+import {useRefreshMemberships} from '../membership/useRefreshMemberships';
 import {useUserId} from '../session/useClubScope';
 import {
   createCurrentUserQuery,
   useUpdateCurrentUser,
 } from '../session/useCurrentUser';
-import {useRefreshMemberships} from './useRefreshMemberships';
 
 export function useSavePersonalData() {
   const updateUser = useUpdateCurrentUser();

@@ -1,7 +1,7 @@
 import {queryOptions, useQuery} from '@tanstack/react-query';
 
+import {PUBLIC_SCOPE} from '../../services/cache/queryClient';
 import {getClub} from '../../services/clubs';
-import {PUBLIC_SCOPE} from '../../services/queryClient';
 import {useClubId} from './useClubScope';
 import {useRequiredValue} from './useRequiredValue';
 

@@ -5,7 +5,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 
-import {getCurrentUser, updateCurrentUser} from '../../services/currentUser';
+import {getCurrentUser, updateCurrentUser} from '../../services/account';
 import {useUserId} from './useClubScope';
 
 export function createCurrentUserQuery(userId: string) {

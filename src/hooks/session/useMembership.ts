@@ -1,6 +1,6 @@
 import {queryOptions, useQuery} from '@tanstack/react-query';
 
-import {getOwnMembership} from '../../services/currentUser';
+import {getOwnMembership} from '../../services/memberships';
 import {type ClubScope, useClubScope} from './useClubScope';
 import {useRequiredValue} from './useRequiredValue';
 

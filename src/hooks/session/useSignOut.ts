@@ -2,7 +2,7 @@ import {useMutation} from '@tanstack/react-query';
 
 import {useAdapters} from '../../adapters/AdaptersContext';
 import {revokeSession} from '../../services/auth';
-import {endSession} from '../../services/session';
+import {endSession} from '../../services/http/session';
 
 /** Signs out at once, also offline. The server is told if it can be reached. */
 export function useSignOut() {

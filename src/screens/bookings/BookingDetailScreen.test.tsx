@@ -11,9 +11,8 @@ import {
 import {createHome} from '../../../dev/api/homeFixtures';
 import {createPayment} from '../../../dev/api/paymentFixtures';
 import {setCurrentTime} from '../../../dev/testing/clock';
-import {pressButton} from '../../../dev/testing/interactions';
+import {pressButton, pressSheetButton} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/renderApp';
-import {pressSheetButton} from '../../../dev/testing/sheets';
 
 const CANCEL_PATH = '/clubs/{club_id}/bookings/{booking_id}/cancel';
 

@@ -14,9 +14,8 @@ import {
   createPaymentIntent,
 } from '../../../dev/api/paymentFixtures';
 import {setCurrentTime} from '../../../dev/testing/clock';
-import {pressButton} from '../../../dev/testing/interactions';
+import {pressButton, pressSheetButton} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/renderApp';
-import {pressSheetButton} from '../../../dev/testing/sheets';
 
 const route = {name: 'MyBookings'};
 

@@ -14,9 +14,8 @@ import {
   setBooking,
 } from '../../../dev/api/bookingFixtures';
 import {setCurrentTime} from '../../../dev/testing/clock';
-import {pressButton} from '../../../dev/testing/interactions';
+import {pressButton, pressSheetButton} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/renderApp';
-import {pressSheetButton} from '../../../dev/testing/sheets';
 
 const BOOKINGS_PATH = '/clubs/{club_id}/bookings';
 

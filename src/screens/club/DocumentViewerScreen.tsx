@@ -6,17 +6,17 @@ import {ProgressBar} from '../../components/ProgressBar';
 import {QueryFallback} from '../../components/QueryFallback';
 import {Screen} from '../../components/Screen';
 import {
+  isUnavailableError,
+  UnavailableState,
+} from '../../components/UnavailableState';
+import {
   useDocumentFile,
-  useDocuments,
+  useDocumentsQuery,
 } from '../../hooks/documents/useDocuments';
 import {useShareFile} from '../../hooks/files/useShareFile';
 import type {RootScreenProps} from '../../navigation/types';
 import type {ClubDocument} from '../../services/documents';
 import {FileViewer} from './components/FileViewer';
-import {
-  isUnavailableError,
-  UnavailableState,
-} from './components/UnavailableState';
 
 function DocumentViewer({clubDocument}: {clubDocument: ClubDocument}) {
   const {t} = useTranslation();
@@ -59,7 +59,7 @@ export function DocumentViewerScreen({
   route,
 }: RootScreenProps<'DocumentViewer'>) {
   const {t} = useTranslation();
-  const documents = useDocuments();
+  const documents = useDocumentsQuery();
   const isRefused = isUnavailableError(documents.error);
   const clubDocument = documents.data?.find(
     ({id}) => id === route.params.documentId,

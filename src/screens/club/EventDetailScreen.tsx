@@ -10,18 +10,18 @@ import {Notice} from '../../components/Notice';
 import {QueryFallback} from '../../components/QueryFallback';
 import {Screen} from '../../components/Screen';
 import {ScrollContainer} from '../../components/ScrollContainer';
+import {SectionBadge} from '../../components/SectionBadge';
 import {Text} from '../../components/Text';
+import {
+  isUnavailableError,
+  UnavailableState,
+} from '../../components/UnavailableState';
 import {useFormatters} from '../../formatters/useFormatters';
-import {useEvent} from '../../hooks/events/useEvents';
+import {useEventQuery} from '../../hooks/events/useEvents';
 import type {RootScreenProps} from '../../navigation/types';
 import type {ClubEvent} from '../../services/events';
 import {EventCapacity} from './components/EventCapacity';
 import {ParticipantRow} from './components/ParticipantRow';
-import {SectionBadge} from './components/SectionBadge';
-import {
-  isUnavailableError,
-  UnavailableState,
-} from './components/UnavailableState';
 
 function IconLine({icon, text}: {icon: IconName; text: string}) {
   return (
@@ -85,7 +85,7 @@ function Registration({event}: {event: ClubEvent}) {
   );
 }
 
-function EventContent({query}: {query: ReturnType<typeof useEvent>}) {
+function EventContent({query}: {query: ReturnType<typeof useEventQuery>}) {
   const {t} = useTranslation();
   const event = query.data;
 
@@ -116,7 +116,7 @@ function EventContent({query}: {query: ReturnType<typeof useEvent>}) {
 
 export function EventDetailScreen({route}: RootScreenProps<'EventDetail'>) {
   const {t} = useTranslation();
-  const eventQuery = useEvent(route.params.eventId);
+  const eventQuery = useEventQuery(route.params.eventId);
 
   return (
     <Screen>

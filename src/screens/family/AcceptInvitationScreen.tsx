@@ -5,15 +5,15 @@ import {useTranslation} from 'react-i18next';
 import {CodeField} from '../../components/CodeField';
 import {BackHeader} from '../../components/Header';
 import {Screen} from '../../components/Screen';
+import {ScreenIntro} from '../../components/ScreenIntro';
 import {FormContainer} from '../../components/ScrollContainer';
+import {SubmitButton} from '../../components/SubmitButton';
 import {showToast} from '../../components/Toast';
 import {useFormSubmit} from '../../hooks/app/useFormSubmit';
-import {useAcceptInvitation} from '../../hooks/profile/useInvitations';
+import {useAcceptInvitation} from '../../hooks/family/useInvitations';
 import {useCurrentUserQuery} from '../../hooks/session/useCurrentUser';
 import type {RootScreenProps} from '../../navigation/types';
 import {createInvitationCodeSchema} from '../../validation/profile';
-import {ScreenIntro} from '../onboarding/components/ScreenIntro';
-import {SubmitButton} from '../onboarding/components/SubmitButton';
 
 export function AcceptInvitationScreen({
   navigation,

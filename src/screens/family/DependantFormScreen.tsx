@@ -2,20 +2,20 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {FormProvider, useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
+import {FormExit} from '../../components/FormExit';
 import {BackHeader} from '../../components/Header';
 import {Notice} from '../../components/Notice';
+import {RadioGroup} from '../../components/RadioGroup';
 import {Screen} from '../../components/Screen';
 import {FormContainer} from '../../components/ScrollContainer';
+import {SubmitButton} from '../../components/SubmitButton';
 import {useFormSubmit} from '../../hooks/app/useFormSubmit';
-import {useSaveDependant} from '../../hooks/profile/useDependants';
+import {useSaveDependant} from '../../hooks/family/useDependants';
 import {useMembership} from '../../hooks/session/useMembership';
 import type {RootScreenProps} from '../../navigation/types';
 import type {Dependant} from '../../services/family';
 import {createDependantSchema, RELATIONS} from '../../validation/profile';
 import {PersonFields} from '../onboarding/components/PersonFields';
-import {SubmitButton} from '../onboarding/components/SubmitButton';
-import {FormExit} from '../profile/components/FormExit';
-import {RadioGroup} from '../profile/components/RadioGroup';
 import {DependantLoader} from './components/DependantLoader';
 
 // Most dependants are children, so the date picker starts at this age.

@@ -13,13 +13,13 @@ import {Screen} from '../../components/Screen';
 import {ScrollContainer} from '../../components/ScrollContainer';
 import {formatFullName} from '../../formatters/names';
 import {useIsOffline} from '../../hooks/connection/useIsOffline';
-import {useDependantsQuery} from '../../hooks/profile/useDependants';
+import {useDependantsQuery} from '../../hooks/family/useDependants';
 import {useCurrentUserQuery} from '../../hooks/session/useCurrentUser';
 import {useMembership} from '../../hooks/session/useMembership';
 import type {Dependant} from '../../services/family';
+import {MembershipRestriction} from '../membership/components/MembershipRestriction';
 import {StatusBadge} from '../membership/components/StatusBadge';
 import {formatSectionNames} from '../membership/formatSectionNames';
-import {MembershipRestriction} from '../membership/MembershipRestriction';
 import {ConfirmEmailNotice} from '../profile/components/ConfirmEmailNotice';
 import {FamilyCard} from './components/FamilyCard';
 

@@ -2,26 +2,26 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
+import {FormExit} from '../../components/FormExit';
 import {FormTextField} from '../../components/FormFields';
 import {BackHeader} from '../../components/Header';
+import {emailInputProps} from '../../components/inputProps';
 import {ListGroup} from '../../components/ListGroup';
 import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {FormContainer} from '../../components/ScrollContainer';
+import {SubmitButton} from '../../components/SubmitButton';
 import {Text} from '../../components/Text';
 import {useFormatters} from '../../formatters/useFormatters';
 import {useFormSubmit} from '../../hooks/app/useFormSubmit';
 import {
   useRevokeInvitation,
   useSendInvitation,
-} from '../../hooks/profile/useInvitations';
+} from '../../hooks/family/useInvitations';
 import type {RootScreenProps} from '../../navigation/types';
 import type {Dependant} from '../../services/family';
 import {createInvitationSchema} from '../../validation/profile';
 import {WithdrawableNotice} from '../membership/components/WithdrawableNotice';
-import {emailInputProps} from '../onboarding/components/inputProps';
-import {SubmitButton} from '../onboarding/components/SubmitButton';
-import {FormExit} from '../profile/components/FormExit';
 import {DependantLoader} from './components/DependantLoader';
 
 function InvitationForm({dependant}: {dependant: Dependant}) {

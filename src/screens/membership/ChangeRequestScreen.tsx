@@ -1,22 +1,22 @@
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
+import {FormExit} from '../../components/FormExit';
 import {BackHeader} from '../../components/Header';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {ScrollContainer} from '../../components/ScrollContainer';
+import {SubmitButton} from '../../components/SubmitButton';
 import {Text} from '../../components/Text';
 import {useFormSubmit} from '../../hooks/app/useFormSubmit';
-import {useDependantsQuery} from '../../hooks/profile/useDependants';
-import {useRequestChange} from '../../hooks/profile/useMembershipChanges';
+import {useDependantsQuery} from '../../hooks/family/useDependants';
+import {useRequestChange} from '../../hooks/membership/useMembershipChanges';
 import {useClub} from '../../hooks/session/useClub';
 import {useMembership} from '../../hooks/session/useMembership';
 import type {RootScreenProps} from '../../navigation/types';
 import type {Membership, PlanSelection} from '../../services/memberships';
 import {PlanOptions} from '../onboarding/components/PlanOptions';
 import {SectionOptions} from '../onboarding/components/SectionOptions';
-import {SubmitButton} from '../onboarding/components/SubmitButton';
-import {FormExit} from '../profile/components/FormExit';
 import {MembershipLoader} from './components/MembershipLoader';
 
 function getInitialSelection(membership: Membership): PlanSelection {

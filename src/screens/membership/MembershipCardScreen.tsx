@@ -4,7 +4,7 @@ import {BackHeader} from '../../components/Header';
 import {Screen} from '../../components/Screen';
 import {ScrollContainer} from '../../components/ScrollContainer';
 import {Text} from '../../components/Text';
-import {useDependantsQuery} from '../../hooks/profile/useDependants';
+import {useDependantsQuery} from '../../hooks/family/useDependants';
 import {useMembership} from '../../hooks/session/useMembership';
 import type {RootScreenProps} from '../../navigation/types';
 import {CardPager} from './components/CardPager';

@@ -12,7 +12,7 @@ import {ScrollContainer} from '../../components/ScrollContainer';
 import {Text} from '../../components/Text';
 import {formatFullName} from '../../formatters/names';
 import {useIsOffline} from '../../hooks/connection/useIsOffline';
-import {usePlanPrice} from '../../hooks/onboarding/usePlanPrice';
+import {usePlanPrice} from '../../hooks/membership/usePlanPrice';
 import {useClub} from '../../hooks/session/useClub';
 import {useInvalidateTopics} from '../../hooks/session/useInvalidateTopics';
 import {useMembership} from '../../hooks/session/useMembership';

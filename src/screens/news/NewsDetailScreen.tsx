@@ -6,17 +6,17 @@ import {BackHeader} from '../../components/Header';
 import {QueryFallback} from '../../components/QueryFallback';
 import {Screen} from '../../components/Screen';
 import {ScrollContainer} from '../../components/ScrollContainer';
+import {SectionBadge} from '../../components/SectionBadge';
 import {Text} from '../../components/Text';
-import {useFormatters} from '../../formatters/useFormatters';
-import {useMarkPostRead} from '../../hooks/news/useMarkRead';
-import {usePost} from '../../hooks/news/useNews';
-import type {RootScreenProps} from '../../navigation/types';
-import type {Post} from '../../services/news';
-import {SectionBadge} from '../club/components/SectionBadge';
 import {
   isUnavailableError,
   UnavailableState,
-} from '../club/components/UnavailableState';
+} from '../../components/UnavailableState';
+import {useFormatters} from '../../formatters/useFormatters';
+import {useMarkPostRead} from '../../hooks/news/useMarkRead';
+import {usePostQuery} from '../../hooks/news/useNews';
+import type {RootScreenProps} from '../../navigation/types';
+import type {Post} from '../../services/news';
 import {ArticleImage} from './components/PostImage';
 import {PostSkeleton} from './components/PostSkeleton';
 
@@ -47,7 +47,7 @@ function Article({post}: {post: Post}) {
 
 function PostContent({postId}: {postId: string}) {
   const {t} = useTranslation();
-  const postQuery = usePost(postId);
+  const postQuery = usePostQuery(postId);
 
   if (isUnavailableError(postQuery.error)) {
     return <UnavailableState message={t('news.unavailable')} />;

@@ -7,7 +7,7 @@ import {Screen} from '../../components/Screen';
 import {ScrollContainer} from '../../components/ScrollContainer';
 import {useMembership} from '../../hooks/session/useMembership';
 import type {SectionFilter} from '../../services/news';
-import {MembershipRestriction} from '../membership/MembershipRestriction';
+import {MembershipRestriction} from '../membership/components/MembershipRestriction';
 import {MarkAllReadLink} from './components/MarkAllReadLink';
 import {NewsFeed} from './components/NewsFeed';
 

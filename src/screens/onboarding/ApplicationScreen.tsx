@@ -9,12 +9,12 @@ import {ListGroup} from '../../components/ListGroup';
 import {ListRow, RowContent} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
+import {ScreenIntro} from '../../components/ScreenIntro';
 import {ScrollContainer} from '../../components/ScrollContainer';
 import {useClub} from '../../hooks/session/useClub';
 import type {RootScreenProps} from '../../navigation/types';
 import {AccountActions} from './components/AccountActions';
 import {ApplicationForm} from './components/ApplicationForm';
-import {ScreenIntro} from './components/ScreenIntro';
 
 export function ApplicationScreen({
   navigation,

@@ -6,12 +6,12 @@ import {ListGroup} from '../../components/ListGroup';
 import {ListRow} from '../../components/ListRow';
 import {Logo} from '../../components/Logo';
 import {Screen} from '../../components/Screen';
+import {ScreenIntro} from '../../components/ScreenIntro';
 import {Text} from '../../components/Text';
 import {MIN_QUERY_LENGTH} from '../../hooks/onboarding/useClubSearch';
 import type {RootScreenProps} from '../../navigation/types';
 import {selectClub} from '../../store/clubStore';
 import {ClubSearchList} from './components/ClubSearchList';
-import {ScreenIntro} from './components/ScreenIntro';
 
 const FEATURES = [
   {name: 'bookings', icon: 'calendarAdd', tone: 'accent'},

@@ -5,15 +5,15 @@ import {useTranslation} from 'react-i18next';
 import {DiscardGuard} from '../../components/DiscardGuard';
 import {BackHeader} from '../../components/Header';
 import {Screen} from '../../components/Screen';
+import {ScreenIntro} from '../../components/ScreenIntro';
 import {FormContainer} from '../../components/ScrollContainer';
+import {SubmitButton} from '../../components/SubmitButton';
 import {useFormSubmit} from '../../hooks/app/useFormSubmit';
 import {useCompleteRegistration} from '../../hooks/onboarding/useAuthMutations';
 import type {RootScreenProps} from '../../navigation/types';
 import {createPersonSchema} from '../../validation/onboarding';
 import {LegalLinks} from './components/LegalLinks';
 import {PersonFields} from './components/PersonFields';
-import {ScreenIntro} from './components/ScreenIntro';
-import {SubmitButton} from './components/SubmitButton';
 
 export function CompleteProfileScreen({
   route,

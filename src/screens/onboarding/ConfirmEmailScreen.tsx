@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {ErrorState} from '../../components/ErrorState';
 import {BackHeader} from '../../components/Header';
 import {Screen} from '../../components/Screen';
+import {ScreenIntro} from '../../components/ScreenIntro';
 import {FormContainer} from '../../components/ScrollContainer';
 import {SkeletonList} from '../../components/Skeleton';
 import {showToast} from '../../components/Toast';
@@ -15,7 +16,6 @@ import {useCurrentUserQuery} from '../../hooks/session/useCurrentUser';
 import type {RootScreenProps} from '../../navigation/types';
 import {setOnboardingStep, useSessionStore} from '../../store/sessionStore';
 import {CodeForm} from './components/CodeForm';
-import {ScreenIntro} from './components/ScreenIntro';
 import {StepHeader} from './components/StepHeader';
 
 function ConfirmationForm({

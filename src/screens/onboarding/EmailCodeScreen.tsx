@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {BackHeader} from '../../components/Header';
 import {Screen} from '../../components/Screen';
+import {ScreenIntro} from '../../components/ScreenIntro';
 import {FormContainer} from '../../components/ScrollContainer';
 import {
   useRequestCode,
@@ -9,7 +10,6 @@ import {
 } from '../../hooks/onboarding/useAuthMutations';
 import type {RootScreenProps} from '../../navigation/types';
 import {CodeForm} from './components/CodeForm';
-import {ScreenIntro} from './components/ScreenIntro';
 
 export function EmailCodeScreen({
   navigation,

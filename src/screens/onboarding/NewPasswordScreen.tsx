@@ -3,18 +3,18 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {FormTextField} from '../../components/FormFields';
+import {passwordInputProps} from '../../components/inputProps';
 import {Screen} from '../../components/Screen';
+import {ScreenIntro} from '../../components/ScreenIntro';
 import {FormContainer} from '../../components/ScrollContainer';
+import {SubmitButton} from '../../components/SubmitButton';
 import {showToast} from '../../components/Toast';
 import {useFormSubmit} from '../../hooks/app/useFormSubmit';
 import {useResetPassword} from '../../hooks/onboarding/useAuthMutations';
 import {setOnboardingStep} from '../../store/sessionStore';
 import {MIN_PASSWORD_LENGTH} from '../../validation/fields';
 import {createNewPasswordSchema} from '../../validation/onboarding';
-import {passwordInputProps} from './components/inputProps';
-import {ScreenIntro} from './components/ScreenIntro';
 import {StepHeader} from './components/StepHeader';
-import {SubmitButton} from './components/SubmitButton';
 
 export function NewPasswordScreen() {
   const {t} = useTranslation();

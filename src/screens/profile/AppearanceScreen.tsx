@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {BackHeader} from '../../components/Header';
+import {RadioGroup} from '../../components/RadioGroup';
 import {Screen} from '../../components/Screen';
 import {ScrollContainer} from '../../components/ScrollContainer';
 import {Text} from '../../components/Text';
@@ -9,7 +10,6 @@ import {
   setLanguage,
   useSettingsStore,
 } from '../../store/settingsStore';
-import {RadioGroup} from './components/RadioGroup';
 
 export function AppearanceScreen() {
   const {t} = useTranslation();

@@ -2,27 +2,24 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
+import {FormExit} from '../../components/FormExit';
 import {FormTextField} from '../../components/FormFields';
 import {BackHeader} from '../../components/Header';
+import {nextFieldProps, passwordInputProps} from '../../components/inputProps';
 import {QueryFallback} from '../../components/QueryFallback';
 import {Screen} from '../../components/Screen';
 import {FormContainer} from '../../components/ScrollContainer';
+import {SubmitButton} from '../../components/SubmitButton';
 import {Text} from '../../components/Text';
 import {useFormSubmit} from '../../hooks/app/useFormSubmit';
 import {useChangePassword} from '../../hooks/profile/useAccountMutations';
 import {useCurrentUserQuery} from '../../hooks/session/useCurrentUser';
-import type {CurrentUser} from '../../services/currentUser';
+import type {CurrentUser} from '../../services/account';
 import {MIN_PASSWORD_LENGTH} from '../../validation/fields';
 import {
   createFirstPasswordSchema,
   createPasswordChangeSchema,
 } from '../../validation/profile';
-import {
-  nextFieldProps,
-  passwordInputProps,
-} from '../onboarding/components/inputProps';
-import {SubmitButton} from '../onboarding/components/SubmitButton';
-import {FormExit} from './components/FormExit';
 
 function PasswordForm({user}: {user: CurrentUser}) {
   const {t} = useTranslation();

@@ -4,7 +4,7 @@ import {createUser} from '../../../dev/api/accountFixtures';
 import {createServer} from '../../../dev/api/createServer';
 import {fillField, pressButton} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/renderApp';
-import {queryClient} from '../../services/queryClient';
+import {queryClient} from '../../services/cache/queryClient';
 
 function renderPersonalData() {
   const server = createServer();

@@ -2,22 +2,22 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
+import {FormExit} from '../../components/FormExit';
 import {FormTextField} from '../../components/FormFields';
 import {BackHeader, SectionHeader} from '../../components/Header';
+import {nextFieldProps} from '../../components/inputProps';
 import {QueryFallback} from '../../components/QueryFallback';
 import {Screen} from '../../components/Screen';
 import {FormContainer} from '../../components/ScrollContainer';
+import {SubmitButton} from '../../components/SubmitButton';
 import {TextField} from '../../components/TextField';
 import {useFormSubmit} from '../../hooks/app/useFormSubmit';
 import {useSavePersonalData} from '../../hooks/profile/useAccountMutations';
 import {useCurrentUserQuery} from '../../hooks/session/useCurrentUser';
-import type {CurrentUser} from '../../services/currentUser';
+import type {CurrentUser} from '../../services/account';
 import {createPersonalDataSchema} from '../../validation/profile';
-import {nextFieldProps} from '../onboarding/components/inputProps';
 import {PersonFields} from '../onboarding/components/PersonFields';
-import {SubmitButton} from '../onboarding/components/SubmitButton';
 import {ConfirmEmailNotice} from './components/ConfirmEmailNotice';
-import {FormExit} from './components/FormExit';
 
 function PersonalDataForm({user}: {user: CurrentUser}) {
   const {t} = useTranslation();

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {ScrollContainer} from '../../../components/ScrollContainer';
 import {useInvalidateTopics} from '../../../hooks/session/useInvalidateTopics';
-import {MembershipRestriction} from '../../membership/MembershipRestriction';
+import {MembershipRestriction} from '../../membership/components/MembershipRestriction';
 
 export function BookingRestriction() {
   const {t} = useTranslation();

@@ -12,10 +12,10 @@ import {getMonth, includesDate} from '../../../formatters/calendarLayout';
 import {useFormatters} from '../../../formatters/useFormatters';
 import {useCalendarMonth} from '../../../hooks/events/useCalendarMonth';
 import {useClub} from '../../../hooks/session/useClub';
+import {RestrictionNotice} from '../../membership/components/RestrictionNotice';
 import {CalendarDay} from './CalendarDay';
 import {DayAgenda} from './DayAgenda';
 import {MonthGrid} from './MonthGrid';
-import {RestrictionNotice} from './RestrictionNotice';
 
 export function CalendarView() {
   const {t} = useTranslation();

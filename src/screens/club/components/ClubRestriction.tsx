@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {ScrollContainer} from '../../../components/ScrollContainer';
-import {MembershipRestriction} from '../../membership/MembershipRestriction';
+import {MembershipRestriction} from '../../membership/components/MembershipRestriction';
 
 export function ClubRestriction() {
   const {t} = useTranslation();

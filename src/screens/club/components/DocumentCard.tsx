@@ -14,7 +14,7 @@ import {LocaleContext, useFormatters} from '../../../formatters/useFormatters';
 import {useErrorMessage} from '../../../hooks/app/useErrorMessage';
 import {useIsOffline} from '../../../hooks/connection/useIsOffline';
 import {useDocumentDownload} from '../../../hooks/documents/useDocuments';
-import {useOpenWithSystem} from '../../../hooks/documents/useOpenWithSystem';
+import {useOpenWithSystem} from '../../../hooks/files/useOpenWithSystem';
 import type {ClubDocument} from '../../../services/documents';
 import {getDocumentKind} from '../documentFiles';
 

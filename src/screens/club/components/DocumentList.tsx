@@ -6,14 +6,14 @@ import {EmptyState} from '../../../components/EmptyState';
 import {QueryFallback} from '../../../components/QueryFallback';
 import {SearchField} from '../../../components/SearchField';
 import {VirtualList} from '../../../components/VirtualList';
-import {useDocuments} from '../../../hooks/documents/useDocuments';
+import {useDocumentsQuery} from '../../../hooks/documents/useDocuments';
+import {RestrictionNotice} from '../../membership/components/RestrictionNotice';
 import {searchDocuments} from '../documentFiles';
 import {DocumentCard} from './DocumentCard';
-import {RestrictionNotice} from './RestrictionNotice';
 
 export function DocumentList() {
   const {t} = useTranslation();
-  const documents = useDocuments();
+  const documents = useDocumentsQuery();
   const [searchQuery, setSearchQuery] = useState('');
 
   if (documents.data === undefined) {

@@ -4,17 +4,17 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../../components/EmptyState';
 import {QueryFallback} from '../../../components/QueryFallback';
 import {VirtualList} from '../../../components/VirtualList';
-import {useUpcomingEvents} from '../../../hooks/events/useEvents';
+import {useUpcomingEventsQuery} from '../../../hooks/events/useEvents';
 import {useMembership} from '../../../hooks/session/useMembership';
+import {RestrictionNotice} from '../../membership/components/RestrictionNotice';
 import {ClubRestriction} from './ClubRestriction';
 import {EventCard} from './EventCard';
-import {RestrictionNotice} from './RestrictionNotice';
 
 export function EventList() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {status} = useMembership();
-  const events = useUpcomingEvents();
+  const events = useUpcomingEventsQuery();
 
   if (events.data === undefined) {
     return <QueryFallback query={events} />;

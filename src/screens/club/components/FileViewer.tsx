@@ -10,7 +10,7 @@ import {ScrollContainer} from '../../../components/ScrollContainer';
 import {Text} from '../../../components/Text';
 import {useBottomInset} from '../../../components/useBottomInset';
 import {useFileText} from '../../../hooks/documents/useDocuments';
-import {useOpenWithSystem} from '../../../hooks/documents/useOpenWithSystem';
+import {useOpenWithSystem} from '../../../hooks/files/useOpenWithSystem';
 import {getDocumentKind} from '../documentFiles';
 import {ZoomableImage} from './ZoomableImage';
 

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {EmptyState} from '../../../components/EmptyState';
 import {QueryFallback} from '../../../components/QueryFallback';
-import {useDependantsQuery} from '../../../hooks/profile/useDependants';
+import {useDependantsQuery} from '../../../hooks/family/useDependants';
 import type {Dependant} from '../../../services/family';
 
 interface DependantLoaderProps {

@@ -6,7 +6,7 @@ import {SkeletonList} from '../../../components/Skeleton';
 import {formatFullName} from '../../../formatters/names';
 import {useErrorMessage} from '../../../hooks/app/useErrorMessage';
 import {useIsOffline} from '../../../hooks/connection/useIsOffline';
-import {useRemoveDependant} from '../../../hooks/profile/useDependants';
+import {useRemoveDependant} from '../../../hooks/family/useDependants';
 import {useRemovalPreviewQuery} from '../../../hooks/profile/usePreviewQueries';
 import {useClub} from '../../../hooks/session/useClub';
 import type {Dependant} from '../../../services/family';

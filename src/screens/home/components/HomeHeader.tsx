@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import {ClubCrest} from '../../../components/ClubCrest';
 import {IconButton} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
-import {useClockValue} from '../../../hooks/bookings/useClockValue';
+import {useClockValue} from '../../../hooks/app/useClockValue';
 import {useClub} from '../../../hooks/session/useClub';
 import {useMembership} from '../../../hooks/session/useMembership';
 import {getDayPeriod} from '../dayPeriod';

@@ -13,7 +13,7 @@ import {
   getTodayAtOffset,
 } from '../../../formatters/calendarDates';
 import {useFormatters} from '../../../formatters/useFormatters';
-import {useClockValue} from '../../../hooks/bookings/useClockValue';
+import {useClockValue} from '../../../hooks/app/useClockValue';
 import type {Booking} from '../../../services/bookings';
 import {HoldCountdown} from '../../bookings/components/BookingStatusBadge';
 import {HoldActions} from '../../bookings/components/HoldActions';

@@ -6,8 +6,8 @@ import {showToast} from '../../../components/Toast';
 import {useFormatters} from '../../../formatters/useFormatters';
 import {useErrorMessage} from '../../../hooks/app/useErrorMessage';
 import {useIsOffline} from '../../../hooks/connection/useIsOffline';
-import {useDependantsQuery} from '../../../hooks/profile/useDependants';
-import {useRequestTermination} from '../../../hooks/profile/useMembershipChanges';
+import {useDependantsQuery} from '../../../hooks/family/useDependants';
+import {useRequestTermination} from '../../../hooks/membership/useMembershipChanges';
 import {useMembership} from '../../../hooks/session/useMembership';
 import type {Membership} from '../../../services/memberships';
 

@@ -2,11 +2,11 @@ import {useTranslation} from 'react-i18next';
 
 import {Notice} from '../../../components/Notice';
 import {useFormatters} from '../../../formatters/useFormatters';
-import {usePlanPrice} from '../../../hooks/onboarding/usePlanPrice';
 import {
   useWithdrawChangeRequest,
   useWithdrawTermination,
-} from '../../../hooks/profile/useMembershipChanges';
+} from '../../../hooks/membership/useMembershipChanges';
+import {usePlanPrice} from '../../../hooks/membership/usePlanPrice';
 import type {Membership} from '../../../services/memberships';
 import {formatSectionNames} from '../formatSectionNames';
 import {WithdrawableNotice} from './WithdrawableNotice';

@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../../components/EmptyState';
 import {QueryFallback} from '../../../components/QueryFallback';
 import {VirtualList} from '../../../components/VirtualList';
-import {useNewsFeed} from '../../../hooks/news/useNews';
+import {useNewsFeedQuery} from '../../../hooks/news/useNews';
 import type {SectionFilter} from '../../../services/news';
-import {RestrictionNotice} from '../../club/components/RestrictionNotice';
+import {RestrictionNotice} from '../../membership/components/RestrictionNotice';
 import {PostCard} from './PostCard';
 import {PostSkeleton} from './PostSkeleton';
 
@@ -16,7 +16,7 @@ interface NewsFeedProps {
 
 export function NewsFeed({filter, onClearFilter}: NewsFeedProps) {
   const {t} = useTranslation();
-  const feed = useNewsFeed(filter);
+  const feed = useNewsFeedQuery(filter);
 
   if (feed.data === undefined) {
     return <QueryFallback query={feed} skeleton={<PostSkeleton />} />;

@@ -5,11 +5,11 @@ import {View} from 'react-native';
 
 import {Badge} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
+import {SectionBadge} from '../../../components/SectionBadge';
 import {Text} from '../../../components/Text';
 import {splitParagraphs} from '../../../formatters/articleText';
 import {useFormatters} from '../../../formatters/useFormatters';
 import type {Post} from '../../../services/news';
-import {SectionBadge} from '../../club/components/SectionBadge';
 import {CoverImage, ImagePrefetch} from './PostImage';
 
 export const PostCard = memo(({post}: {post: Post}) => {

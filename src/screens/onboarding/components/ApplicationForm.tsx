@@ -3,13 +3,13 @@ import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {FieldError} from '../../../components/Field';
+import {SubmitButton} from '../../../components/SubmitButton';
 import {Text} from '../../../components/Text';
 import {useFormSubmit} from '../../../hooks/app/useFormSubmit';
 import {useSendApplication} from '../../../hooks/onboarding/useSendApplication';
 import {createApplicationSchema} from '../../../validation/onboarding';
 import {PlanOptions} from './PlanOptions';
 import {SectionOptions} from './SectionOptions';
-import {SubmitButton} from './SubmitButton';
 
 export function ApplicationForm({onSent}: {onSent?: () => void}) {
   const {t} = useTranslation();

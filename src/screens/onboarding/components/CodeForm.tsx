@@ -4,11 +4,11 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../../components/Button';
 import {CODE_LENGTH, CodeField} from '../../../components/CodeField';
+import {SubmitButton} from '../../../components/SubmitButton';
 import {showToast} from '../../../components/Toast';
 import {useErrorMessage} from '../../../hooks/app/useErrorMessage';
 import {useIsOffline} from '../../../hooks/connection/useIsOffline';
 import type {useRequestCode} from '../../../hooks/onboarding/useAuthMutations';
-import {SubmitButton} from './SubmitButton';
 
 interface CodeFormProps<Result> {
   email: string;

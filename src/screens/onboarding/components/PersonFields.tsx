@@ -2,9 +2,9 @@ import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {FormDateField, FormTextField} from '../../../components/FormFields';
+import {nextFieldProps} from '../../../components/inputProps';
 import {getDeviceDate} from '../../../formatters/calendarDates';
 import type {PersonValues} from '../../../validation/onboarding';
-import {nextFieldProps} from './inputProps';
 
 // Starting the picker decades back saves most adults a long scroll.
 const ADULT_DATE_OF_BIRTH = '1990-01-01';

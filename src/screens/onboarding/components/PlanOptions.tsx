@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {SectionLabel} from '../../../components/Header';
 import {ListGroup} from '../../../components/ListGroup';
 import {OptionRow} from '../../../components/OptionRow';
-import {usePlanPrice} from '../../../hooks/onboarding/usePlanPrice';
+import {usePlanPrice} from '../../../hooks/membership/usePlanPrice';
 import {useClub} from '../../../hooks/session/useClub';
 
 interface PlanOptionsProps {

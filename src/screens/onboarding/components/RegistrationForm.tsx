@@ -2,17 +2,17 @@ import {FormProvider, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {FormTextField} from '../../../components/FormFields';
-import {useFormSubmit} from '../../../hooks/app/useFormSubmit';
-import {useRegister} from '../../../hooks/onboarding/useAuthMutations';
-import {MIN_PASSWORD_LENGTH} from '../../../validation/fields';
-import type {RegistrationValues} from '../../../validation/onboarding';
 import {
   emailInputProps,
   nextFieldProps,
   passwordInputProps,
-} from './inputProps';
+} from '../../../components/inputProps';
+import {SubmitButton} from '../../../components/SubmitButton';
+import {useFormSubmit} from '../../../hooks/app/useFormSubmit';
+import {useRegister} from '../../../hooks/onboarding/useAuthMutations';
+import {MIN_PASSWORD_LENGTH} from '../../../validation/fields';
+import type {RegistrationValues} from '../../../validation/onboarding';
 import {PersonFields} from './PersonFields';
-import {SubmitButton} from './SubmitButton';
 
 export function RegistrationForm({
   form,

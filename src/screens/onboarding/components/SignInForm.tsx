@@ -5,6 +5,12 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../../components/Button';
 import {FormTextField} from '../../../components/FormFields';
+import {
+  emailInputProps,
+  nextFieldProps,
+  passwordInputProps,
+} from '../../../components/inputProps';
+import {SubmitButton} from '../../../components/SubmitButton';
 import {useFormSubmit} from '../../../hooks/app/useFormSubmit';
 import {useIsOffline} from '../../../hooks/connection/useIsOffline';
 import {
@@ -13,12 +19,6 @@ import {
   useSignIn,
 } from '../../../hooks/onboarding/useAuthMutations';
 import type {SignInValues} from '../../../validation/onboarding';
-import {
-  emailInputProps,
-  nextFieldProps,
-  passwordInputProps,
-} from './inputProps';
-import {SubmitButton} from './SubmitButton';
 
 export function SignInForm({form}: {form: UseFormReturn<SignInValues>}) {
   const {t} = useTranslation();

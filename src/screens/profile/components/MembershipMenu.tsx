@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {Badge} from '../../../components/Badge';
 import {ListGroup} from '../../../components/ListGroup';
 import {ListRow} from '../../../components/ListRow';
+import {useDependantsQuery} from '../../../hooks/family/useDependants';
 import {useHomeQuery} from '../../../hooks/home/useHomeQuery';
-import {useDependantsQuery} from '../../../hooks/profile/useDependants';
 import {useMembership} from '../../../hooks/session/useMembership';
 
 export function MembershipMenu() {

@@ -1,13 +1,16 @@
 import {
   createPushMessage,
   createReminder,
-} from '../../dev/api/notificationFixtures';
-import {initializeServices} from '../../dev/testing/initializeServices';
-import {clearPushBanners, usePushBannerStore} from '../store/pushBannerStore';
+} from '../../../dev/api/notificationFixtures';
+import {initializeServices} from '../../../dev/testing/initializeServices';
+import {
+  clearPushBanners,
+  usePushBannerStore,
+} from '../../store/pushBannerStore';
+import {endSession} from '../http/session';
 import {refreshInBackground} from './backgroundRefresh';
 import {deliverMessages, syncReminders} from './pushDelivery';
 import {storedPrefs} from './pushStorage';
-import {endSession} from './session';
 
 const REMIND_AT = '2027-05-15T14:00:00+02:00';
 

@@ -1,9 +1,13 @@
-import {createInMemoryAdapters} from '../../dev/adapters/memory/createInMemoryAdapters';
-import {createUser, NEW_TOKENS, SESSION} from '../../dev/api/accountFixtures';
-import {createServer} from '../../dev/api/createServer';
-import {useConnectionStore} from '../store/connectionStore';
+import {createInMemoryAdapters} from '../../../dev/adapters/memory/createInMemoryAdapters';
+import {
+  createUser,
+  NEW_TOKENS,
+  SESSION,
+} from '../../../dev/api/accountFixtures';
+import {createServer} from '../../../dev/api/createServer';
+import {useConnectionStore} from '../../store/connectionStore';
+import {ApiError, NetworkError} from '../ApiError';
 import {api} from './api';
-import {ApiError, NetworkError} from './ApiError';
 import {configureHttpClient, resolveApiUrl} from './httpClient';
 import {configureSession, endSession, getSession, saveSession} from './session';
 

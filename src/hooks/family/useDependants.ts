@@ -7,8 +7,8 @@ import {
   removeDependant,
   updateDependant,
 } from '../../services/family';
+import {useRefreshMemberships} from '../membership/useRefreshMemberships';
 import {useClubId, useClubScope} from '../session/useClubScope';
-import {useRefreshMemberships} from './useRefreshMemberships';
 
 export function useDependantsQuery() {
   const {clubId, createQueryKey} = useClubScope();

@@ -1,7 +1,7 @@
 import type {AxiosRequestConfig} from 'axios';
 
-import type {Session} from '../store/sessionStore';
-import {ApiError} from './ApiError';
+import type {Session} from '../../store/sessionStore';
+import {ApiError} from '../ApiError';
 import type {ResponseBody} from './apiTypes';
 import {sendRequest} from './httpClient';
 import {endSession, getSession, saveSession} from './session';

@@ -1,18 +1,18 @@
-import type {Adapters} from '../adapters/Adapters';
+import type {Adapters} from '../../adapters/Adapters';
 import type {
   LocalNotifications,
   Reminder,
-} from '../adapters/LocalNotifications';
-import type {PushMessage} from '../adapters/PushChannel';
-import {showPushBanner} from '../store/pushBannerStore';
-import {listReminders} from './notifications';
+} from '../../adapters/LocalNotifications';
+import type {PushMessage} from '../../adapters/PushChannel';
+import {showPushBanner} from '../../store/pushBannerStore';
+import {getSession} from '../http/session';
+import {listReminders} from '../notifications';
 import {
   loadDeviceToken,
   storedPrefs,
   storedReminderTimes,
   storedShownIds,
 } from './pushStorage';
-import {getSession} from './session';
 
 type PushAdapters = Pick<Adapters, 'localNotifications' | 'pushChannel'>;
 

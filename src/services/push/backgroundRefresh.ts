@@ -1,6 +1,6 @@
-import type {Adapters} from '../adapters/Adapters';
+import type {Adapters} from '../../adapters/Adapters';
+import {getSession, restoreSession} from '../http/session';
 import {deliverPendingMessages, syncReminders} from './pushDelivery';
-import {getSession, restoreSession} from './session';
 
 /** Never rejects: the next refresh or start repeats whatever failed. */
 export async function refreshInBackground(adapters: Adapters): Promise<void> {

@@ -5,7 +5,7 @@ import {
   QueryClient,
 } from '@tanstack/react-query';
 
-import {ApiError} from './ApiError';
+import {ApiError} from '../ApiError';
 import {isPersistedQuery, persistOptions} from './queryPersistence';
 
 declare module '@tanstack/react-query' {

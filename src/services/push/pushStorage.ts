@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {v4 as createUuid} from 'uuid';
 
-import type {PushPrefs} from '../adapters/PushChannel';
+import type {PushPrefs} from '../../adapters/PushChannel';
 
 const TOKEN_KEY = 'pennant.deviceToken';
 

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {EmptyState} from '../../../components/EmptyState';
-import {ScrollContainer} from '../../../components/ScrollContainer';
-import {ApiError} from '../../../services/ApiError';
+import {ApiError} from '../services/ApiError';
+import {EmptyState} from './EmptyState';
+import {ScrollContainer} from './ScrollContainer';
 
 /** True if the item was deleted or the member may no longer see it. */
 export function isUnavailableError(error: unknown): boolean {

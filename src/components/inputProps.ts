@@ -1,4 +1,4 @@
-import type {TextFieldProps} from '../../../components/TextField';
+import type {TextFieldProps} from './TextField';
 
 export const emailInputProps = {
   icon: 'mail',

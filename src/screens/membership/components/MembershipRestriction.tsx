@@ -1,10 +1,10 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {EmptyState} from '../../components/EmptyState';
-import {useClub} from '../../hooks/session/useClub';
-import {useMembership} from '../../hooks/session/useMembership';
-import {statusStyles} from './statusStyles';
+import {EmptyState} from '../../../components/EmptyState';
+import {useClub} from '../../../hooks/session/useClub';
+import {useMembership} from '../../../hooks/session/useMembership';
+import {statusStyles} from '../statusStyles';
 
 const nextSteps = {
   pending: StackActions.popTo('Tabs', {screen: 'News'}),

@@ -1,9 +1,9 @@
 import {View} from 'react-native';
 
-import {SectionLabel} from '../../../components/Header';
-import type {IconName} from '../../../components/Icon';
-import {ListGroup} from '../../../components/ListGroup';
-import {OptionRow} from '../../../components/OptionRow';
+import {SectionLabel} from './Header';
+import type {IconName} from './Icon';
+import {ListGroup} from './ListGroup';
+import {OptionRow} from './OptionRow';
 
 interface RadioGroupProps<Value> {
   title: string;

@@ -1,4 +1,4 @@
-import type {components, paths} from './generated/api';
+import type {components, paths} from '../generated/api';
 
 export type Schemas = components['schemas'];
 

@@ -1,5 +1,5 @@
-import type {CredentialStore} from '../adapters/CredentialStore';
-import {type Session, useSessionStore} from '../store/sessionStore';
+import type {CredentialStore} from '../../adapters/CredentialStore';
+import {type Session, useSessionStore} from '../../store/sessionStore';
 
 const SESSION_KEY = 'pennant.session';
 

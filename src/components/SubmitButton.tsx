@@ -1,9 +1,9 @@
 import {View} from 'react-native';
 
-import {Button} from '../../../components/Button';
-import {Notice} from '../../../components/Notice';
-import {useErrorMessage} from '../../../hooks/app/useErrorMessage';
-import {useIsOffline} from '../../../hooks/connection/useIsOffline';
+import {useErrorMessage} from '../hooks/app/useErrorMessage';
+import {useIsOffline} from '../hooks/connection/useIsOffline';
+import {Button} from './Button';
+import {Notice} from './Notice';
 
 interface SubmitButtonProps {
   label: string;

@@ -1,10 +1,10 @@
-import {createEmitter} from '../adapters/createEmitter';
-import type {PushMessage} from '../adapters/PushChannel';
-import type {Socket, SocketFactory} from '../adapters/SocketFactory';
-import type {Schemas} from './apiTypes';
-import {getAccessToken, refreshAccessToken} from './authorization';
-import {resolveApiUrl} from './httpClient';
-import {convertPushMessage} from './notifications';
+import {createEmitter} from '../../adapters/createEmitter';
+import type {PushMessage} from '../../adapters/PushChannel';
+import type {Socket, SocketFactory} from '../../adapters/SocketFactory';
+import type {Schemas} from '../http/apiTypes';
+import {getAccessToken, refreshAccessToken} from '../http/authorization';
+import {resolveApiUrl} from '../http/httpClient';
+import {convertPushMessage} from '../notifications';
 import {findDeviceToken} from './pushStorage';
 
 const UNAUTHORIZED_CLOSE_CODE = 4401;

@@ -1,8 +1,8 @@
-import {createServerMessage} from '../../dev/api/notificationFixtures';
-import {initializeServices} from '../../dev/testing/initializeServices';
+import {createServerMessage} from '../../../dev/api/notificationFixtures';
+import {initializeServices} from '../../../dev/testing/initializeServices';
+import {getSession} from '../http/session';
 import {LiveConnection, subscribeToPushMessages} from './liveConnection';
 import {loadDeviceToken} from './pushStorage';
-import {getSession} from './session';
 
 const ABNORMAL_CLOSURE = 1006;
 const UNAUTHORIZED = 4401;

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {Badge} from '../../../components/Badge';
+import {Badge} from './Badge';
 
 /** `sectionName` is null for a club-wide item. */
 export function SectionBadge({sectionName}: {sectionName: string | null}) {

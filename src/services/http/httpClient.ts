@@ -4,8 +4,8 @@ import axios, {
   type AxiosResponse,
 } from 'axios';
 
-import {useConnectionStore} from '../store/connectionStore';
-import {ApiError, NetworkError} from './ApiError';
+import {useConnectionStore} from '../../store/connectionStore';
+import {ApiError, NetworkError} from '../ApiError';
 
 const TIMEOUT_MS = 15_000;
 const GATEWAY_STATUSES = [502, 503, 504];

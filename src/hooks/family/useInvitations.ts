@@ -5,9 +5,9 @@ import {
   revokeInvitation,
   sendInvitation,
 } from '../../services/family';
+import {useRefreshMemberships} from '../membership/useRefreshMemberships';
 import {useClubId, useClubScope} from '../session/useClubScope';
 import {createMembershipQuery} from '../session/useMembership';
-import {useRefreshMemberships} from './useRefreshMemberships';
 
 export function useSendInvitation(personId: string) {
   const clubId = useClubId();

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
 
-import {DiscardGuard} from '../../../components/DiscardGuard';
-import {showToast} from '../../../components/Toast';
+import {DiscardGuard} from './DiscardGuard';
+import {showToast} from './Toast';
 
 interface FormExitProps {
   isDirty: boolean;

@@ -1,0 +1,13 @@
+import type {Page} from '@playwright/test';
+
+export async function fillField(
+  page: Page,
+  name: string,
+  text: string,
+): Promise<void> {
+  await page.getByRole('textbox', {name, exact: true}).fill(text);
+}
+
+export async function goBack(page: Page): Promise<void> {
+  await page.getByRole('button', {name: 'Back', exact: true}).click();
+}
