@@ -11,6 +11,7 @@ from pennant.core.localization import LocalizedText, MessageTemplate, MessageTex
 from pennant.events.models import Event, EventKind, EventRegistration
 from pennant.events.visibility import select_audience_user_ids
 from pennant.members.models import Person
+from pennant.notifications.announcements import queue_announcement, update_announcement
 from pennant.notifications.emails import queue_email
 from pennant.notifications.pushes import Push, queue_push
 from pennant.notifications.schemas import PushKind
@@ -74,10 +75,19 @@ def render_event_text(
     )
 
 
-async def announce_event(session: AsyncSession, club: Club, event: Event) -> None:
+def build_announcement(club: Club, event: Event) -> Push:
     text = render_event_text(ANNOUNCEMENTS[event.kind], club, event)
-    push = Push(club, PushKind.EVENT, event.id, text, expires_at=event.start)
-    await queue_push(session, select_audience_user_ids(event.id), push)
+    return Push(club, PushKind.EVENT, event.id, text, expires_at=event.start)
+
+
+async def announce_event(session: AsyncSession, club: Club, event: Event) -> None:
+    push = build_announcement(club, event)
+    await queue_announcement(session, select_audience_user_ids(event.id), push)
+
+
+async def update_event_announcement(session: AsyncSession, club: Club, event: Event) -> None:
+    push = build_announcement(club, event)
+    await update_announcement(session, select_audience_user_ids(event.id), push)
 
 
 async def notify_managers(

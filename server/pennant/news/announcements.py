@@ -7,7 +7,8 @@ from pennant.core.clock import get_current_time
 from pennant.core.localization import MessageTemplate, MessageText
 from pennant.news.models import NewsPost
 from pennant.news.visibility import select_audience_user_ids
-from pennant.notifications.pushes import Push, queue_push
+from pennant.notifications.announcements import queue_announcement, update_announcement
+from pennant.notifications.pushes import Push
 from pennant.notifications.schemas import LiveTopic, PushKind
 from pennant.notifications.updates import publish_club_update
 
@@ -19,6 +20,11 @@ POST_PUBLISHED = MessageTemplate(
 )
 
 
+def build_announcement(club: Club, post: NewsPost) -> Push:
+    text = POST_PUBLISHED.render_text(club=club.name, title=post.title)
+    return Push(club, PushKind.NEWS, post.id, text, post.published_at + PUSH_LIFETIME)
+
+
 async def announce_post_if_due(session: AsyncSession, club: Club, post: NewsPost) -> None:
     """Push a published post once. The caller has created or locked `post`."""
     now = get_current_time()
@@ -26,9 +32,11 @@ async def announce_post_if_due(session: AsyncSession, club: Club, post: NewsPost
         return
     post.is_announced = True
     publish_club_update(session, club.id, LiveTopic.NEWS)
+    push = build_announcement(club, post)
+    if push.expires_at > now:
+        await queue_announcement(session, select_audience_user_ids(post.id), push)
 
-    expires_at = post.published_at + PUSH_LIFETIME
-    if expires_at > now:
-        text = POST_PUBLISHED.render_text(club=club.name, title=post.title)
-        push = Push(club, PushKind.NEWS, post.id, text, expires_at)
-        await queue_push(session, select_audience_user_ids(post.id), push)
+
+async def update_post_announcement(session: AsyncSession, club: Club, post: NewsPost) -> None:
+    push = build_announcement(club, post)
+    await update_announcement(session, select_audience_user_ids(post.id), push)

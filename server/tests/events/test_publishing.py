@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from pennant.events.models import Event
 from tests.events.factories import (
     create_event,
     create_full_event,
@@ -173,6 +174,42 @@ async def test_cancellation_withdraws_an_undelivered_announcement(client, factor
     await send_request(client, admin, "DELETE", f"/admin/events/{event_id}")
 
     assert await outbox.list_pushes(device) == []
+
+
+async def test_edit_updates_an_undelivered_announcement(client, factory, outbox, admin):
+    device = await factory.create_device(admin)
+    await publish_event(client, admin, location="Clubhuose")
+    [event] = await factory.list_rows(Event)
+
+    await update_event(client, admin, event, location="Clubhouse")
+
+    [push] = await outbox.list_pushes(device)
+    assert (push.title, push.body) == ("New event: Open day", "Sat 15 May, 10:00 · Clubhouse")
+
+
+async def test_second_move_replaces_an_undelivered_notice(client, factory, outbox, admin):
+    device = await factory.create_device(admin)
+    event = await create_full_event(factory, admin)
+
+    await update_event(client, admin, event, location="Terrace")
+    await update_event(client, admin, event, location="Hall")
+
+    [push] = await outbox.list_pushes(device)
+    assert "Place: Hall." in push.body
+
+
+async def test_restricting_an_event_to_a_section_keeps_only_its_announcements(
+    client, factory, outbox, admin
+):
+    football = await factory.create_section(admin.club, "Football")
+    footballer = await factory.create_member(admin.club, sections=[football])
+    devices = [await factory.create_device(each) for each in (footballer, admin)]
+    await publish_event(client, admin)
+    [event] = await factory.list_rows(Event)
+
+    await update_event(client, admin, event, section_id=str(football.id))
+
+    assert [len(await outbox.list_pushes(device)) for device in devices] == [1, 0]
 
 
 async def test_admin_lists_registrations_before_the_waitlist(client, factory, admin, member):

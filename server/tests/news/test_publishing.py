@@ -148,6 +148,41 @@ async def test_restricting_a_post_to_a_section_withdraws_its_push(
     assert await outbox.list_pushes(device) == []
 
 
+async def test_restricting_a_post_to_a_section_keeps_the_push_of_its_members(
+    client, factory, outbox, admin
+):
+    football = await factory.create_section(admin.club, "Football")
+    footballer = await factory.create_member(admin.club, sections=[football])
+    device = await factory.create_device(footballer)
+    post = await publish_post(client, admin)
+
+    await update_post(client, admin, post["id"], section_id=str(football.id))
+
+    assert len(await outbox.list_pushes(device)) == 1
+
+
+async def test_edit_updates_an_undelivered_push(client, outbox, admin, device):
+    post = await publish_post(client, admin, title="New nests")
+
+    await update_post(client, admin, post["id"], title="New nets")
+
+    assert [push.body for push in await outbox.list_pushes(device)] == ["New nets"]
+
+
+async def test_postponed_post_is_pushed_again_under_a_new_id(
+    client, context, clock, outbox, admin, device
+):
+    post = await publish_post(client, admin)
+    [first_push] = await outbox.list_pushes(device)
+
+    await update_post(client, admin, post["id"], published_at=IN_ONE_HOUR.isoformat())
+    clock.move_to(IN_ONE_HOUR)
+    await announce_scheduled_posts(context)
+
+    [second_push] = await outbox.list_pushes(device)
+    assert second_push.id != first_push.id
+
+
 async def test_delete_post_withdraws_its_push(client, factory, outbox, admin, device):
     post = await publish_post(client, admin)
     await send_request(client, admin, "POST", "/news/read")

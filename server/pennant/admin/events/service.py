@@ -22,6 +22,7 @@ from pennant.events.responses import SUMMARY_QUERY, build_summary
 from pennant.events.schemas import EventSummary
 from pennant.events.visibility import EventNotFoundError
 from pennant.members.models import Membership, Person
+from pennant.notifications.announcements import withdraw_later_pushes
 from pennant.notifications.pushes import withdraw_pushes
 from pennant.notifications.schemas import LiveTopic
 from pennant.notifications.updates import publish_club_update
@@ -79,13 +80,14 @@ async def update_event(
     event = await lock_event(session, club, event_id)
     await validate_registrations_fit(session, event, request)
 
-    changed_fields = {name for name, value in request if getattr(event, name) != value}
-    has_moved = not changed_fields.isdisjoint({"start", "end", "location"})
+    has_new_time = (event.start, event.end) != (request.start, request.end)
+    has_moved = has_new_time or event.location != request.location
     for name, value in request:
         setattr(event, name, value)
 
-    if has_moved or "section_id" in changed_fields:
-        await withdraw_pushes(session, [event.id])
+    await messages.update_event_announcement(session, club, event)
+    if has_moved:
+        await withdraw_later_pushes(session, event.id)
     if has_moved and event.end > get_current_time():
         await messages.notify_participants(session, club, event, messages.EVENT_MOVED)
     await promote_waitlist(session, club, event)

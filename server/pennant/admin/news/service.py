@@ -15,7 +15,7 @@ from pennant.core.file_types import IMAGE_TYPES
 from pennant.core.pagination import Page, PageRequest, build_page, paginate_query
 from pennant.core.uploads import read_upload
 from pennant.integrations.file_storage import FileStorage
-from pennant.news.announcements import announce_post_if_due
+from pennant.news.announcements import announce_post_if_due, update_post_announcement
 from pennant.news.models import NewsPost
 from pennant.news.schemas import PostContentResponse
 from pennant.news.service import require_image
@@ -74,13 +74,12 @@ async def update_post(
 ) -> PostContentResponse:
     await validate_publication(session, club.id, request)
     post = await lock_post(session, club, post_id)
-    is_scheduled = request.published_at > get_current_time()
-    if is_scheduled:
+    if request.published_at > get_current_time():
         post.is_announced = False
-    if is_scheduled or request.section_id != post.section_id:
         await withdraw_pushes(session, [post.id])
     for name, value in request:
         setattr(post, name, value)
+    await update_post_announcement(session, club, post)
     await announce_post_if_due(session, club, post)
     publish_club_update(session, club.id, LiveTopic.NEWS)
     return build_content_response(club, post)
