@@ -1,6 +1,7 @@
 """Validates an upload in memory, so that a refused one never reaches the file storage."""
 
 import asyncio
+from codecs import BOM_UTF8, BOM_UTF16_BE, BOM_UTF16_LE
 from collections.abc import Sequence
 from concurrent.futures import ThreadPoolExecutor
 from pathlib import PurePath
@@ -13,11 +14,14 @@ from pennant.core.file_types import (
     DOCUMENT_TYPES,
     HTML,
     IMAGE_TYPES,
+    PDF,
     FileType,
     FileTypeMismatchError,
     TypedFile,
 )
 from pennant.core.images import reencode_image
+
+MAX_HEADER_BYTES = 1024
 
 # One thread bounds the memory that decoded images take in a worker.
 image_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image")
@@ -50,10 +54,18 @@ def get_declared_type(upload: UploadFile, allowed_types: Sequence[FileType]) -> 
     return declared_types[0]
 
 
+def is_content_of_type(content: bytes, file_type: FileType) -> bool:
+    if file_type.signature is None:
+        return content.startswith((BOM_UTF16_LE, BOM_UTF16_BE)) or b"\x00" not in content
+    header = content[:MAX_HEADER_BYTES]
+    if file_type is PDF:
+        # Some generators write these bytes before the signature, and PDF viewers skip them.
+        header = header.removeprefix(BOM_UTF8).lstrip()
+    return header.startswith(file_type.signature)
+
+
 def validate_content(content: bytes, file_type: FileType) -> None:
-    signature = file_type.signature
-    is_match = content.startswith(signature) if signature else b"\x00" not in content
-    if not is_match:
+    if not is_content_of_type(content, file_type):
         raise FileTypeMismatchError(f"the content is not of the declared type {file_type.mime}")
     # The app's viewer reads HTML as UTF-8.
     if file_type is HTML:

@@ -1,3 +1,4 @@
+from codecs import BOM_UTF8
 from datetime import timedelta
 from uuid import uuid4
 
@@ -62,6 +63,18 @@ async def test_upload_publishes_a_live_update(client, admin, live_updates):
 )
 async def test_type_comes_from_file_name_or_content_type(client, admin, file, expected_mime):
     assert (await upload_document(client, admin, file)).json()["mime"] == expected_mime
+
+
+@pytest.mark.parametrize(
+    "file",
+    [
+        pytest.param(("rules.pdf", b"\r\n" + PDF_CONTENT), id="pdf after a blank line"),
+        pytest.param(("rules.pdf", BOM_UTF8 + PDF_CONTENT), id="pdf after a byte order mark"),
+        pytest.param(("rota.txt", "Grüße\t1".encode("utf-16")), id="excel unicode text"),
+    ],
+)
+async def test_file_as_programs_save_it_is_accepted(client, admin, file):
+    assert (await upload_document(client, admin, file)).status_code == 201
 
 
 @pytest.mark.parametrize(
