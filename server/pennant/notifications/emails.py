@@ -6,7 +6,7 @@ from sqlalchemy import SelectBase, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pennant.auth.models import User
-from pennant.core.localization import LocalizedText, MessageText
+from pennant.core.localization import LocalizedText
 from pennant.notifications.models import QueuedEmail
 
 
@@ -21,9 +21,10 @@ async def queue_email(
     Pass `about_user_id` if `text` names another user or their dependants.
     """
     recipients = await session.execute(
-        select(User.id, User.email, User.locale).where(
-            User.id.in_(user_ids), User.email.is_not(None)
-        )
+        select(User.id, User.email, User.locale)
+        .where(User.id.in_(user_ids), User.email.is_not(None))
+        # FOR KEY SHARE skips a user who is deleted meanwhile and would violate the foreign key.
+        .with_for_update(read=True, key_share=True)
     )
     session.add_all(
         QueuedEmail(
@@ -34,14 +35,4 @@ async def queue_email(
             about_user_id=about_user_id,
         )
         for user_id, email, locale in recipients
-    )
-
-
-def queue_email_to_address(
-    session: AsyncSession, recipient: str, text: MessageText, about_user_id: str
-) -> None:
-    session.add(
-        QueuedEmail(
-            recipient=recipient, subject=text.title, body=text.body, about_user_id=about_user_id
-        )
     )

@@ -1,10 +1,14 @@
 import asyncio
 from datetime import timedelta
 
+from sqlalchemy import delete
+
+from pennant.auth.models import User
 from pennant.core.localization import Locale
 from pennant.notifications.emails import queue_email
 from pennant.notifications.jobs import delete_expired_notifications, send_queued_emails
 from pennant.notifications.models import QueuedEmail
+from tests.locks import commit_during_request
 from tests.notifications.factories import GREETING
 
 
@@ -34,6 +38,16 @@ async def test_rolled_back_email_is_not_sent(context, factory, outbox):
 
 async def test_user_without_address_is_skipped(context, factory):
     await queue_greeting(context, await factory.create_user(email=None))
+
+    assert await factory.list_rows(QueuedEmail) == []
+
+
+async def test_user_who_is_deleted_meanwhile_is_skipped(context, factory):
+    user = await factory.create_user()
+
+    async with context.session_factory() as session:
+        await session.execute(delete(User))
+        await commit_during_request(session, queue_greeting(context, user))
 
     assert await factory.list_rows(QueuedEmail) == []
 
