@@ -52,13 +52,15 @@ def build_driver_url(database_url: str) -> URL:
 
 
 def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
+    url = build_driver_url(settings.database_url)
+    options = f"{url.query.get('options', '')} -c timezone=UTC"
     return create_async_engine(
-        build_driver_url(settings.database_url),
+        url,
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
-        connect_args={"options": "-c timezone=UTC", "connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={"options": options, "connect_timeout": CONNECT_TIMEOUT_SECONDS},
     )
 
 

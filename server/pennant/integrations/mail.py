@@ -7,7 +7,7 @@ from email.utils import formatdate, make_msgid, parseaddr
 from typing import Literal, Protocol
 
 from email_validator import validate_email
-from pydantic import SecretStr
+from pydantic import SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 SMTP_TIMEOUT_SECONDS = 8
@@ -30,7 +30,9 @@ class Mailer(Protocol):
 
 
 class SmtpSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_prefix="SMTP_", hide_input_in_errors=True)
+    model_config = SettingsConfigDict(
+        env_prefix="SMTP_", env_ignore_empty=True, hide_input_in_errors=True
+    )
 
     host: str
     sender: str
@@ -38,6 +40,20 @@ class SmtpSettings(BaseSettings):
     security: Literal["starttls", "tls", "none"] = "starttls"
     username: str | None = None
     password: SecretStr = SecretStr("")
+
+    @field_validator("sender")
+    @classmethod
+    def validate_sender(cls, sender: str) -> str:
+        if "@" not in parseaddr(sender)[1]:
+            raise ValueError("expected an address, or a name followed by <address>")
+        return sender
+
+    @field_validator("password")
+    @classmethod
+    def validate_password(cls, password: SecretStr) -> SecretStr:
+        if not password.get_secret_value().isascii():
+            raise ValueError("smtplib can send only ASCII characters")
+        return password
 
 
 def encode_domain(address: str) -> str:
