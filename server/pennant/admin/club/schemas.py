@@ -5,10 +5,10 @@ from zoneinfo import available_timezones
 from babel.numbers import get_currency_precision, is_currency
 from pydantic import AfterValidator, ConfigDict, Field, StringConstraints
 
-from pennant.admin.schemas import FeeCents, Name
+from pennant.admin.schemas import AdminRequest, FeeCents, Name
 from pennant.auth.schemas import DateOfBirth, PersonName
 from pennant.clubs.models import BillingInterval
-from pennant.core.schemas import EmailAddress, RequestModel
+from pennant.core.schemas import EmailAddress
 
 list_time_zones = cache(available_timezones)
 
@@ -29,7 +29,7 @@ Currency = Annotated[str, StringConstraints(to_upper=True), AfterValidator(valid
 TimeZoneName = Annotated[str, AfterValidator(validate_time_zone)]
 
 
-class ClubCreateRequest(RequestModel):
+class ClubCreateRequest(AdminRequest):
     name: Name
     city: Name
     contact_email: EmailAddress
@@ -37,7 +37,7 @@ class ClubCreateRequest(RequestModel):
     time_zone: TimeZoneName
 
 
-class AdminGrantRequest(RequestModel):
+class AdminGrantRequest(AdminRequest):
     """The name and date of birth are used only if the address has no account."""
 
     email: EmailAddress
@@ -46,7 +46,7 @@ class AdminGrantRequest(RequestModel):
     date_of_birth: DateOfBirth | None
 
 
-class ClubUpdateRequest(RequestModel):
+class ClubUpdateRequest(AdminRequest):
     """A field that is omitted or null keeps its value."""
 
     model_config = ConfigDict(
@@ -70,11 +70,11 @@ class ClubUpdateRequest(RequestModel):
     max_active_bookings: Annotated[int, Field(ge=1, le=100)] | None = None
 
 
-class SectionRequest(RequestModel):
+class SectionRequest(AdminRequest):
     name: Name = Field(examples=["Tennis"])
 
 
-class PlanCreateRequest(RequestModel):
+class PlanCreateRequest(AdminRequest):
     name: Name = Field(examples=["Youth"])
     amount_cents: FeeCents = Field(examples=[6000])
     interval: BillingInterval = Field(examples=[BillingInterval.YEARLY])
@@ -82,7 +82,7 @@ class PlanCreateRequest(RequestModel):
     """A family plan is billed once, to the manager, and covers their dependants."""
 
 
-class PlanUpdateRequest(RequestModel):
+class PlanUpdateRequest(AdminRequest):
     """A field that is omitted or null keeps its value."""
 
     model_config = ConfigDict(

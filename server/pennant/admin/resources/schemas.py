@@ -4,10 +4,10 @@ from uuid import UUID
 
 from pydantic import AfterValidator, ConfigDict, Field, model_validator
 
-from pennant.admin.schemas import FeeCents, Name
+from pennant.admin.schemas import AdminRequest, FeeCents, Name
 from pennant.bookings.models import MAX_SLOT_MINUTES
 from pennant.bookings.schemas import ResourceResponse
-from pennant.core.schemas import CalendarDate, ItemList, RequestModel, ResponseModel, Timestamp
+from pennant.core.schemas import CalendarDate, ItemList, ResponseModel, Timestamp
 
 
 def validate_wall_clock_time(value: time) -> time:
@@ -21,7 +21,7 @@ SlotMinutes = Annotated[int, Field(ge=15, le=MAX_SLOT_MINUTES)]
 SortIndex = Annotated[int, Field(ge=0, le=10_000)]
 
 
-class ResourceCreateRequest(RequestModel):
+class ResourceCreateRequest(AdminRequest):
     name: Name = Field(examples=["Court 1"])
     section_id: UUID | None = None
     slot_minutes: SlotMinutes = Field(examples=[60])
@@ -32,7 +32,7 @@ class ResourceCreateRequest(RequestModel):
     blocked: bool = False
 
 
-class ResourceUpdateRequest(RequestModel):
+class ResourceUpdateRequest(AdminRequest):
     """A field that is omitted or null keeps its value, but a null section_id is stored."""
 
     model_config = ConfigDict(json_schema_extra={"examples": [{"name": "Court 1"}]})
@@ -52,7 +52,7 @@ class AdminResourceResponse(ResourceResponse):
     sort_index: int
 
 
-class ResourceBlockRequest(RequestModel):
+class ResourceBlockRequest(AdminRequest):
     resource_id: UUID
     start: Timestamp = Field(examples=["2027-05-15T13:00:00+02:00"])
     end: Timestamp = Field(examples=["2027-05-15T15:00:00+02:00"])
