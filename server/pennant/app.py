@@ -12,7 +12,7 @@ from pennant.account.router import router as account_router
 from pennant.admin.club.router import managed_clubs_router
 from pennant.admin.club.router import router as admin_club_router
 from pennant.admin.documents.router import router as admin_documents_router
-from pennant.admin.dues import router as admin_dues_router
+from pennant.admin.dues.router import router as admin_dues_router
 from pennant.admin.events.router import router as admin_events_router
 from pennant.admin.member_export.router import router as member_export_router
 from pennant.admin.member_import.router import register_import_error_handler

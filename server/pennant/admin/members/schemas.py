@@ -4,11 +4,11 @@ from uuid import UUID
 
 from pydantic import StringConstraints
 
+from pennant.admin.schemas import AdminRequest
 from pennant.core.schemas import (
     SINGLE_LINE_PATTERN,
     CalendarDate,
     EmailAddress,
-    RequestModel,
     ResponseModel,
 )
 from pennant.members.models import Relation, Role
@@ -19,7 +19,7 @@ MembershipNumber = Annotated[
 ]
 
 
-class ApprovalRequest(RequestModel):
+class ApprovalRequest(AdminRequest):
     plan_id: UUID | None = None
     """Defaults to the plan of the application."""
     section_ids: SectionIds | None = None
@@ -34,7 +34,7 @@ class ApprovalRequest(RequestModel):
     """True approves the person although a member has the same name and date of birth."""
 
 
-class MemberUpdateRequest(RequestModel):
+class MemberUpdateRequest(AdminRequest):
     """An omitted field keeps its value."""
 
     plan_id: UUID | None = None
@@ -43,7 +43,7 @@ class MemberUpdateRequest(RequestModel):
     role: Role | None = None
 
 
-class MemberEmailRequest(RequestModel):
+class MemberEmailRequest(AdminRequest):
     email: EmailAddress
 
 

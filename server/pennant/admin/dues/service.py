@@ -4,7 +4,7 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
-from pennant.admin.dues_schemas import (
+from pennant.admin.dues.schemas import (
     ArrearsResponse,
     FailedRefundResponse,
     MemberArrears,

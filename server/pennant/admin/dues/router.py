@@ -2,8 +2,8 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from pennant.admin import dues_service, ledger
-from pennant.admin.dues_schemas import (
+from pennant.admin.dues import ledger, service
+from pennant.admin.dues.schemas import (
     ArrearsResponse,
     FailedRefundResponse,
     OneOffDueRequest,
@@ -28,7 +28,7 @@ async def list_club_dues(
     membership_id: UUID | None = None,
 ) -> Page[DueResponse]:
     """Lists the dues of the club or of one member, newest first."""
-    return await dues_service.list_dues(session, scope.club, membership_id, page_request)
+    return await service.list_dues(session, scope.club, membership_id, page_request)
 
 
 @router.post("/dues", status_code=201)
@@ -39,7 +39,7 @@ async def create_one_off_due(
 
     A due that equals one of the member's unpaid dues in title, amount and date is refused.
     """
-    return await dues_service.create_one_off_due(session, scope.club, body)
+    return await service.create_one_off_due(session, scope.club, body)
 
 
 @router.post("/dues/{due_id}/void")
@@ -47,13 +47,13 @@ async def void_due(
     session: DatabaseSession, scope: Admin, due_id: UUID, body: VoidDueRequest
 ) -> DueResponse:
     """Closes an unpaid due. A payment that still arrives for it is refunded."""
-    return await dues_service.void_club_due(session, scope.club, due_id, body.reason)
+    return await service.void_club_due(session, scope.club, due_id, body.reason)
 
 
 @router.get("/arrears")
 async def list_arrears(session: DatabaseSession, scope: Admin) -> ArrearsResponse:
     """Lists who owes how much as of today, longest overdue first. Submitted debits do not count."""
-    return await dues_service.list_arrears(session, scope.club)
+    return await service.list_arrears(session, scope.club)
 
 
 @router.get("/failed-refunds")
@@ -61,13 +61,13 @@ async def list_failed_refunds(
     session: DatabaseSession, scope: Admin
 ) -> ItemList[FailedRefundResponse]:
     """Lists the refunds that did not reach the member."""
-    return ItemList(items=await dues_service.list_failed_refunds(session, scope.club))
+    return ItemList(items=await service.list_failed_refunds(session, scope.club))
 
 
 @router.post("/failed-refunds/{payment_id}/retry")
 async def retry_refund(session: DatabaseSession, scope: Admin, payment_id: UUID) -> PaymentResponse:
     """Sends a failed refund again."""
-    return await dues_service.retry_refund(session, scope.club, payment_id)
+    return await service.retry_refund(session, scope.club, payment_id)
 
 
 @router.get("/ledger", response_class=CsvResponse)

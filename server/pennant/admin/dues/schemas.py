@@ -4,18 +4,18 @@ from uuid import UUID
 
 from pydantic import StringConstraints
 
+from pennant.admin.schemas import AdminRequest
 from pennant.core.schemas import (
     SINGLE_LINE_PATTERN,
     CalendarDate,
     ItemList,
-    RequestModel,
     ResponseModel,
 )
 from pennant.dues.models import VoidReason
 from pennant.payments.schemas import ChargeableCents, PaymentResponse
 
 
-class OneOffDueRequest(RequestModel):
+class OneOffDueRequest(AdminRequest):
     membership_id: UUID
     title: Annotated[
         str, StringConstraints(min_length=1, max_length=100, pattern=SINGLE_LINE_PATTERN)
@@ -24,7 +24,7 @@ class OneOffDueRequest(RequestModel):
     due_date: CalendarDate
 
 
-class VoidDueRequest(RequestModel):
+class VoidDueRequest(AdminRequest):
     reason: VoidReason
     """`cash` and `waiver` extend the membership as a payment would; `cancelled` does not."""
 
