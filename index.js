@@ -7,13 +7,13 @@ import {AppRegistry} from 'react-native';
 import {name as appName} from './app.json';
 import {nativeAdapters} from './src/adapters/native/nativeAdapters';
 import {App} from './src/App';
-import {requireHttpsUrl} from './src/config';
 import {registerHeadlessTask} from './src/registerHeadlessTask';
 
+// metro.config.js fails a release build unless each of these is an HTTPS URL.
 const config = {
-  apiUrl: requireHttpsUrl('API_URL', API_URL),
-  privacyPolicyUrl: requireHttpsUrl('PRIVACY_POLICY_URL', PRIVACY_POLICY_URL),
-  imprintUrl: requireHttpsUrl('IMPRINT_URL', IMPRINT_URL),
+  apiUrl: API_URL,
+  privacyPolicyUrl: PRIVACY_POLICY_URL,
+  imprintUrl: IMPRINT_URL,
 };
 
 function ReleaseApp() {

@@ -1,5 +1,6 @@
 // Packages that publish untranspiled ES modules, JSX or Flow.
 const TRANSFORMED_PACKAGES = [
+  '@notifee',
   '@react-native[^/]*',
   '@react-navigation',
   '@shopify/flash-list',
@@ -11,7 +12,7 @@ const TRANSFORMED_PACKAGES = [
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-worklets/jest/resolver',
-  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/scripts'],
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',
