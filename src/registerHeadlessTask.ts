@@ -4,7 +4,7 @@ import type {AppConfig} from './config';
 import {initializeApp} from './initializeApp';
 import {refreshInBackground} from './services/push/backgroundRefresh';
 
-/** A phone's entry point calls this, so that Android refreshes after the app was terminated. */
+/** A phone's entry point calls this, so that refreshes continue after the app was terminated. */
 export function registerHeadlessTask(
   adapters: Adapters,
   config: AppConfig,

@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 
 import type {BackgroundRefresh} from '../BackgroundRefresh';
@@ -32,8 +33,13 @@ export const backgroundFetchRefresh: BackgroundRefresh = {
   },
 };
 
-/** Android runs `task` after the app was terminated, without mounting any component. */
+/** Runs `task` when the system starts a terminated app for a refresh, without showing its screens. */
 export function registerHeadlessRefresh(task: () => Promise<void>): void {
+  // iOS has no headless tasks; it waits for the ordinary listener.
+  if (Platform.OS === 'ios') {
+    void backgroundFetchRefresh.start(task);
+    return;
+  }
   BackgroundFetch.registerHeadlessTask(async ({taskId, timeout}) => {
     if (timeout) {
       BackgroundFetch.finish(taskId);

@@ -81,19 +81,21 @@ async function canScheduleExactly(): Promise<boolean> {
 /** Call once, while the bundle loads: notifee needs its background handler by then. */
 export function createNotifeeNotifications(): LocalNotifications {
   const pressEmitter = createEmitter<Notification | undefined>();
-  let lastPressedId: string | undefined;
+  let lastPressedNotification: Notification | undefined;
+  let lastConsumedId: string | undefined;
 
-  // The tap that starts the app is reported twice: as an event and as the initial notification.
+  // The tap that starts the app may be reported twice: as an event and as the initial notification.
   function consumeTarget(notification?: Notification): PushTarget | null {
-    if (notification === undefined || notification.id === lastPressedId) {
+    if (notification === undefined || notification.id === lastConsumedId) {
       return null;
     }
-    lastPressedId = notification.id;
+    lastConsumedId = notification.id;
     return pushTargetSchema.safeParse(notification.data).data ?? null;
   }
 
   async function handleEvent({type, detail}: Event): Promise<void> {
     if (type === EventType.PRESS) {
+      lastPressedNotification = detail.notification;
       pressEmitter.emit(detail.notification);
     }
   }
@@ -153,7 +155,10 @@ export function createNotifeeNotifications(): LocalNotifications {
 
     async getInitialTarget() {
       const initialNotification = await notifee.getInitialNotification();
-      return consumeTarget(initialNotification?.notification);
+      // An iOS app with scenes gets only the event, possibly before onPress has a listener.
+      return consumeTarget(
+        initialNotification?.notification ?? lastPressedNotification,
+      );
     },
 
     onPress: listener =>
