@@ -118,6 +118,26 @@ test('paid booking', async ({memberPage: page}) => {
   await captureScreen(page, 'bookings-past');
 });
 
+test('a hold that is released', async ({memberPage: page}) => {
+  await openBookingsTab(page);
+  await page.getByRole('radio', {name: 'Padel'}).click();
+  await openConfirmSheet(page, {
+    resourceName: 'Padel 2',
+    date: getClubDate(2),
+    time: '08:00',
+  });
+  await getSheetButton(page, 'Confirm and pay').click();
+  await closePaymentSheet(page);
+  await page.getByRole('button', {name: 'Later'}).click();
+  await captureScreen(page, 'bookings-overview-hold');
+
+  await page.getByRole('button', {name: 'Padel 2 · You'}).click();
+  await captureScreen(page, 'bookings-detail-hold');
+
+  await page.getByRole('button', {name: 'Release'}).click();
+  await captureScreen(page, 'bookings-release');
+});
+
 test('moving a booking', async ({memberPage: page}) => {
   await openMyBookings(page);
   await page.getByRole('button', {name: 'Centre Court · You'}).click();

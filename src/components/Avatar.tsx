@@ -8,7 +8,6 @@ import {Text, type TextVariant} from './Text';
 const sizes = {
   small: {sizeClass: 'h-8 w-8', textVariant: 'caption'},
   medium: {sizeClass: 'h-11 w-11', textVariant: 'label'},
-  large: {sizeClass: 'h-20 w-20', textVariant: 'title'},
 } satisfies Record<string, {sizeClass: string; textVariant: TextVariant}>;
 
 const AVATAR_TONES: Tone[] = ['accent', 'info', 'warning', 'success'];

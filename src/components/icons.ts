@@ -1,11 +1,9 @@
 // Metro does not tree-shake, so each icon is imported from its own file.
-import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import ArrowLeft2 from 'iconsax-react-nativejs/dist/cjs/ArrowLeft2';
 import ArrowRight from 'iconsax-react-nativejs/dist/cjs/ArrowRight';
 import ArrowRight2 from 'iconsax-react-nativejs/dist/cjs/ArrowRight2';
 import ArrowSwapHorizontal from 'iconsax-react-nativejs/dist/cjs/ArrowSwapHorizontal';
 import Bank from 'iconsax-react-nativejs/dist/cjs/Bank';
-import Cake from 'iconsax-react-nativejs/dist/cjs/Cake';
 import Calendar from 'iconsax-react-nativejs/dist/cjs/Calendar';
 import CalendarAdd from 'iconsax-react-nativejs/dist/cjs/CalendarAdd';
 import CalendarEdit from 'iconsax-react-nativejs/dist/cjs/CalendarEdit';
@@ -52,8 +50,8 @@ import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import Sun1 from 'iconsax-react-nativejs/dist/cjs/Sun1';
 import SunFog from 'iconsax-react-nativejs/dist/cjs/SunFog';
 import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
-import TickSquare from 'iconsax-react-nativejs/dist/cjs/TickSquare';
 import Ticket from 'iconsax-react-nativejs/dist/cjs/Ticket';
+import TickSquare from 'iconsax-react-nativejs/dist/cjs/TickSquare';
 import Timer1 from 'iconsax-react-nativejs/dist/cjs/Timer1';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import User from 'iconsax-react-nativejs/dist/cjs/User';
@@ -61,12 +59,10 @@ import UserAdd from 'iconsax-react-nativejs/dist/cjs/UserAdd';
 import Wallet2 from 'iconsax-react-nativejs/dist/cjs/Wallet2';
 
 export const icons = {
-  add: Add,
   arrowRight: ArrowRight,
   bank: Bank,
   bell: Notification,
   bellRinging: NotificationBing,
-  cake: Cake,
   calendar: Calendar,
   calendarAdd: CalendarAdd,
   calendarEdit: CalendarEdit,

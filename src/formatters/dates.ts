@@ -96,6 +96,7 @@ export function createDateFormatters(locale: string) {
   }
 
   return {
+    uses24HourClock,
     formatDate,
     formatTime,
     formatTimeRange,

@@ -28,6 +28,8 @@ export function usePayBooking(bookingId: string) {
   const invalidateBookings = useInvalidateBookings();
 
   const mutation = useMutation({
+    // Mutations of one scope run in order; the provider presents one sheet at a time.
+    scope: {id: 'payBooking'},
     mutationFn: async () =>
       presentPaymentSheet(await startBookingPayment(scope.clubId, bookingId)),
     onSettled: () => {

@@ -118,38 +118,36 @@ test('opens the confirm sheet for `start` although the cache has the slot as boo
   expect(await screen.findByRole('button', {name: 'Confirm'})).toBeEnabled();
 });
 
-describe('with a live connection', () => {
-  async function renderLiveGrid() {
-    const {server, adapters} = await renderDayGrid([
-      createFreeSlot(15),
-      createFreeSlot(16),
-    ]);
-    await screen.findByText('Afternoon');
-    const socket = adapters.socketFactory.sockets.at(-1);
-    socket.emitOpen();
-    socket.emitMessage({type: 'ready'});
-    await screen.findByText('Live');
-    return {server, socket};
-  }
+async function renderLiveGrid() {
+  const {server, adapters} = await renderDayGrid([
+    createFreeSlot(15),
+    createFreeSlot(16),
+  ]);
+  await screen.findByText('Afternoon');
+  const socket = adapters.socketFactory.sockets.at(-1);
+  socket.emitOpen();
+  socket.emitMessage({type: 'ready'});
+  await screen.findByText('Live');
+  return {server, socket};
+}
 
-  test('renders only the slot that an update has changed', async () => {
-    const {server, socket} = await renderLiveGrid();
-    const propsBeforeUpdate = screen.getByText('15:00').props;
-    setAvailability(server, [
-      createAvailability([createFreeSlot(15), createBookedSlot(16)]),
-    ]);
+test('renders only the slot that a live update has changed', async () => {
+  const {server, socket} = await renderLiveGrid();
+  const propsBeforeUpdate = screen.getByText('15:00').props;
+  setAvailability(server, [
+    createAvailability([createFreeSlot(15), createBookedSlot(16)]),
+  ]);
 
-    socket.emitMessage({
-      type: 'update',
-      topic: 'availability',
-      club_id: CLUB_ID,
-      date: TODAY,
-    });
-
-    await screen.findByRole('button', {name: '16:00, Booked'});
-    // A render creates a new props object.
-    expect(screen.getByText('15:00').props).toBe(propsBeforeUpdate);
+  socket.emitMessage({
+    type: 'update',
+    topic: 'availability',
+    club_id: CLUB_ID,
+    date: TODAY,
   });
+
+  await screen.findByRole('button', {name: '16:00, Booked'});
+  // A render creates a new props object.
+  expect(screen.getByText('15:00').props).toBe(propsBeforeUpdate);
 });
 
 test('creates an alert for the whole section', async () => {

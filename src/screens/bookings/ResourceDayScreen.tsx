@@ -15,8 +15,8 @@ function ResourceDay({navigation, route}: RootScreenProps<'ResourceDay'>) {
   const {resourceId, date, start} = route.params;
   const availability = useAvailabilityQuery(date);
   const [selection, setSelection] = useState<SlotReference | null>(null);
-  const items = availability.data ?? [];
-  const resource = items.find(
+  const items = availability.data;
+  const resource = items?.find(
     item => item.resource.id === resourceId,
   )?.resource;
 

@@ -143,6 +143,16 @@ describe('when the member is at the booking limit', () => {
   });
 });
 
+test('explains a slot that the board has removed', async () => {
+  const {server} = await openConfirmSheet();
+  server.setError('post', BOOKINGS_PATH, 422, 'invalid_slot');
+  setAvailability(server, [createAvailability([createFreeSlot(15)])]);
+
+  await pressButton('Confirm');
+
+  expect(await screen.findByText('No longer offered')).toBeOnTheScreen();
+});
+
 test('shows the new price after price_changed', async () => {
   const {server} = await openConfirmSheet();
   server.setError('post', BOOKINGS_PATH, 409, 'price_changed');

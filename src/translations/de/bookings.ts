@@ -85,6 +85,10 @@ export const bookings: Translation<typeof english> = {
   unavailable: {
     alternatives: 'Zur selben Zeit noch frei',
     viewBooking: 'Buchung ansehen',
+    missing: {
+      title: 'Nicht mehr im Angebot',
+      message: 'Dein Verein hat die Plätze oder ihre Öffnungszeiten geändert.',
+    },
     booked: {
       title: 'Gerade vergeben',
       message: 'Jemand anderes war einen Moment schneller.',

@@ -79,6 +79,10 @@ export const bookings = {
   unavailable: {
     alternatives: 'Still free at this time',
     viewBooking: 'View booking',
+    missing: {
+      title: 'No longer offered',
+      message: 'Your club has changed its courts or their opening hours.',
+    },
     booked: {
       title: 'Slot just taken',
       message: 'Someone else was a moment faster.',

@@ -86,7 +86,7 @@ export function AvailabilityOverview() {
         />
       )}
       <BookingSheet
-        items={items ?? []}
+        items={items}
         selection={selection}
         onSelect={setSelection}
       />

@@ -29,6 +29,7 @@ import {
 import {useBookingText} from '../useBookingText';
 import {BookingLimitNotice} from './BookingLimitNotice';
 import {CancellationTerms} from './CancellationTerms';
+import {MissingSlotSheet} from './MissingSlotSheet';
 import {PlayerOptions} from './PlayerOptions';
 import {SlotHeading} from './SlotHeading';
 import {UnavailableSlot} from './UnavailableSlot';
@@ -52,13 +53,14 @@ function PriceRow({priceCents}: {priceCents: number}) {
 }
 
 interface BookingSheetProps {
-  items: ResourceAvailability[];
+  items: ResourceAvailability[] | undefined;
   /** Null while the sheet is closed. */
   selection: SlotReference | null;
   onSelect: (selection: SlotReference | null) => void;
 }
 
-interface OpenBookingSheetProps extends Omit<BookingSheetProps, 'selection'> {
+interface OpenBookingSheetProps extends Pick<BookingSheetProps, 'onSelect'> {
+  items: ResourceAvailability[];
   target: ResourceSlot;
   persons: BookablePerson[];
 }
@@ -156,10 +158,13 @@ function OpenBookingSheet({
 export function BookingSheet({items, selection, onSelect}: BookingSheetProps) {
   // Loaded while the sheet is closed, so that it opens at its full height.
   const persons = useBookablePersonsQuery().data?.items ?? [];
-  const target = selection && findSlot(items, selection);
 
-  if (!target) {
+  if (!items || !selection) {
     return null;
+  }
+  const target = findSlot(items, selection);
+  if (!target) {
+    return <MissingSlotSheet onClose={() => onSelect(null)} />;
   }
   return (
     <OpenBookingSheet

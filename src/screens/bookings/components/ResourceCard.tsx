@@ -22,7 +22,11 @@ import {
 import {useBookingText} from '../useBookingText';
 import {AvailabilityBar} from './AvailabilityBar';
 
-const MAX_TIME_BUTTON_COUNT = 4;
+// "12:00 PM" is too wide for four buttons in a row.
+const timeButtonLayouts = {
+  hour24: {count: 4, widthClass: 'min-w-[24.9%]'},
+  hour12: {count: 3, widthClass: 'min-w-[33.3%]'},
+};
 
 interface ResourceCardProps {
   availability: ResourceAvailability;
@@ -44,7 +48,7 @@ function TimeButton({
       aria-label={t('bookings.bookAt', {resource: resource.name, time})}
       disabled={isOffline}
       onPress={onPress}
-      className="min-h-11 min-w-[24.9%] p-[3px]">
+      className="min-h-11 p-[3px]">
       <View
         className={joinClasses(
           'items-center rounded-full px-1.5 py-[9px]',
@@ -65,6 +69,8 @@ function ResourceCardContent({
 }: ResourceCardProps) {
   const {t} = useTranslation();
   const {formatPrice} = useBookingText();
+  const {uses24HourClock} = useFormatters();
+  const layout = timeButtonLayouts[uses24HourClock ? 'hour24' : 'hour12'];
   const freeSlots = slots.filter(slot => slot.is_bookable);
   const hasFreeSlots = freeSlots.length > 0;
   const subtitle = [resource.section_name, formatPrice(resource.price_cents)]
@@ -81,24 +87,27 @@ function ResourceCardContent({
         onPress={() => onOpen(resource.id)}
         className="gap-2.5">
         <View className="flex-row items-center gap-2.5">
-          <View className="flex-1">
-            <Text variant="subheading">{resource.name}</Text>
-            <Text tone="secondary">{subtitle}</Text>
+          <View className="flex-1 flex-row flex-wrap items-center justify-between gap-1.5">
+            <View className="shrink">
+              <Text variant="subheading">{resource.name}</Text>
+              <Text tone="secondary">{subtitle}</Text>
+            </View>
+            <Badge label={summary} tone={hasFreeSlots ? 'accent' : 'neutral'} />
           </View>
-          <Badge label={summary} tone={hasFreeSlots ? 'accent' : 'neutral'} />
           <Chevron />
         </View>
         <AvailabilityBar slots={slots} />
       </Touchable>
       {hasFreeSlots && (
         <View className="-mx-[3px] -mb-[3px] flex-row flex-wrap">
-          {freeSlots.slice(0, MAX_TIME_BUTTON_COUNT).map(slot => (
-            <TimeButton
-              key={slot.start}
-              resource={resource}
-              slot={slot}
-              onPress={() => onSelectSlot(toSlotReference({resource, slot}))}
-            />
+          {freeSlots.slice(0, layout.count).map(slot => (
+            <View key={slot.start} className={layout.widthClass}>
+              <TimeButton
+                resource={resource}
+                slot={slot}
+                onPress={() => onSelectSlot(toSlotReference({resource, slot}))}
+              />
+            </View>
           ))}
         </View>
       )}

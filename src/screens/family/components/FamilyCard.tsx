@@ -18,7 +18,11 @@ export function FamilyCard({dependants}: {dependants: Dependant[]}) {
     <HeroCard className="gap-4">
       <View className="flex-row flex-wrap gap-2">
         {people.map(person => (
-          <Avatar key={person.id} name={formatFullName(person)} />
+          <Avatar
+            key={person.id}
+            variant="solid"
+            name={formatFullName(person)}
+          />
         ))}
       </View>
       <View className="gap-0.5">
