@@ -8,10 +8,11 @@ import {
   PREVIEW_URL,
   PROJECT_DIRECTORY,
 } from './support/environment';
+import type {Options} from './support/fixtures';
 
 const STARTUP_TIMEOUT_MS = 600_000;
 
-export default defineConfig({
+export default defineConfig<Options>({
   outputDir: '../build/test-results',
   fullyParallel: true,
   forbidOnly: true,
@@ -34,7 +35,7 @@ export default defineConfig({
       name: 'screenshots',
       testDir: './screenshots',
       timeout: 600_000,
-      use: {deviceScaleFactor: 2},
+      use: {clubName: 'Tennisclub Blau-Weiß', deviceScaleFactor: 2},
     },
   ],
   webServer: [

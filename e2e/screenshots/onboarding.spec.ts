@@ -1,3 +1,5 @@
+import type {Route} from '@playwright/test';
+
 import {captureScreen} from '../support/captureScreen';
 import {fillField} from '../support/commonSteps';
 import {test} from '../support/fixtures';
@@ -14,7 +16,16 @@ import {
 
 const CLUB_NAME = 'Tennisclub Blau-Weiß';
 
+/** The sample clubs of the other screenshot tests are all named CLUB_NAME. */
+async function removeDuplicateClubs(route: Route): Promise<void> {
+  const response = await route.fetch();
+  const {items}: {items: {name: string}[]} = await response.json();
+  const clubsByName = new Map(items.map(club => [club.name, club]));
+  await route.fulfill({response, json: {items: [...clubsByName.values()]}});
+}
+
 test('club picker', async ({page, context}) => {
+  await page.route(/\/clubs\?query=ten$/i, removeDuplicateClubs);
   await page.goto('/');
   await page.getByText('Find your club').waitFor();
   await captureScreen(page, 'onboarding-start');
@@ -74,26 +85,34 @@ test('application', async ({page}) => {
   await captureScreen(page, 'onboarding-confirm-email');
 });
 
-test('deactivated club', async ({club, connectApi, openApp}) => {
-  const admin = await connectApi(club.accounts.admin);
-  await admin.delete('/clubs/{club_id}/admin/activation', {
-    path: {club_id: club.club_id},
-  });
-  const page = await openApp(club.accounts.member);
-  await page.getByText('This club isn’t active').waitFor();
-  await captureScreen(page, 'onboarding-club-deactivated');
+test.describe(() => {
+  test.use({clubName: 'TC Blau-Gold'});
 
-  await page.getByRole('button', {name: 'Switch club'}).click();
-  await page.getByText('Your clubs').waitFor();
-  await captureScreen(page, 'onboarding-switch-club');
+  test('deactivated club', async ({club, connectApi, openApp}) => {
+    const admin = await connectApi(club.accounts.admin);
+    await admin.delete('/clubs/{club_id}/admin/activation', {
+      path: {club_id: club.club_id},
+    });
+    const page = await openApp(club.accounts.member);
+    await page.getByText('This club isn’t active').waitFor();
+    await captureScreen(page, 'onboarding-club-deactivated');
+
+    await page.getByRole('button', {name: 'Switch club'}).click();
+    await page.getByText('Your clubs').waitFor();
+    await captureScreen(page, 'onboarding-switch-club');
+  });
 });
 
-test('failed start', async ({page, club}) => {
-  await openSignIn(page, club.name);
-  await page.route('**/membership', route =>
-    route.fulfill({status: 503, json: {code: 'service_unavailable'}}),
-  );
-  await signIn(page, club.accounts.member);
-  await page.getByText('This didn’t load').waitFor();
-  await captureScreen(page, 'onboarding-start-failed');
+test.describe(() => {
+  test.use({clubName: 'TC Bergedorf'});
+
+  test('failed start', async ({page, club}) => {
+    await openSignIn(page, club.name);
+    await page.route('**/membership', route =>
+      route.fulfill({status: 503, json: {code: 'service_unavailable'}}),
+    );
+    await signIn(page, club.accounts.member);
+    await page.getByText('This didn’t load').waitFor();
+    await captureScreen(page, 'onboarding-start-failed');
+  });
 });

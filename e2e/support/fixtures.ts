@@ -16,6 +16,11 @@ import {
 } from './devApi';
 import {PREVIEW_URL} from './environment';
 
+export interface Options {
+  /** The name of `club`. The default is unique, so that the search finds only that club. */
+  clubName: string | undefined;
+}
+
 interface Fixtures {
   /** A fresh sample club, so that tests are independent. */
   club: SampleClub;
@@ -41,7 +46,9 @@ async function createStorageState(clubId: string, account: Account) {
   return {cookies: [], origins: [{origin: PREVIEW_URL, localStorage}]};
 }
 
-export const test = base.extend<Fixtures>({
+export const test = base.extend<Options & Fixtures>({
+  clubName: [undefined, {option: true}],
+
   consoleErrors: [
     async ({context}, provide) => {
       const consoleErrors: string[] = [];
@@ -52,7 +59,8 @@ export const test = base.extend<Fixtures>({
     {auto: true},
   ],
 
-  club: async ({}, provide) => provide(await createSampleClub()),
+  club: async ({clubName}, provide) =>
+    provide(await createSampleClub(clubName)),
 
   connectApi: ({}, provide) => provide(connectApi),
 
