@@ -10,7 +10,7 @@ MEMBER_DELETED_ACCOUNT = MessageTemplate(
         "Membership numbers: {numbers}\nUnpaid fees that were voided: {voided_amount}",
     ),
     de=MessageText(
-        "Ein Mitglied von {club} hat sein Konto gelöscht",
+        "{club}: Ein Mitglied hat sein Konto gelöscht",
         "Ein Mitglied hat sein Pennant-Konto gelöscht. Die Mitgliedschaften der Familie sind "
         "beendet und die persönlichen Daten gelöscht.\n\n"
         "Mitgliedsnummern: {numbers}\nStornierte offene Beiträge: {voided_amount}",
@@ -22,7 +22,7 @@ APPLICANT_DELETED_ACCOUNT = MessageTemplate(
         "An applicant has deleted their Pennant account. Their application is erased.",
     ),
     de=MessageText(
-        "Ein Aufnahmeantrag bei {club} wurde gelöscht",
+        "{club}: Ein Aufnahmeantrag wurde gelöscht",
         "Die Person hat ihr Pennant-Konto gelöscht. Damit entfällt auch ihr Aufnahmeantrag.",
     ),
 )

@@ -3,13 +3,13 @@ from pennant.core.localization import MessageTemplate, MessageText
 PERIODIC_DUES_CREATED = MessageTemplate(
     en=MessageText(
         "Membership fee at {club}: {total}",
-        "A new billing period has begun at {club}:\n\n{dues}\n\n"
+        "A new billing period has begun:\n\n{dues}\n\n"
         "Your fees are in the Pennant app, under Profile. The app never debits them by itself. "
         "If you have questions, write to {contact_email}.",
     ),
     de=MessageText(
-        "Mitgliedsbeitrag bei {club}: {total}",
-        "Bei {club} hat ein neuer Beitragszeitraum begonnen:\n\n{dues}\n\n"
+        "{club}: Mitgliedsbeitrag über {total}",
+        "Ein neuer Beitragszeitraum hat begonnen:\n\n{dues}\n\n"
         "Deine Beiträge findest du in der Pennant-App unter Profil. Die App bucht sie nicht "
         "automatisch ab. Bei Fragen schreib an {contact_email}.",
     ),

@@ -7,7 +7,7 @@ APPLICATION_RECEIVED = MessageTemplate(
         "New application to {club}", "{name} has applied for membership, on the plan {plan}."
     ),
     de=MessageText(
-        "Neuer Aufnahmeantrag bei {club}", "Für {name} liegt ein Aufnahmeantrag vor, Tarif {plan}."
+        "{club}: Neuer Aufnahmeantrag", "Für {name} liegt ein Aufnahmeantrag vor, Tarif {plan}."
     ),
 )
 CHANGE_REQUESTED = MessageTemplate(
@@ -16,7 +16,7 @@ CHANGE_REQUESTED = MessageTemplate(
         "A change was requested for {name}.\n\nPlan: {plan}\nSections: {sections}",
     ),
     de=MessageText(
-        "Neuer Änderungsantrag bei {club}",
+        "{club}: Neuer Änderungsantrag",
         "Für {name} wurde eine Änderung beantragt.\n\nTarif: {plan}\nAbteilungen: {sections}",
     ),
 )
@@ -25,7 +25,7 @@ TERMINATION_RECEIVED = MessageTemplate(
         "Notice given at {club}", "Notice was given for {name}. The membership ends on {ends_on}."
     ),
     de=MessageText(
-        "Kündigung bei {club}", "Die Mitgliedschaft von {name} wurde zum {ends_on} gekündigt."
+        "{club}: Neue Kündigung", "Die Mitgliedschaft von {name} wurde zum {ends_on} gekündigt."
     ),
 )
 TERMINATION_WITHDRAWN = MessageTemplate(
@@ -34,7 +34,7 @@ TERMINATION_WITHDRAWN = MessageTemplate(
         "The notice for {name} was withdrawn. The membership continues.",
     ),
     de=MessageText(
-        "Kündigung bei {club} zurückgenommen",
+        "{club}: Kündigung zurückgenommen",
         "Die Kündigung für {name} wurde zurückgenommen. Die Mitgliedschaft läuft weiter.",
     ),
 )
@@ -44,7 +44,7 @@ DEPENDANT_REMOVED = MessageTemplate(
         "{manager} has removed {name} from their family. The membership has ended.",
     ),
     de=MessageText(
-        "Familienmitglied bei {club} abgemeldet",
+        "{club}: Familienmitglied abgemeldet",
         "{manager} hat {name} abgemeldet. Die Mitgliedschaft ist beendet.",
     ),
 )

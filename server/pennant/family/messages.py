@@ -5,12 +5,12 @@ from pennant.core.localization import MessageTemplate, MessageText
 APPLICATION_SENT = MessageTemplate(
     en=MessageText(
         "Your application to {club}",
-        "The membership application for {name} is with the board of {club}. "
+        "The membership application for {name} is with the board. "
         "We’ll e-mail you when they decide.",
     ),
     de=MessageText(
-        "Dein Aufnahmeantrag bei {club}",
-        "Der Aufnahmeantrag für {name} liegt jetzt beim Vorstand von {club}. "
+        "{club}: Dein Aufnahmeantrag",
+        "Der Aufnahmeantrag für {name} liegt jetzt beim Vorstand. "
         "Wir schreiben dir, sobald er entschieden hat.",
     ),
 )
@@ -22,7 +22,7 @@ APPLICATION_APPROVED = MessageTemplate(
         "The membership card is in the Pennant app, under Profile.",
     ),
     de=MessageText(
-        "Willkommen bei {club}",
+        "{club}: Willkommen im Verein!",
         "Der Vorstand hat den Aufnahmeantrag für {name} angenommen.\n\n"
         "Mitgliedsnummer: {number}\nTarif: {plan}\n\n"
         "Den Mitgliedsausweis findest du in der Pennant-App unter Profil.",
@@ -35,7 +35,7 @@ APPLICATION_REJECTED = MessageTemplate(
         "If you have questions, write to {contact_email}.",
     ),
     de=MessageText(
-        "Dein Aufnahmeantrag bei {club} wurde abgelehnt",
+        "{club}: Dein Aufnahmeantrag wurde abgelehnt",
         "Der Vorstand hat den Aufnahmeantrag für {name} abgelehnt. "
         "Bei Fragen schreib an {contact_email}.",
     ),
@@ -47,7 +47,7 @@ CHANGE_APPROVED = MessageTemplate(
         "Sections, from today: {sections}\nPlan, from the next billing period: {plan}",
     ),
     de=MessageText(
-        "Mitgliedschaft bei {club} geändert",
+        "{club}: Mitgliedschaft geändert",
         "Der Vorstand hat die Mitgliedschaft von {name} geändert.\n\n"
         "Abteilungen ab heute: {sections}\nTarif ab dem nächsten Beitragszeitraum: {plan}",
     ),
@@ -59,7 +59,7 @@ CHANGE_REJECTED = MessageTemplate(
         "If you have questions, write to {contact_email}.",
     ),
     de=MessageText(
-        "Dein Änderungsantrag bei {club} wurde abgelehnt",
+        "{club}: Dein Änderungsantrag wurde abgelehnt",
         "Der Vorstand hat die Änderung abgelehnt. Die Mitgliedschaft von {name} bleibt, wie sie "
         "ist. Bei Fragen schreib an {contact_email}.",
     ),
@@ -71,7 +71,7 @@ TERMINATION_CONFIRMED = MessageTemplate(
         "Until then, you can withdraw the notice in the Pennant app.",
     ),
     de=MessageText(
-        "Deine Kündigung bei {club}",
+        "{club}: Deine Kündigung",
         "Deine Kündigung ist am {today} eingegangen. Die Mitgliedschaft von {name} endet am "
         "{ends_on}. Bis dahin kannst du die Kündigung in der Pennant-App zurücknehmen.",
     ),
@@ -83,7 +83,7 @@ MEMBERSHIP_SUSPENDED = MessageTemplate(
         "paused until it is reinstated. If you have questions, write to {contact_email}.",
     ),
     de=MessageText(
-        "Mitgliedschaft bei {club} ruht",
+        "{club}: Mitgliedschaft ruht",
         "Der Vorstand hat die Mitgliedschaft von {name} ruhend gestellt. Buchungen und Anmeldungen "
         "sind so lange nicht möglich. Bei Fragen schreib an {contact_email}.",
     ),
@@ -94,7 +94,7 @@ MEMBERSHIP_REINSTATED = MessageTemplate(
         "The board has reinstated the membership of {name}. Welcome back!",
     ),
     de=MessageText(
-        "Mitgliedschaft bei {club} wieder aktiv",
+        "{club}: Mitgliedschaft wieder aktiv",
         "Der Vorstand hat die Mitgliedschaft von {name} wieder aktiviert. Willkommen zurück!",
     ),
 )
@@ -106,7 +106,7 @@ MEMBERSHIP_ENDED = MessageTemplate(
         "If you have questions, write to {contact_email}.",
     ),
     de=MessageText(
-        "Mitgliedschaft bei {club} beendet",
+        "{club}: Mitgliedschaft beendet",
         "Die Mitgliedschaft von {name} ist beendet. Anstehende Buchungen und Anmeldungen sind "
         "storniert, bezahlte Buchungen werden voll erstattet. "
         "Bei Fragen schreib an {contact_email}.",
@@ -122,8 +122,8 @@ INVITATION = MessageTemplate(
         "It is valid until {expires_at}. Your membership number and bookings stay yours.",
     ),
     de=MessageText(
-        "Dein eigener Zugang für {club}",
-        "{manager} lädt dich ein, die Mitgliedschaft von {name} bei {club} selbst zu verwalten.\n\n"
+        "{club}: Dein eigener Zugang",
+        "{manager} lädt dich ein, die Mitgliedschaft von {name} selbst zu verwalten.\n\n"
         "1. Öffne die Pennant-App und wähle {club}.\n"
         "2. Melde dich mit dieser E-Mail-Adresse an oder registriere dich damit.\n"
         "3. Tippe auf „Ich habe einen Einladungscode“ und gib diesen Code ein:\n\n{code}\n\n"
@@ -136,7 +136,7 @@ INVITATION_ACCEPTED = MessageTemplate(
         "{name} now has their own login and no longer appears in your family.",
     ),
     de=MessageText(
-        "Einladung bei {club} angenommen",
+        "{club}: Einladung angenommen",
         "{name} hat jetzt einen eigenen Zugang und erscheint nicht mehr in deiner Familie.",
     ),
 )

@@ -16,7 +16,7 @@ PUSH_LIFETIME = timedelta(days=3)
 
 POST_PUBLISHED = MessageTemplate(
     en=MessageText("News from {club}", "{title}"),
-    de=MessageText("Neues von {club}", "{title}"),
+    de=MessageText("{club}: Neuigkeiten", "{title}"),
 )
 
 

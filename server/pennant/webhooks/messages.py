@@ -19,7 +19,7 @@ VOIDED_DUE_REFUNDED = MessageTemplate(
     en=MessageText(
         "Your payment is being refunded",
         "Your payment of {amount} for “{item}” arrived when the fee was no longer due. "
-        "{club} is refunding it in full. This can take up to 10 working days.",
+        "{club} is refunding it in full. This can take up to 10 business days.",
     ),
     de=MessageText(
         "Deine Zahlung wird erstattet",
@@ -31,7 +31,7 @@ UNCONFIRMED_BOOKING_REFUNDED = MessageTemplate(
     en=MessageText(
         "Not booked: your payment is being refunded",
         "{item} was no longer reserved for you when your payment of {amount} arrived. "
-        "{club} is refunding it in full. This can take up to 10 working days.",
+        "{club} is refunding it in full. This can take up to 10 business days.",
     ),
     de=MessageText(
         "Nicht gebucht: Deine Zahlung wird erstattet",
@@ -47,8 +47,8 @@ DEBIT_FAILED = MessageTemplate(
     ),
     de=MessageText(
         "Deine Zahlung ist fehlgeschlagen",
-        "Die Bank hat die Zahlung über {amount} an {club} für „{item}“ nicht ausgeführt. "
-        "Bitte versuche es in der App noch einmal.",
+        "Die Bank hat die Zahlung über {amount} für „{item}“ ({club}) nicht ausgeführt. "
+        "Bitte versuch es in der App noch einmal.",
     ),
 )
 PAYMENT_REVERSED = MessageTemplate(
@@ -59,7 +59,7 @@ PAYMENT_REVERSED = MessageTemplate(
     ),
     de=MessageText(
         "Deine Zahlung wurde zurückgebucht",
-        "Die Bank hat die Zahlung über {amount} an {club} für „{item}“ zurückgebucht. Der "
+        "Die Bank hat die Zahlung über {amount} für „{item}“ ({club}) zurückgebucht. Der "
         "Betrag ist wieder offen. Du kannst ihn in der App bezahlen oder an {contact_email} "
         "schreiben.",
     ),

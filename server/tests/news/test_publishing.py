@@ -71,7 +71,8 @@ async def test_create_post_refuses_section_of_another_club(client, factory, admi
 
 
 @pytest.mark.parametrize(
-    ("locale", "expected_title"), [("en", "News from TC Example"), ("de", "Neues von TC Example")]
+    ("locale", "expected_title"),
+    [("en", "News from TC Example"), ("de", "TC Example: Neuigkeiten")],
 )
 async def test_push_is_in_the_users_language(
     client, factory, outbox, admin, locale, expected_title
