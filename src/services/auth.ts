@@ -1,6 +1,6 @@
 import {api} from './http/api';
 import type {Schemas} from './http/apiTypes';
-import {startSession} from './http/authorization';
+import {refreshAccessToken, startSession} from './http/authorization';
 import {getSession} from './http/session';
 
 export async function signInWithPassword(
@@ -37,6 +37,8 @@ export function confirmEmail(code: string): Promise<Schemas['UserResponse']> {
 export async function changePassword(
   body: Schemas['PasswordChangeRequest'],
 ): Promise<void> {
+  // A refresh during the change would be refused and sign out; a new access token needs none.
+  await refreshAccessToken();
   await startSession(await api.put('/me/password', {body}));
 }
 

@@ -22,8 +22,6 @@ export function useUpdateCurrentUser() {
 
   return useMutation({
     mutationFn: updateCurrentUser,
-    // A response that arrives after sign-out must not recreate the cache entry.
-    onSuccess: user =>
-      queryClient.setQueryData(queryKey, cachedUser => cachedUser && user),
+    onSuccess: user => queryClient.setQueryData(queryKey, user),
   });
 }

@@ -1,24 +1,16 @@
-import {createInMemoryAdapters} from '../../../dev/adapters/memory/createInMemoryAdapters';
 import {
   createUser,
   NEW_TOKENS,
   SESSION,
 } from '../../../dev/api/accountFixtures';
 import {createServer} from '../../../dev/api/createServer';
+import {initializeServices} from '../../../dev/testing/initializeServices';
 import {useConnectionStore} from '../../store/connectionStore';
 import {ApiError, NetworkError} from '../ApiError';
+import {changePassword} from '../auth';
 import {api} from './api';
 import {configureHttpClient, resolveApiUrl} from './httpClient';
-import {configureSession, endSession, getSession, saveSession} from './session';
-
-async function createSignedInClient() {
-  const server = createServer();
-  const {credentialStore} = createInMemoryAdapters();
-  configureHttpClient('https://api.example.org', server.adapter);
-  configureSession({credentialStore, clearUserData: async () => {}});
-  await saveSession(SESSION);
-  return {server, credentialStore};
-}
+import {endSession, getSession, saveSession} from './session';
 
 function expireAccessToken(server) {
   server.setHandler('get', '/me', ({authorization}) => {
@@ -31,7 +23,7 @@ function expireAccessToken(server) {
 
 describe('transport', () => {
   test('sends the bearer token', async () => {
-    const {server} = await createSignedInClient();
+    const {server} = await initializeServices();
 
     await api.get('/me');
 
@@ -50,7 +42,7 @@ describe('transport', () => {
   });
 
   test('encodes a path parameter', async () => {
-    const {server} = await createSignedInClient();
+    const {server} = await initializeServices();
 
     await api.get('/clubs/{club_id}', {path: {club_id: 'a/b?c'}});
 
@@ -60,7 +52,7 @@ describe('transport', () => {
   });
 
   test('resolves an absolute URL below the API origin', async () => {
-    await createSignedInClient();
+    await initializeServices();
 
     const url = resolveApiUrl('https://other.example.org/file');
 
@@ -68,7 +60,7 @@ describe('transport', () => {
   });
 
   test('repeats a read once after a network error', async () => {
-    const {server} = await createSignedInClient();
+    const {server} = await initializeServices();
     server.isReachable = false;
 
     await expect(api.get('/me')).rejects.toThrow(NetworkError);
@@ -77,7 +69,7 @@ describe('transport', () => {
   });
 
   test('does not repeat a write after a network error', async () => {
-    const {server} = await createSignedInClient();
+    const {server} = await initializeServices();
     server.isReachable = false;
 
     await expect(api.patch('/me', {body: {locale: 'de'}})).rejects.toThrow(
@@ -88,7 +80,7 @@ describe('transport', () => {
   });
 
   test('does not repeat a read that the API refused', async () => {
-    const {server} = await createSignedInClient();
+    const {server} = await initializeServices();
     server.setError('get', '/me', 503, 'service_unavailable');
 
     await expect(api.get('/me')).rejects.toMatchObject({
@@ -115,7 +107,7 @@ describe('transport', () => {
 
 describe('token refresh', () => {
   test('parallel 401 responses share one refresh', async () => {
-    const {server} = await createSignedInClient();
+    const {server} = await initializeServices();
     expireAccessToken(server);
 
     const users = await Promise.all([api.get('/me'), api.get('/me')]);
@@ -127,18 +119,18 @@ describe('token refresh', () => {
   });
 
   test('the rotated tokens are stored', async () => {
-    const {server, credentialStore} = await createSignedInClient();
+    const {server, adapters} = await initializeServices();
     expireAccessToken(server);
 
     await api.get('/me');
 
-    expect(await credentialStore.getItem('pennant.session')).toContain(
+    expect(await adapters.credentialStore.getItem('pennant.session')).toContain(
       'refresh-2',
     );
   });
 
   test('a second 401 does not refresh again', async () => {
-    const {server} = await createSignedInClient();
+    const {server} = await initializeServices();
     server.setError('get', '/me', 401, 'invalid_token');
 
     await expect(api.get('/me')).rejects.toMatchObject({status: 401});
@@ -147,21 +139,23 @@ describe('token refresh', () => {
   });
 
   test('a rejected refresh signs out', async () => {
-    const {server, credentialStore} = await createSignedInClient();
+    const {server, adapters} = await initializeServices();
     expireAccessToken(server);
     server.setError('post', '/auth/refresh', 401, 'session_ended');
 
     await expect(api.get('/me')).rejects.toMatchObject({status: 401});
 
     expect(getSession()).toBeNull();
-    expect(await credentialStore.getItem('pennant.session')).toBeNull();
+    expect(
+      await adapters.credentialStore.getItem('pennant.session'),
+    ).toBeNull();
   });
 
   test.each([
     ['a network error', new Error('Network Error')],
     ['a server error', new ApiError(503, 'service_unavailable')],
   ])('%s during the refresh keeps the session', async (_name, error) => {
-    const {server} = await createSignedInClient();
+    const {server} = await initializeServices();
     expireAccessToken(server);
     server.setHandler('post', '/auth/refresh', () => Promise.reject(error));
 
@@ -171,7 +165,7 @@ describe('token refresh', () => {
   });
 
   test('a refresh that finishes after sign-out does not sign in again', async () => {
-    const {server} = await createSignedInClient();
+    const {server} = await initializeServices();
     expireAccessToken(server);
     server.setHandler('post', '/auth/refresh', async () => {
       await endSession();
@@ -181,5 +175,53 @@ describe('token refresh', () => {
     await expect(api.get('/me')).rejects.toMatchObject({status: 401});
 
     expect(getSession()).toBeNull();
+  });
+});
+
+describe('a response that outlives its session', () => {
+  test.each([
+    ['a sign-out', endSession],
+    [
+      'another user’s sign-in',
+      () => saveSession({...SESSION, userId: 'user-2'}),
+    ],
+  ])('is discarded after %s', async (_name, changeSession) => {
+    const {server} = await initializeServices();
+    server.setHandler('get', '/me', async () => {
+      await changeSession();
+      return createUser();
+    });
+
+    await expect(api.get('/me')).rejects.toMatchObject({code: 'session_ended'});
+  });
+});
+
+describe('password change', () => {
+  const PASSWORD_TOKENS = {...NEW_TOKENS, refresh_token: 'refresh-3'};
+
+  test('does not undo a sign-out', async () => {
+    const {server} = await initializeServices();
+    server.setHandler('put', '/me/password', async () => {
+      await endSession();
+      return PASSWORD_TOKENS;
+    });
+
+    await Promise.allSettled([changePassword({new_password: 'topspin-lob'})]);
+
+    expect(getSession()).toBeNull();
+  });
+
+  test('does not sign out when the access token expires meanwhile', async () => {
+    const {server} = await initializeServices();
+    server.setHandler('put', '/me/password', async () => {
+      server.setError('post', '/auth/refresh', 401, 'invalid_token');
+      expireAccessToken(server);
+      await api.get('/me');
+      return PASSWORD_TOKENS;
+    });
+
+    await changePassword({new_password: 'topspin-lob'});
+
+    expect(getSession().refreshToken).toBe('refresh-3');
   });
 });

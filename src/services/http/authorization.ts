@@ -54,6 +54,14 @@ export async function refreshAccessToken(): Promise<string | null> {
   return getAccessToken();
 }
 
+function requireSession(userId: string): Session {
+  const session = getSession();
+  if (session?.userId !== userId) {
+    throw new ApiError(401, 'session_ended');
+  }
+  return session;
+}
+
 function addBearerToken(
   config: AxiosRequestConfig,
   {accessToken}: Session,
@@ -61,15 +69,11 @@ function addBearerToken(
   return {...config, headers: {Authorization: `Bearer ${accessToken}`}};
 }
 
-/** Sends the access token, if there is one. A 401 triggers one refresh and one repeat. */
-export async function sendAuthorizedRequest<Body>(
+/** A 401 triggers one refresh and one repeat. */
+async function sendWithRefresh<Body>(
   config: AxiosRequestConfig,
+  session: Session,
 ): Promise<Body> {
-  const session = getSession();
-  if (session === null) {
-    return sendRequest(config);
-  }
-
   try {
     return await sendRequest(addBearerToken(config, session));
   } catch (error) {
@@ -80,10 +84,20 @@ export async function sendAuthorizedRequest<Body>(
     if (getSession() === session) {
       await refreshAccessToken();
     }
-    const refreshedSession = getSession();
-    if (refreshedSession?.userId !== session.userId) {
-      throw error;
-    }
-    return sendRequest(addBearerToken(config, refreshedSession));
+    return sendRequest(addBearerToken(config, requireSession(session.userId)));
   }
+}
+
+/** Sends the access token, if there is one. */
+export async function sendAuthorizedRequest<Body>(
+  config: AxiosRequestConfig,
+): Promise<Body> {
+  const session = getSession();
+  if (session === null) {
+    return sendRequest(config);
+  }
+  const body = await sendWithRefresh<Body>(config, session);
+  // After a sign-out, the caller would store the user's data or tokens again.
+  requireSession(session.userId);
+  return body;
 }

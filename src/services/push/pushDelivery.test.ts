@@ -154,7 +154,9 @@ describe('syncReminders', () => {
       return {items: [createReminder('reminder-1', REMIND_AT)]};
     });
 
-    await syncReminders(notifications);
+    await expect(syncReminders(notifications)).rejects.toMatchObject({
+      code: 'session_ended',
+    });
 
     expect(await notifications.listReminderIds()).toEqual([]);
   });

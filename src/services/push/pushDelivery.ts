@@ -94,10 +94,6 @@ async function listExpectedReminders(
     return [];
   }
   const reminders = await listReminders();
-  // The user may have signed out while the request was in flight.
-  if (getSession() === null) {
-    return [];
-  }
   return reminders.filter(({timestamp}) => timestamp > Date.now());
 }
 
