@@ -28,3 +28,10 @@ export async function pressSheetButton(
     await sheet.findByRole('button', {name, disabled: false}),
   );
 }
+
+/** Delivers two presses before the next render, as a busy JavaScript thread does. */
+export async function pressButtonTwice(name: string | RegExp): Promise<void> {
+  const button = await screen.findByRole('button', {name, disabled: false});
+  fireEvent.press(button);
+  fireEvent.press(button);
+}

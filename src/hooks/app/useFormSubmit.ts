@@ -4,6 +4,7 @@ import type {FieldPath, FieldValues, UseFormReturn} from 'react-hook-form';
 import {getErrorCode} from '../../services/ApiError';
 import {useIsOffline} from '../connection/useIsOffline';
 import {useErrorMessage} from './useErrorMessage';
+import {useExclusiveMutate} from './useExclusiveMutate';
 
 interface SubmitOptions<Values extends FieldValues> {
   /** The field at which an API error code is shown. */
@@ -19,6 +20,7 @@ export function useFormSubmit<Values extends FieldValues, Result>(
 ): {submitForm: () => void; formError: Error | null} {
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
+  const mutate = useExclusiveMutate(mutation);
 
   const findErrorField = (error: Error | null) =>
     errorFields[getErrorCode(error) ?? ''];
@@ -32,9 +34,9 @@ export function useFormSubmit<Values extends FieldValues, Result>(
 
   const submitForm = () => {
     // The keyboard's return key submits even while the button is disabled.
-    if (!mutation.isPending && !isOffline) {
+    if (!isOffline) {
       void form.handleSubmit(values =>
-        mutation.mutate(values, {onSuccess, onError: showFieldError}),
+        mutate(values, {onSuccess, onError: showFieldError}),
       )();
     }
   };

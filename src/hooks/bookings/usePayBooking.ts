@@ -2,6 +2,7 @@ import {useMutation, useQuery} from '@tanstack/react-query';
 
 import type {PaymentSheetResult} from '../../adapters/PaymentSheet';
 import {type Booking, startBookingPayment} from '../../services/bookings';
+import {useExclusiveMutate} from '../app/useExclusiveMutate';
 import {
   SETTLEMENT_POLL_INTERVAL_MS,
   usePaymentSheet,
@@ -45,5 +46,5 @@ export function usePayBooking(bookingId: string) {
         : false,
   });
 
-  return mutation;
+  return {...mutation, mutate: useExclusiveMutate(mutation)};
 }

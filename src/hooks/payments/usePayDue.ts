@@ -2,6 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {useIsMutating, useMutation} from '@tanstack/react-query';
 
 import {refreshDuePayment, startDuePayment} from '../../services/payments';
+import {useClubStore} from '../../store/clubStore';
+import {useExclusiveMutate} from '../app/useExclusiveMutate';
 import {useIsOffline} from '../connection/useIsOffline';
 import {useClubId} from '../session/useClubScope';
 import {useInvalidateTopics} from '../session/useInvalidateTopics';
@@ -39,14 +41,19 @@ export function usePayDue() {
       presentPaymentSheet(await startDuePayment(clubId, dueId)),
     onSuccess: (sheetResult, dueId) => {
       refreshPayment.mutate(dueId);
-      navigation.navigate('PaymentResult', {dueId, sheetResult});
+      // A notification tap may have switched the club while the sheet was open.
+      if (useClubStore.getState().clubId === clubId) {
+        navigation.navigate('PaymentResult', {dueId, sheetResult});
+      }
     },
     onError: () => {
       void invalidateTopics('dues', 'home');
     },
   });
 
+  const mutate = useExclusiveMutate(payDue);
+
   // The provider can present only one sheet at a time.
   const isOtherPaymentPending = pendingPaymentCount > 0 && !payDue.isPending;
-  return {...payDue, isDisabled: isOffline || isOtherPaymentPending};
+  return {...payDue, mutate, isDisabled: isOffline || isOtherPaymentPending};
 }

@@ -24,10 +24,7 @@ function getDuePollInterval(due: Due | undefined): number | false {
   return due?.is_outstanding ? LATE_EVENT_POLL_INTERVAL_MS : false;
 }
 
-export function createDueQuery(
-  {clubId, createQueryKey}: ClubScope,
-  dueId: string,
-) {
+function createDueQuery({clubId, createQueryKey}: ClubScope, dueId: string) {
   return queryOptions({
     queryKey: createQueryKey('dues', 'detail', dueId),
     queryFn: () => getDue(clubId, dueId),

@@ -4,7 +4,11 @@ import {
   createDependant,
   createFamilyServer,
 } from '../../../dev/api/familyFixtures';
-import {fillField, pressButton} from '../../../dev/testing/interactions';
+import {
+  fillField,
+  pressButton,
+  pressButtonTwice,
+} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/renderApp';
 
 const DEPENDANTS = '/clubs/{club_id}/dependants';
@@ -74,4 +78,13 @@ test('edits an existing dependant', async () => {
       body: {first_name: 'Mia', date_of_birth: '2015-06-02', relation: 'other'},
     },
   ]);
+});
+
+test('a double tap on Save sends one request', async () => {
+  const {server} = await renderForm({personId: 'person-mia'});
+
+  await pressButtonTwice('Save');
+
+  await screen.findByText('Changes saved');
+  expect(server.listRequests('put', DEPENDANT)).toHaveLength(1);
 });

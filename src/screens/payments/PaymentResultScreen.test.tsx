@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {createServer} from '../../../dev/api/createServer';
 import {
@@ -9,8 +9,10 @@ import {
   createPaymentIntent,
   createProcessingDue,
 } from '../../../dev/api/paymentFixtures';
-import {pressButton} from '../../../dev/testing/interactions';
+import {pressButton, pressButtonTwice} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/renderApp';
+import {navigationRef} from '../../navigation/navigationRef';
+import {selectClub} from '../../store/clubStore';
 
 const DUE_PATH = '/clubs/{club_id}/dues/{due_id}';
 const INCOMPLETE_DUE = createDue({
@@ -172,4 +174,35 @@ test('a second fee cannot be paid while the first is starting', async () => {
   expect(
     await screen.findByRole('button', {name: /^Pay.*Locker/, disabled: true}),
   ).toBeOnTheScreen();
+});
+
+test('a double tap on Pay presents one sheet', async () => {
+  const {adapters} = await openFees(createPaidDue());
+
+  await pressButtonTwice(/^Pay/);
+
+  await screen.findByText('Paid. Thank you!');
+  expect(adapters.paymentSheet.requests).toHaveLength(1);
+});
+
+test('the result does not open in a club that was selected during the payment', async () => {
+  const {server, adapters} = await openFees(createPaidDue());
+  let closeSheet;
+  adapters.paymentSheet.present = () =>
+    new Promise(resolve => {
+      closeSheet = resolve;
+    });
+  await pressButton(/^Pay/);
+  await waitFor(() => expect(closeSheet).toBeDefined());
+  selectClub('club-2');
+  await screen.findByText('All read');
+
+  closeSheet('success');
+
+  await waitFor(() =>
+    expect(
+      server.listRequests('post', `${DUE_PATH}/payment/refresh`),
+    ).toMatchObject([{path: {club_id: 'club-1'}}]),
+  );
+  expect(navigationRef.getCurrentRoute().name).toBe('Home');
 });
