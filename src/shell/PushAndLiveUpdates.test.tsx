@@ -2,6 +2,7 @@ import {focusManager} from '@tanstack/react-query';
 import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {createInMemoryAdapters} from '../../dev/adapters/memory/createInMemoryAdapters';
+import {createHome} from '../../dev/api/homeFixtures';
 import {createPushMessage} from '../../dev/api/notificationFixtures';
 import {renderApp} from '../../dev/testing/renderApp';
 import {queryClient} from '../services/cache/queryClient';
@@ -152,6 +153,22 @@ describe('live updates', () => {
       {isClosed: true},
       {sentMessages: [{club_id: 'club-2'}]},
     ]);
+  });
+
+  test('a club that is selected again shows what changed meanwhile', async () => {
+    const {server} = await renderConnectedApp();
+    await screen.findByText('All read');
+    await act(async () => selectClub('club-2'));
+    await screen.findByText('All read');
+    server.setResponse(
+      'get',
+      '/clubs/{club_id}/home',
+      createHome({unread_count: 3}),
+    );
+
+    await act(async () => selectClub('club-1'));
+
+    expect(await screen.findByText('3 unread')).toBeVisible();
   });
 
   test('closes the socket in the background and opens a new one in the foreground', async () => {

@@ -98,6 +98,11 @@ export function useLiveUpdates(): void {
     return () => {
       connection.close();
       scheduler.cancelAll();
+      // The club's updates are missed from now on.
+      void queryClient.invalidateQueries({
+        queryKey: [scope.userId, scope.clubId],
+        refetchType: 'none',
+      });
     };
   }, [socketFactory, queryClient, scope, clubId, isDeviceOnline, isFocused]);
 }

@@ -64,6 +64,20 @@ test('starts no refetch while the previous one is unanswered', async () => {
   expect(queryFn).toHaveBeenCalledTimes(1);
 });
 
+test('refetches a query whose first response was in flight during the update', async () => {
+  const queryFn = jest.fn(
+    () => new Promise(resolve => setTimeout(resolve, 1000, 'loaded')),
+  );
+  new QueryObserver(queryClient, {queryKey: SATURDAY_KEY, queryFn}).subscribe(
+    () => {},
+  );
+
+  scheduler.scheduleRefetch(SATURDAY_KEY);
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(queryFn).toHaveBeenCalledTimes(2);
+});
+
 test('does not apply the cooldown of one key to another', async () => {
   const queryFn = observeQuery(SUNDAY_KEY);
   scheduler.scheduleRefetch(SATURDAY_KEY);

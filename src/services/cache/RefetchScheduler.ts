@@ -1,7 +1,16 @@
-import {hashKey, type QueryClient, type QueryKey} from '@tanstack/react-query';
+import {
+  hashKey,
+  type Query,
+  type QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 
 const MAX_JITTER_MS = 700;
 const COOLDOWN_MS = 2000;
+
+function hasNoData(query: Query): boolean {
+  return query.state.data === undefined;
+}
 
 /**
  * Every viewer gets a live update at the same moment. Jitter spreads their
@@ -41,6 +50,10 @@ export class RefetchScheduler {
     if (!this.staleHashes.delete(hash)) {
       this.timerByHash.delete(hash);
       return;
+    }
+    // An invalidation joins a query's first request, whose response can predate the update.
+    if (this.queryClient.isFetching({queryKey, predicate: hasNoData}) > 0) {
+      this.staleHashes.add(hash);
     }
     // The cooldown starts after the response, so a slow server gets fewer requests.
     await this.queryClient.invalidateQueries({queryKey});
