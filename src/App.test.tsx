@@ -3,11 +3,14 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 
 import {createInMemoryAdapters} from '../dev/adapters/memory/createInMemoryAdapters';
-import {createClub, createUser} from '../dev/api/accountFixtures';
+import {createClub, createUser, SESSION} from '../dev/api/accountFixtures';
 import {createServer} from '../dev/api/createServer';
+import {createReminder} from '../dev/api/notificationFixtures';
 import {createDue, createDuePage} from '../dev/api/paymentFixtures';
 import {pressButton} from '../dev/testing/interactions';
 import {renderApp} from '../dev/testing/renderApp';
+import {saveSession} from './services/http/session';
+import {storedPrefs} from './services/push/pushStorage';
 
 const DUES_PATH = '/clubs/{club_id}/dues';
 
@@ -58,6 +61,16 @@ describe('start', () => {
     await pressButton('Retry');
 
     expect(await screen.findByRole('tab', {name: 'Home'})).toBeVisible();
+  });
+
+  test('discards the cache of another app version', async () => {
+    const {server, adapters, restartApp} = await openFees();
+    server.setError('get', DUES_PATH, 500, 'internal_error');
+    adapters.deviceInfo.appVersion = '1.1.0.2';
+
+    await restartApp();
+
+    expect(await screen.findByText('This didn’t load')).toBeVisible();
   });
 
   test('uses a German device’s language and tells the server', async () => {
@@ -152,6 +165,9 @@ describe('end of a session', () => {
   async function openSignOut() {
     const server = createServer();
     server.setResponse('get', '/clubs/{club_id}', createClub({active: false}));
+    server.setResponse('get', '/me/reminders', {
+      items: [createReminder('reminder-1', '2099-05-15T14:00:00+02:00')],
+    });
     const app = await renderApp({server});
     await waitFor(async () =>
       expect(await readStoredValues()).toContain('Keller'),
@@ -197,6 +213,34 @@ describe('end of a session', () => {
     ).toBeNull();
     expect(await readStoredValues()).not.toContain('Keller');
     expect(await adapters.fileStore.findFile(scope, descriptor)).toBeNull();
+  });
+
+  test('sign-out offline cancels the reminders', async () => {
+    const {server, adapters} = await openSignOut();
+    const {reminders} = adapters.localNotifications;
+    await waitFor(() => expect(reminders.size).toBe(1));
+    server.isReachable = false;
+
+    await signOut();
+
+    expect(reminders.size).toBe(0);
+  });
+
+  test('the next user starts with every push preference on', async () => {
+    const {adapters} = await openSignOut();
+    await storedPrefs.save({bookings: false, events: false, news: false});
+    await signOut();
+
+    await act(() => saveSession({...SESSION, userId: 'user-2'}));
+
+    await waitFor(() =>
+      expect(adapters.pushChannel.registration).not.toBeNull(),
+    );
+    expect(adapters.pushChannel.registration.prefs).toEqual({
+      bookings: true,
+      events: true,
+      news: true,
+    });
   });
 
   test('a rejected refresh leads to sign-in', async () => {

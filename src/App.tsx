@@ -57,7 +57,11 @@ export function App({adapters, config}: AppProps) {
       <ConfigContext value={config}>
         <PersistQueryClientProvider
           client={queryClient}
-          persistOptions={persistOptions}>
+          // Another release may have stored responses of other shapes.
+          persistOptions={{
+            ...persistOptions,
+            buster: adapters.deviceInfo.appVersion,
+          }}>
           <UiProviders>
             <ErrorBoundary>
               <AppContent />

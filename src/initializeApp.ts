@@ -3,6 +3,7 @@ import type {AppConfig} from './config';
 import {clearUserQueries} from './services/cache/queryClient';
 import {configureHttpClient} from './services/http/httpClient';
 import {configureSession, restoreSession} from './services/http/session';
+import {clearPushStorage} from './services/push/pushStorage';
 import {useClubStore} from './store/clubStore';
 import {useSettingsStore} from './store/settingsStore';
 import {i18n} from './translations/i18n';
@@ -19,6 +20,7 @@ export async function initializeApp(
     clearUserData: () =>
       Promise.allSettled([
         clearUserQueries(),
+        clearPushStorage(),
         adapters.fileStore.clear(),
         adapters.localNotifications.cancelAll(),
       ]),

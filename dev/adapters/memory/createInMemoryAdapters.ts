@@ -15,7 +15,11 @@ import {StubDatePicker, StubPdfViewer, StubWebViewer} from './stubComponents';
 export type InMemoryAdapters = ReturnType<typeof createInMemoryAdapters>;
 
 export function createInMemoryAdapters() {
-  const deviceInfo: DeviceInfo = {platform: 'ios', getLocale: () => 'en-GB'};
+  const deviceInfo: DeviceInfo = {
+    platform: 'ios',
+    appVersion: '1.0.0.1',
+    getLocale: () => 'en-GB',
+  };
 
   return {
     backgroundRefresh: new InMemoryBackgroundRefresh(),

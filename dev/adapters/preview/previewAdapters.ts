@@ -21,6 +21,7 @@ export const previewAdapters: Omit<Adapters, 'paymentSheet'> = {
   },
   deviceInfo: {
     platform: navigator.userAgent.includes('Android') ? 'android' : 'ios',
+    appVersion: 'preview',
     getLocale: () => navigator.language,
   },
   fileStore: indexedDbFileStore,

@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import BootSplash from 'react-native-bootsplash';
-import {getSystemName} from 'react-native-device-info';
+import {getReadableVersion, getSystemName} from 'react-native-device-info';
 import {getLocales} from 'react-native-localize';
 
 import type {Adapters} from '../Adapters';
@@ -28,6 +28,7 @@ export const nativeAdapters: Adapters = {
   credentialStore: encryptedCredentialStore,
   deviceInfo: {
     platform: getSystemName() === 'Android' ? 'android' : 'ios',
+    appVersion: getReadableVersion(),
     getLocale: () => getLocales()[0].languageTag,
   },
   fileStore: diskFileStore,

@@ -18,6 +18,8 @@ function createAvailabilityQuery(
   return queryOptions({
     queryKey: createQueryKey('availability', date),
     queryFn: () => listAvailability(clubId, date),
+    // These are the largest responses. Two days later, `date` is over in every time zone.
+    meta: {storagePriority: 'low', expiresAt: Date.parse(addDays(date, 2))},
   });
 }
 

@@ -9,7 +9,7 @@ export function createClubQuery(clubId: string) {
   return queryOptions({
     queryKey: [PUBLIC_SCOPE, 'club', clubId],
     queryFn: () => getClub(clubId),
-    meta: {isRequiredAtStart: true, staleOnErrorCode: 'club_inactive'},
+    meta: {storagePriority: 'high', staleOnErrorCode: 'club_inactive'},
   });
 }
 

@@ -8,7 +8,7 @@ export function createMembershipQuery({clubId, createQueryKey}: ClubScope) {
   return queryOptions({
     queryKey: createQueryKey('membership', 'own'),
     queryFn: () => getOwnMembership(clubId),
-    meta: {isRequiredAtStart: true, staleOnErrorCode: 'membership_not_active'},
+    meta: {storagePriority: 'high', staleOnErrorCode: 'membership_not_active'},
   });
 }
 

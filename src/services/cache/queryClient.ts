@@ -13,15 +13,17 @@ declare module '@tanstack/react-query' {
     queryMeta: {
       /** False keeps the query out of the stored cache. */
       isPersisted?: boolean;
-      /** True keeps the query in the stored cache even when that is full. */
-      isRequiredAtStart?: boolean;
+      /** A full stored cache drops `low` queries first and `high` ones last. */
+      storagePriority?: 'low' | 'high';
+      /** When the query leaves the stored cache, in milliseconds since the Unix epoch. */
+      expiresAt?: number;
       /** The API error code, of any request, that invalidates the query. */
       staleOnErrorCode?: string;
     };
   }
 }
 
-/** Starts the key of a query that belongs to no user. All other keys start with a user id. */
+/** Starts the key of a query that belongs to no user. A sign-out removes all others. */
 export const PUBLIC_SCOPE = 'public';
 
 /** A refusal such as `club_inactive` proves that another query's data is out of date. */

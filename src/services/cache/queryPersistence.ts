@@ -8,10 +8,9 @@ import type {
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];
 
-// Change this when a cached response changes shape; older caches are discarded.
-const CACHE_VERSION = '1';
 // Android cannot read a stored value above 2 MB, and a character takes up to 3 bytes.
 const MAX_CACHE_LENGTH = 650_000;
+const PRIORITIES = {low: 0, normal: 1, high: 2};
 
 /** Unlike the library's default, this includes a query whose last refetch failed. */
 export function isPersistedQuery(query: Query): boolean {
@@ -19,9 +18,11 @@ export function isPersistedQuery(query: Query): boolean {
 }
 
 function getPriority(query: StoredQuery): number {
-  return query.meta?.isRequiredAtStart
-    ? Number.MAX_SAFE_INTEGER
-    : query.state.dataUpdatedAt;
+  return PRIORITIES[query.meta?.storagePriority ?? 'normal'];
+}
+
+function isUnexpired(query: StoredQuery): boolean {
+  return Date.now() < (query.meta?.expiresAt ?? Infinity);
 }
 
 function resetFetchState(query: StoredQuery): StoredQuery {
@@ -38,11 +39,16 @@ function resetFetchState(query: StoredQuery): StoredQuery {
   };
 }
 
-/** Keeps the most recently loaded queries that fit into `MAX_CACHE_LENGTH`. */
+/** Keeps the queries that fit into `MAX_CACHE_LENGTH`: by priority, then the newest first. */
 export function serializeCache(client: PersistedClient): string {
   const candidates = client.clientState.queries
+    .filter(isUnexpired)
     .map(resetFetchState)
-    .sort((left, right) => getPriority(right) - getPriority(left));
+    .sort(
+      (left, right) =>
+        getPriority(right) - getPriority(left) ||
+        right.state.dataUpdatedAt - left.state.dataUpdatedAt,
+    );
 
   const queries: StoredQuery[] = [];
   let remainingLength = MAX_CACHE_LENGTH;
@@ -62,7 +68,6 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
     key: 'pennant.queries',
     serialize: serializeCache,
   }),
-  buster: CACHE_VERSION,
   maxAge: Infinity,
   dehydrateOptions: {shouldDehydrateQuery: isPersistedQuery},
 };

@@ -12,6 +12,7 @@ function createStoredValue<Value>(key: string, defaultValue: Value) {
       return json === null ? defaultValue : JSON.parse(json);
     },
     save: (value: Value) => AsyncStorage.setItem(key, JSON.stringify(value)),
+    clear: () => AsyncStorage.removeItem(key),
   };
 }
 
@@ -32,6 +33,15 @@ export const storedReminderTimes = createStoredValue<Record<string, number>>(
   'pennant.reminderTimes',
   {},
 );
+
+/** Keeps only the device token. */
+export async function clearPushStorage(): Promise<void> {
+  await Promise.all([
+    storedPrefs.clear(),
+    storedShownIds.clear(),
+    storedReminderTimes.clear(),
+  ]);
+}
 
 export function findDeviceToken(): Promise<string | null> {
   return AsyncStorage.getItem(TOKEN_KEY);
