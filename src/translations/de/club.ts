@@ -27,7 +27,7 @@ export const club: Translation<typeof english> = {
     unlimited_other: '{{count}} dabei · ohne Limit',
     occupancy: '{{count}} von {{capacity}} Plätzen belegt',
     full: 'Ausgebucht',
-    closed: 'Die Anmeldung ist geschlossen',
+    closed: 'Die Anmeldefrist ist vorbei',
     registered: {
       self: 'Du bist dabei',
       family_one: '{{name}} ist dabei',
@@ -79,7 +79,7 @@ export const club: Translation<typeof english> = {
   calendar: {
     title: 'Kalender',
     previousMonth: 'Vorheriger Monat',
-    goToToday: 'Zu heute',
+    goToToday: 'Heute',
     nextMonth: 'Nächster Monat',
     eventCount_one: '1 Vereinstermin',
     eventCount_other: '{{count}} Vereinstermine',
@@ -128,6 +128,6 @@ export const club: Translation<typeof english> = {
     event_full: 'Ausgebucht. Du kannst dich auf die Warteliste setzen.',
     event_not_found: 'Diese Veranstaltung ist nicht mehr verfügbar.',
     registration_closed:
-      'Die Veranstaltung hat begonnen, die Anmeldung ist geschlossen.',
+      'Die Veranstaltung hat begonnen, die Anmeldefrist ist vorbei.',
   },
 };

@@ -8,7 +8,7 @@ export const components: Translation<typeof english> = {
   clearSearch: 'Suche löschen',
   close: 'Schließen',
   errorMessage: 'Prüfe deine Verbindung und versuch es noch einmal.',
-  errorTitle: 'Das ließ sich nicht laden',
+  errorTitle: 'Laden fehlgeschlagen',
   hidePassword: 'Passwort verbergen',
   loading: 'Wird geladen',
   retry: 'Neu laden',

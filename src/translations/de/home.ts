@@ -23,7 +23,7 @@ export const home: Translation<typeof english> = {
     unverified: {
       title: 'Nur noch ein Schritt',
       message:
-        'Sobald du deine Adresse bestätigt hast, kann der Vorstand deinen Antrag annehmen.',
+        'Sobald du deine E-Mail-Adresse bestätigt hast, kann der Vorstand deinen Antrag annehmen.',
       action: 'E-Mail bestätigen',
     },
     pending: {
@@ -36,19 +36,19 @@ export const home: Translation<typeof english> = {
       title: 'Deine Mitgliedschaft ruht',
       message:
         'Buchen, Bezahlen und Anmelden sind gerade nicht möglich. Der Vorstand hilft dir weiter: {{email}}',
-      action: 'Details ansehen',
+      action: 'Mitgliedschaft ansehen',
     },
     ended: {
       title: 'Deine Mitgliedschaft ist beendet',
       message:
         'Ausweis und Belege bleiben hier, und du bist jederzeit wieder willkommen.',
-      action: 'Wieder eintreten',
+      action: 'Neuen Antrag stellen',
     },
   },
   application: {
     title: 'Dein Weg in den Verein',
     sent: 'Antrag eingegangen',
-    addressConfirmed: 'Adresse bestätigt',
+    addressConfirmed: 'E-Mail bestätigt',
     decision: 'Der Vorstand entscheidet',
     decisionHint: 'Die Antwort kommt per E-Mail.',
   },

@@ -7,7 +7,7 @@ export const news: Translation<typeof english> = {
   allPosts: 'Alle',
   clubWide: 'Verein',
   unread: 'Neu',
-  markAllRead: 'Alle gelesen',
+  markAllRead: 'Als gelesen markieren',
   allRead: 'Du bist auf dem neuesten Stand',
   empty: {
     title: 'Noch keine News',

@@ -5,12 +5,12 @@ export const notifications: Translation<typeof english> = {
   title: 'Mitteilungen',
   prefsLabel: 'Informiere mich über',
   prefsHint:
-    'Die Einstellungen gelten auf diesem Handy für alle deine Vereine.',
+    'Die Einstellungen gelten auf diesem Gerät für alle deine Vereine.',
   prefs: {
     bookings: {
       title: 'Buchungen',
       subtitle:
-        'Bestätigungen, Stornierungen und eine Erinnerung 2 Stunden vorher',
+        'Bestätigungen, Stornierungen und eine Erinnerung zwei Stunden vorher',
     },
     events: {
       title: 'Termine',
@@ -18,7 +18,7 @@ export const notifications: Translation<typeof english> = {
     },
     news: {
       title: 'News',
-      subtitle: 'Beiträge aus deinem Verein und deinen Abteilungen',
+      subtitle: 'Neuigkeiten aus deinem Verein und deinen Abteilungen',
     },
   },
   systemSettings: 'Töne und Sperrbildschirm',
@@ -41,7 +41,7 @@ export const notifications: Translation<typeof english> = {
   reminder: {
     title: 'Sollen wir dich erinnern?',
     message:
-      'Wir melden uns 2 Stunden vor einer Buchung und wenn sie ausfällt.',
+      'Wir melden uns zwei Stunden vor einer Buchung und wenn sie ausfällt.',
     action: 'Erinnerungen einschalten',
   },
   banner: {

@@ -68,7 +68,7 @@ export const onboarding: Translation<typeof english> = {
     saved: 'Passwort gespeichert',
   },
   confirmEmail: {
-    title: 'Bestätige deine Adresse',
+    title: 'E-Mail bestätigen',
     message:
       'Wir haben einen Code an {{email}} geschickt. Der Vorstand braucht eine bestätigte Adresse, um dich und deine Familie aufzunehmen.',
     confirmed: 'E-Mail-Adresse bestätigt',
@@ -85,9 +85,9 @@ export const onboarding: Translation<typeof english> = {
     sent: 'Antrag gesendet',
     noChargeYet: 'Du zahlst erst, wenn der Vorstand dich aufgenommen hat.',
     noPlans:
-      'Dieser Verein nimmt in der App noch keine Anträge an. Schreib dem Vorstand an {{email}}.',
+      'Dieser Verein nimmt in der App noch keine Anträge an. Den Vorstand erreichst du unter {{email}}.',
     invitation: 'Ich habe einen Einladungscode',
-    invitationHint: 'Übernimm deine bisherige Familienmitgliedschaft',
+    invitationHint: 'Verwalte deine Mitgliedschaft ab jetzt selbst',
   },
   planPrice: {
     free: 'Beitragsfrei',

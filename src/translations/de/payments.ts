@@ -53,7 +53,7 @@ export const payments: Translation<typeof english> = {
     pending: {
       title: 'Erstattung unterwegs',
       message:
-        'Der volle Betrag geht zurück auf die Karte oder das Konto, mit dem du bezahlt hast.',
+        'Du bekommst den vollen Betrag auf deine Karte oder dein Konto zurück.',
     },
     succeeded: {
       title: 'Erstattet',

@@ -125,12 +125,12 @@ export const profile: Translation<typeof english> = {
     needsMembership:
       'Familienmitglieder kannst du mit einer aktiven Mitgliedschaft hinzufügen.',
   },
-  relations: {child: 'Kind', partner: 'Partner/in', other: 'Sonstige'},
+  relations: {child: 'Kind', partner: 'Partner/in', other: 'Andere'},
   dependant: {
     title: 'Familienmitglied',
     edit: 'Daten bearbeiten',
     summary: '{{relation}} · geb. {{date}}',
-    relation: 'Beziehung',
+    relation: 'Beziehung zu dir',
     coveredHint:
       'Beim Speichern geht ein Aufnahmeantrag für deinen Familientarif an den Vorstand. Buchen kannst du für die Person sofort.',
     ownPlanHint:
@@ -216,7 +216,7 @@ export const profile: Translation<typeof english> = {
     family_plan_mismatch:
       'Ein Familientarif gilt nur, wenn du ihn selbst hast.',
     invalid_invitation:
-      'Dieser Code ist falsch, abgelaufen oder ging an eine andere Adresse. Prüf ihn oder lass dich neu einladen.',
+      'Dieser Code ist falsch, abgelaufen oder ging an eine andere Adresse. Prüfe ihn oder lass dich neu einladen.',
     invitation_to_own_email:
       'Das ist deine eigene Adresse. Gib die der eingeladenen Person ein.',
     membership_exists: 'Du hast in diesem Verein schon eine Mitgliedschaft.',
