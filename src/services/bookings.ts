@@ -32,7 +32,7 @@ export function listBookablePersons(clubId: string) {
 export function listBookings(
   clubId: string,
   period: BookingPeriod,
-  cursor?: string,
+  cursor: string | null,
 ) {
   return api.get('/clubs/{club_id}/bookings', {
     path: {club_id: clubId},

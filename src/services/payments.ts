@@ -7,7 +7,7 @@ export type PaymentSummary = Schemas['PaymentSummary'];
 export type PaymentIntent = Schemas['PaymentSheetResponse'];
 
 /** The first page holds every unpaid due; `cursor` pages through the settled ones. */
-export function listDues(clubId: string, cursor?: string) {
+export function listDues(clubId: string, cursor: string | null) {
   return api.get('/clubs/{club_id}/dues', {
     path: {club_id: clubId},
     query: {cursor},
@@ -36,7 +36,7 @@ export function refreshDuePayment(clubId: string, dueId: string): Promise<Due> {
   });
 }
 
-export function listBookingPayments(clubId: string, cursor?: string) {
+export function listBookingPayments(clubId: string, cursor: string | null) {
   return api.get('/clubs/{club_id}/payments', {
     path: {club_id: clubId},
     query: {purpose: 'booking', cursor},

@@ -1,10 +1,8 @@
 import {
-  infiniteQueryOptions,
   queryOptions,
   useInfiniteQuery,
   useQuery,
   useQueryClient,
-  type InfiniteData,
 } from '@tanstack/react-query';
 
 import {
@@ -15,6 +13,7 @@ import {
   listBookablePersons,
   listBookings,
 } from '../../services/bookings';
+import {createPaginatedQuery, flattenPages} from '../app/pagination';
 import {createHomeQuery} from '../home/useHomeQuery';
 import {type ClubScope, useClubScope} from '../session/useClubScope';
 import {getBookingRefetchDelay} from './refetchDelay';
@@ -25,19 +24,10 @@ function createBookingListQuery(
   {clubId, createQueryKey}: ClubScope,
   period: BookingPeriod,
 ) {
-  return infiniteQueryOptions({
-    queryKey: createQueryKey('bookings', 'list', period),
-    queryFn: ({pageParam}) =>
-      listBookings(clubId, period, pageParam || undefined),
-    initialPageParam: '',
-    getNextPageParam: page => page.next_cursor,
-  });
-}
-
-function flattenPages(
-  data: InfiniteData<{items: Booking[]}> | undefined,
-): Booking[] {
-  return data?.pages.flatMap(page => page.items) ?? [];
+  return createPaginatedQuery(
+    createQueryKey('bookings', 'list', period),
+    cursor => listBookings(clubId, period, cursor),
+  );
 }
 
 export function useBookingListQuery(period: BookingPeriod) {
@@ -67,7 +57,8 @@ export function useBookingQuery(bookingId: string) {
   const findCachedBooking = () => {
     const home = queryClient.getQueryData(createHomeQuery(scope).queryKey);
     return BOOKING_PERIODS.map(period => createBookingListQuery(scope, period))
-      .flatMap(({queryKey}) => flattenPages(queryClient.getQueryData(queryKey)))
+      .map(({queryKey}) => queryClient.getQueryData(queryKey))
+      .flatMap(flattenPages)
       .concat(home?.next_booking ?? [])
       .find(booking => booking.id === bookingId);
   };

@@ -10,6 +10,7 @@ import {
   getEvent,
   listUpcomingEvents,
 } from '../../services/events';
+import {createPaginatedQuery, flattenPages} from '../app/pagination';
 import {createHomeQuery} from '../home/useHomeQuery';
 import {useClubScope} from '../session/useClubScope';
 
@@ -17,12 +18,10 @@ export function useUpcomingEventsQuery() {
   const {clubId, createQueryKey} = useClubScope();
 
   return useInfiniteQuery({
-    queryKey: createQueryKey('events', 'upcoming'),
-    queryFn: ({pageParam}: {pageParam: string | null}) =>
-      listUpcomingEvents(clubId, pageParam),
-    initialPageParam: null,
-    getNextPageParam: page => page.next_cursor,
-    select: list => list.pages.flatMap(page => page.items),
+    ...createPaginatedQuery(createQueryKey('events', 'upcoming'), cursor =>
+      listUpcomingEvents(clubId, cursor),
+    ),
+    select: flattenPages,
   });
 }
 
@@ -33,11 +32,11 @@ export function useEventQuery(eventId: string) {
   const queryClient = useQueryClient();
 
   function findCachedEvent(): ClubEvent | undefined {
-    const upcomingEvents = queryClient
-      .getQueryData<InfiniteData<{items: ClubEvent[]}>>(
+    const upcomingEvents = flattenPages(
+      queryClient.getQueryData<InfiniteData<{items: ClubEvent[]}>>(
         createQueryKey('events', 'upcoming'),
-      )
-      ?.pages.flatMap(page => page.items);
+      ),
+    );
     const monthEvents = queryClient
       .getQueriesData<ClubEvent[]>({
         queryKey: createQueryKey('events', 'month'),
@@ -47,7 +46,7 @@ export function useEventQuery(eventId: string) {
       createHomeQuery(scope).queryKey,
     )?.next_event;
     const homeEvents = nextEvent ? [{...nextEvent, participants: []}] : [];
-    return [...(upcomingEvents ?? []), ...monthEvents, ...homeEvents].find(
+    return [...upcomingEvents, ...monthEvents, ...homeEvents].find(
       event => event.id === eventId,
     );
   }

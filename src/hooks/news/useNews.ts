@@ -11,18 +11,17 @@ import {
   type PostPage,
   type SectionFilter,
 } from '../../services/news';
+import {createPaginatedQuery, flattenPages} from '../app/pagination';
 import {useClubScope} from '../session/useClubScope';
 
 export function useNewsFeedQuery(section: SectionFilter) {
   const {clubId, createQueryKey} = useClubScope();
 
   return useInfiniteQuery({
-    queryKey: createQueryKey('news', 'feed', section),
-    queryFn: ({pageParam}: {pageParam: string | null}) =>
-      listPosts(clubId, section, pageParam),
-    initialPageParam: null,
-    getNextPageParam: page => page.next_cursor,
-    select: feed => feed.pages.flatMap(page => page.items),
+    ...createPaginatedQuery(createQueryKey('news', 'feed', section), cursor =>
+      listPosts(clubId, section, cursor),
+    ),
+    select: flattenPages,
   });
 }
 
@@ -39,8 +38,7 @@ export function usePostQuery(postId: string) {
         .getQueriesData<InfiniteData<PostPage>>({
           queryKey: createQueryKey('news', 'feed'),
         })
-        .flatMap(([, feed]) => feed?.pages ?? [])
-        .flatMap(page => page.items)
+        .flatMap(([, feed]) => flattenPages(feed))
         .find(post => post.id === postId),
     initialDataUpdatedAt: 0,
     gcTime: 0,

@@ -1,4 +1,4 @@
-import {queryOptions, useInfiniteQuery, useQuery} from '@tanstack/react-query';
+import {useInfiniteQuery, useQuery} from '@tanstack/react-query';
 
 import {
   type Due,
@@ -7,7 +7,8 @@ import {
   listBookingPayments,
   listDues,
 } from '../../services/payments';
-import {type ClubScope, useClubScope} from '../session/useClubScope';
+import {createPaginatedQuery} from '../app/pagination';
+import {useClubScope} from '../session/useClubScope';
 import {SETTLEMENT_POLL_INTERVAL_MS} from './usePaymentSheet';
 
 const LATE_EVENT_POLL_INTERVAL_MS = 5000;
@@ -24,8 +25,9 @@ function getDuePollInterval(due: Due | undefined): number | false {
   return due?.is_outstanding ? LATE_EVENT_POLL_INTERVAL_MS : false;
 }
 
-function createDueQuery({clubId, createQueryKey}: ClubScope, dueId: string) {
-  return queryOptions({
+export function useDueQuery(dueId: string) {
+  const {clubId, createQueryKey} = useClubScope();
+  return useQuery({
     queryKey: createQueryKey('dues', 'detail', dueId),
     queryFn: () => getDue(clubId, dueId),
     refetchInterval: query => getDuePollInterval(query.state.data),
@@ -33,18 +35,13 @@ function createDueQuery({clubId, createQueryKey}: ClubScope, dueId: string) {
   });
 }
 
-export function useDueQuery(dueId: string) {
-  return useQuery(createDueQuery(useClubScope(), dueId));
-}
-
 export function useDuesQuery() {
   const {clubId, createQueryKey} = useClubScope();
 
   return useInfiniteQuery({
-    queryKey: createQueryKey('dues', 'list'),
-    queryFn: ({pageParam}) => listDues(clubId, pageParam || undefined),
-    initialPageParam: '',
-    getNextPageParam: page => page.next_cursor,
+    ...createPaginatedQuery(createQueryKey('dues', 'list'), cursor =>
+      listDues(clubId, cursor),
+    ),
     refetchInterval: query =>
       query.state.data?.pages[0].items.some(isSettling)
         ? SETTLEMENT_POLL_INTERVAL_MS
@@ -55,13 +52,11 @@ export function useDuesQuery() {
 export function useBookingPaymentsQuery() {
   const {clubId, createQueryKey} = useClubScope();
 
-  return useInfiniteQuery({
-    queryKey: createQueryKey('dues', 'bookingPayments'),
-    queryFn: ({pageParam}) =>
-      listBookingPayments(clubId, pageParam || undefined),
-    initialPageParam: '',
-    getNextPageParam: page => page.next_cursor,
-  });
+  return useInfiniteQuery(
+    createPaginatedQuery(createQueryKey('dues', 'bookingPayments'), cursor =>
+      listBookingPayments(clubId, cursor),
+    ),
+  );
 }
 
 export function usePaymentQuery(paymentId: string) {

@@ -9,6 +9,7 @@ import {Screen} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {Skeleton, SkeletonBlock, SkeletonCard} from '../../components/Skeleton';
 import {VirtualList} from '../../components/VirtualList';
+import {getPaginationProps} from '../../hooks/app/pagination';
 import {
   useBookingPaymentsQuery,
   useDuesQuery,
@@ -51,12 +52,6 @@ function FeeList() {
   const entries = showsDues
     ? settledDues.map(createDueEntry)
     : payments.map(createPaymentEntry);
-
-  const loadNextPage = () => {
-    if (historyQuery.hasNextPage && !historyQuery.isFetchingNextPage) {
-      void historyQuery.fetchNextPage();
-    }
-  };
 
   return (
     <VirtualList
@@ -105,8 +100,7 @@ function FeeList() {
       onRefresh={() =>
         Promise.all([duesQuery.refetch(), paymentsQuery.refetch()])
       }
-      onEndReached={loadNextPage}
-      isLoadingMore={historyQuery.isFetchingNextPage}
+      {...getPaginationProps(historyQuery)}
     />
   );
 }

@@ -7,6 +7,7 @@ import {SectionLabel} from '../../../components/Header';
 import {QueryFallback} from '../../../components/QueryFallback';
 import {VirtualList} from '../../../components/VirtualList';
 import {useFormatters} from '../../../formatters/useFormatters';
+import {getPaginationProps} from '../../../hooks/app/pagination';
 import {useBookingListQuery} from '../../../hooks/bookings/useBookingQueries';
 import type {Booking, BookingPeriod} from '../../../services/bookings';
 import {BookingCard} from './BookingCard';
@@ -43,20 +44,13 @@ export function BookingList({period, emptyAction}: BookingListProps) {
     );
   };
 
-  const loadNextPage = () => {
-    if (query.hasNextPage) {
-      void query.fetchNextPage({cancelRefetch: false});
-    }
-  };
-
   return (
     <VirtualList
       data={query.data}
       keyExtractor={booking => booking.id}
       renderItem={renderBooking}
       onRefresh={query.refetch}
-      onEndReached={loadNextPage}
-      isLoadingMore={query.isFetchingNextPage}
+      {...getPaginationProps(query)}
       ListEmptyComponent={
         <EmptyState
           icon={period === 'upcoming' ? 'calendarAdd' : 'calendarTick'}

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../../components/EmptyState';
 import {QueryFallback} from '../../../components/QueryFallback';
 import {VirtualList} from '../../../components/VirtualList';
+import {getPaginationProps} from '../../../hooks/app/pagination';
 import {useUpcomingEventsQuery} from '../../../hooks/events/useEvents';
 import {useMembership} from '../../../hooks/session/useMembership';
 import {RestrictionNotice} from '../../membership/components/RestrictionNotice';
@@ -33,10 +34,7 @@ export function EventList() {
       keyExtractor={event => event.id}
       renderItem={({item}) => <EventCard event={item} />}
       onRefresh={events.refetch}
-      onEndReached={() =>
-        events.hasNextPage && events.fetchNextPage({cancelRefetch: false})
-      }
-      isLoadingMore={events.isFetchingNextPage}
+      {...getPaginationProps(events)}
       ListHeaderComponent={
         <RestrictionNotice className="pb-3.5" area="events" />
       }

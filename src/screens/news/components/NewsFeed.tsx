@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../../components/EmptyState';
 import {QueryFallback} from '../../../components/QueryFallback';
 import {VirtualList} from '../../../components/VirtualList';
+import {getPaginationProps} from '../../../hooks/app/pagination';
 import {useNewsFeedQuery} from '../../../hooks/news/useNews';
 import type {SectionFilter} from '../../../services/news';
 import {RestrictionNotice} from '../../membership/components/RestrictionNotice';
@@ -34,10 +35,7 @@ export function NewsFeed({filter, onClearFilter}: NewsFeedProps) {
       getItemType={post => (post.image_urls.length > 0 ? 'image' : 'text')}
       renderItem={({item}) => <PostCard post={item} />}
       onRefresh={feed.refetch}
-      onEndReached={() =>
-        feed.hasNextPage && feed.fetchNextPage({cancelRefetch: false})
-      }
-      isLoadingMore={feed.isFetchingNextPage}
+      {...getPaginationProps(feed)}
       ListHeaderComponent={<RestrictionNotice className="pb-3.5" area="news" />}
       ListEmptyComponent={
         <EmptyState
