@@ -9,6 +9,7 @@ import {
   selectDate,
 } from './support/bookingSteps';
 import {expect, test} from './support/fixtures';
+import {getPushBanner} from './support/notificationSteps';
 
 test('acceptance 4: a free booking shows as mine, is listed and is confirmed by push', async ({
   memberPage: page,
@@ -21,9 +22,7 @@ test('acceptance 4: a free booking shows as mine, is listed and is confirmed by 
 
   await getSheetButton(page, 'Confirm').click();
 
-  await expect(page.getByRole('log', {name: 'Notification'})).toContainText(
-    'Booking confirmed',
-  );
+  await expect(getPushBanner(page)).toContainText('Booking confirmed');
   await page.getByRole('button', {name: 'Done'}).click();
   await page.getByRole('button', {name: /^Court 1,/}).click();
   await expect(page.getByRole('button', {name: '12:00, You'})).toBeVisible();
@@ -119,8 +118,15 @@ test('a booking whose response was lost is shown as the member’s own', async (
   await expect(page.getByText('Already yours')).toBeVisible();
 });
 
-test('a cancelled booking frees its slot', async ({memberPage: page}) => {
-  await openDayGrid(page, 'Centre Court', getClubDate(1));
+test('a cancelled booking frees its slot', async ({club, openApp}) => {
+  const date = getClubDate(2);
+  await createBooking(club, club.accounts.member, {
+    resourceName: 'Court 1',
+    date,
+    time: '15:00',
+  });
+  const page = await openApp(club.accounts.member);
+  await openDayGrid(page, 'Court 1', date);
   await page.getByRole('button', {name: '15:00, You'}).click();
 
   await page.getByRole('button', {name: 'Cancel booking'}).click();
@@ -147,11 +153,7 @@ test('the push of a slot alert opens the confirm sheet', async ({
   await page.getByRole('button', {name: '12:00, Alert on'}).waitFor();
 
   await cancelBooking();
-  await page
-    .getByRole('log', {name: 'Notification'})
-    .getByText('Court 1')
-    .first()
-    .click();
+  await getPushBanner(page).getByText('Court 1').first().click();
 
   await expect(page.getByRole('dialog')).toContainText('12:00–13:00');
   await expect(getSheetButton(page, 'Confirm')).toBeEnabled();

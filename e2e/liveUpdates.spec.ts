@@ -1,11 +1,14 @@
 import type {Page} from '@playwright/test';
 
+import {
+  getClubDate,
+  getSheetButton,
+  openConfirmSheet,
+  openDayGrid,
+} from './support/bookingSteps';
 import {openNewsTab} from './support/contentSteps';
 import {expect, test} from './support/fixtures';
-import {
-  publishPost,
-  openTomorrowsAvailability,
-} from './support/notificationSteps';
+import {publishPost} from './support/notificationSteps';
 import {getMembership} from './support/profileSteps';
 
 /** Restarts the app, and resolves once its WebSocket has received the server's first message. */
@@ -22,20 +25,22 @@ test('a booking on one device appears in the grid of another', async ({
   club,
   openApp,
 }) => {
+  const date = getClubDate(1);
   const viewer = await openApp(club.accounts.second_member);
-  await openTomorrowsAvailability(viewer);
-  await viewer.getByRole('button', {name: /^Court 1,/}).click();
+  await openDayGrid(viewer, 'Court 1', date);
   await viewer.getByText('Live', {exact: true}).waitFor();
-  const freeSlot = viewer.getByRole('button', {name: /, Free$/}).first();
-  const [time] = (await freeSlot.innerText()).split('\n');
-
+  await viewer.getByRole('button', {name: '12:00, Free'}).waitFor();
   const booker = await openApp(club.accounts.member);
-  await openTomorrowsAvailability(booker);
-  await booker.getByRole('button', {name: `Book Court 1 at ${time}`}).click();
-  await booker.getByRole('button', {name: 'Confirm', exact: true}).click();
+  await openConfirmSheet(booker, {
+    resourceName: 'Court 1',
+    date,
+    time: '12:00',
+  });
+
+  await getSheetButton(booker, 'Confirm').click();
 
   await expect(
-    viewer.getByRole('button', {name: `${time}, Booked`}),
+    viewer.getByRole('button', {name: '12:00, Booked'}),
   ).toBeVisible();
 });
 

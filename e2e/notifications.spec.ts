@@ -1,7 +1,7 @@
+import {openTomorrowsAvailability} from './support/bookingSteps';
 import {expect, test} from './support/fixtures';
 import {
   getPushBanner,
-  openTomorrowsAvailability,
   publishPost,
   restartUntilRegistered,
   togglePreference,

@@ -1,13 +1,11 @@
 import type {Page} from '@playwright/test';
 
+import {openTomorrowsAvailability} from './support/bookingSteps';
 import {goBack} from './support/commonSteps';
 import {openClubTab, openNewsTab} from './support/contentSteps';
 import {API_PORT, PREVIEW_URL} from './support/environment';
 import {expect, test} from './support/fixtures';
-import {
-  publishPost,
-  openTomorrowsAvailability,
-} from './support/notificationSteps';
+import {publishPost} from './support/notificationSteps';
 import {openProfile} from './support/profileSteps';
 
 const POST_TITLE = 'Fresh clay on every court';

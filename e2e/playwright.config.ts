@@ -30,7 +30,12 @@ export default defineConfig<Options>({
     viewport: {width: 390, height: 844},
   },
   projects: [
-    {name: 'e2e', testIgnore: '**/screenshots/**'},
+    {
+      name: 'e2e',
+      testIgnore: '**/screenshots/**',
+      // Far from the clubs' time zone, so that a time on the device's clock fails a test.
+      use: {timezoneId: 'America/Los_Angeles'},
+    },
     {
       name: 'screenshots',
       testDir: './screenshots',

@@ -5,7 +5,7 @@ import type {Membership} from '../../src/services/memberships';
 import type {Session} from '../../src/store/sessionStore';
 
 export const CLUB_ID = 'club-1';
-export const USER_ID = 'user-1';
+const USER_ID = 'user-1';
 
 export const SESSION: Session = {
   userId: USER_ID,

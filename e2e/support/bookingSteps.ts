@@ -37,6 +37,10 @@ export async function openBookingsTab(
   }
 }
 
+export function openTomorrowsAvailability(page: Page): Promise<void> {
+  return openBookingsTab(page, getClubDate(1));
+}
+
 export async function openDayGrid(
   page: Page,
   resourceName: string,

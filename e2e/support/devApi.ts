@@ -44,7 +44,7 @@ export async function sendRequest<Body>(
   return data;
 }
 
-export const publicApi = createApi(sendRequest);
+const publicApi = createApi(sendRequest);
 
 export function createSession(account: Account) {
   return publicApi.post('/auth/login', {body: account});
@@ -71,14 +71,11 @@ export async function listMail(recipient: string): Promise<Mail[]> {
   return items;
 }
 
-/** Returns the first match of `pattern` in the newest mail that has one. */
-export async function waitForMailCode(
-  recipient: string,
-  pattern = /\b\d{6}\b/,
-): Promise<string> {
+/** Returns the six-digit code of the newest mail that has one. */
+export async function waitForMailCode(recipient: string): Promise<string> {
   const findCode = async () => {
     const bodies = (await listMail(recipient)).map(mail => mail.body);
-    return bodies.join('\n').match(pattern)?.[0] ?? '';
+    return bodies.join('\n').match(/\b\d{6}\b/)?.[0] ?? '';
   };
   await expect.poll(findCode).not.toBe('');
   return findCode();

@@ -48,12 +48,3 @@ export async function publishPost(
     body: {title, body: 'The details are on the board in the clubhouse.'},
   });
 }
-
-export async function openTomorrowsAvailability(page: Page): Promise<void> {
-  await page.getByRole('tab', {name: 'Bookings'}).click();
-  await page
-    .getByRole('radiogroup', {name: 'Day'})
-    .getByRole('radio')
-    .nth(1)
-    .click();
-}

@@ -5,7 +5,7 @@ import type {
 } from '../../../src/adapters/SocketFactory';
 
 /** Stays in the connecting state until the test plays the server's part. */
-export class InMemorySocket implements Socket {
+class InMemorySocket implements Socket {
   isClosed = false;
   readonly sentMessages: unknown[] = [];
 

@@ -19,7 +19,7 @@ const HOME_PATH = '/clubs/{club_id}/home';
 const MEMBERSHIP_PATH = '/clubs/{club_id}/membership';
 const PAYMENT_PATH = '/clubs/{club_id}/dues/{due_id}/payment';
 
-beforeEach(() => setCurrentTime(NOW));
+beforeAll(() => setCurrentTime(NOW));
 
 function renderHome(fields, server = createServer()) {
   server.setResponse('get', HOME_PATH, createHome(fields));

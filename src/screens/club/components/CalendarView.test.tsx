@@ -11,7 +11,7 @@ const MONTH_PATH = '/clubs/{club_id}/events/months/{month}';
 const BOOKINGS_PATH = '/clubs/{club_id}/bookings/calendar';
 
 // In UTC, the date is still 13 May.
-setCurrentTime('2027-05-14T00:30:00+02:00');
+beforeAll(() => setCurrentTime('2027-05-14T00:30:00+02:00'));
 
 function openCalendar({events = [], bookings = []} = {}) {
   const server = createServer();
