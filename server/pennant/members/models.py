@@ -3,12 +3,13 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
 from pennant.auth.models import User
 from pennant.clubs.models import FeePlan, Section
 from pennant.core.clock import get_current_time
 from pennant.core.database import Base, UuidPrimaryKey
+from pennant.core.search import build_search_text
 
 ADULT_AGE = 18
 
@@ -48,9 +49,17 @@ class Person(Base):
     manager_user_id: Mapped[str | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     first_name: Mapped[str]
     last_name: Mapped[str]
+    search_text: Mapped[str] = mapped_column(deferred=True)
     # Null once the person is anonymised.
     date_of_birth: Mapped[date | None]
     relation: Mapped[Relation]
+
+    # Not a flush event, which the member import's bulk insert would bypass.
+    @validates("first_name", "last_name")
+    def update_search_text(self, key: str, name: str) -> str:
+        names = {"first_name": self.first_name, "last_name": self.last_name, key: name}
+        self.search_text = build_search_text(*filter(None, names.values()))
+        return name
 
     @property
     def full_name(self) -> str:

@@ -7,11 +7,10 @@ from pennant.admin.members.schemas import MemberResponse
 from pennant.auth.models import User
 from pennant.clubs.models import Club
 from pennant.core.pagination import Page, PageRequest, build_page, paginate_query
+from pennant.core.search import build_search_condition
 from pennant.members.family import MembershipNotFoundError
 from pennant.members.models import Membership, MembershipStatus, Person
 from pennant.members.responses import MEMBERSHIP_DETAILS_QUERY, build_membership_response
-
-SEARCH_COLUMNS = (Person.first_name, Person.last_name, Membership.number, User.email)
 
 
 def build_member_response(club: Club, membership: Membership, user: User) -> MemberResponse:
@@ -48,7 +47,11 @@ async def search_members(
     status: MembershipStatus | None,
 ) -> Page[MemberResponse]:
     conditions = [
-        or_(*(column.icontains(word, autoescape=True) for column in SEARCH_COLUMNS))
+        or_(
+            build_search_condition(Person.search_text, word),
+            Membership.number.icontains(word, autoescape=True),
+            User.email.icontains(word, autoescape=True),
+        )
         for word in (query or "").split()
     ]
     if status is not None:

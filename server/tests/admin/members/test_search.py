@@ -37,6 +37,20 @@ async def test_search_matches_name_email_and_number(client, factory, admin, quer
     assert list_first_names(await search_members(client, admin, query=query)) == expected_names
 
 
+@pytest.mark.parametrize("query", ["müller", "MÜLLER", "muller", "mueller", "zoe muller"])
+async def test_search_ignores_case_and_accents_in_names(client, factory, admin, query):
+    await factory.create_dependant(admin, first_name="Zoë", last_name="Müller")
+
+    assert list_first_names(await search_members(client, admin, query=query)) == ["Zoë"]
+
+
+async def test_search_follows_a_change_of_name(client, factory, admin):
+    await factory.update_row(admin.person, last_name="Lang")
+
+    assert list_first_names(await search_members(client, admin, query="petra lang")) == ["Petra"]
+    assert list_first_names(await search_members(client, admin, query="vogel")) == []
+
+
 async def test_search_filters_by_status(client, factory, admin):
     await factory.create_member(admin.club, status="suspended")
 
