@@ -1,6 +1,7 @@
 """The operator's `pennant` command. It calls the same services as the board's routes."""
 
 import re
+from dataclasses import asdict
 from pathlib import Path
 from tempfile import TemporaryFile
 from typing import Annotated
@@ -186,7 +187,7 @@ def import_members(
 def _print_import_result(result: ImportResult) -> None:
     if not result.is_saved:
         for member in result.members:
-            fields = member.model_dump() | {"sections": ", ".join(member.sections)}
+            fields = asdict(member) | {"sections": ", ".join(member.sections)}
             typer.echo(" | ".join(f"{name}: {value}" for name, value in fields.items() if value))
     for warning in result.warnings:
         typer.echo(f"Warning: {warning}", err=True)

@@ -2,7 +2,7 @@ import asyncio
 from random import Random
 
 from tests.operations.inputs import build_valid_values, generate_bad_requests
-from tests.operations.openapi import OPERATIONS, send_request
+from tests.operations.openapi import OPERATIONS, Parameter, send_request
 from tests.operations.scenario import create_scenario
 
 CLIENT_COUNT = 3
@@ -50,3 +50,19 @@ async def test_every_paged_route_refuses_more_than_100_items(client, factory):
             details.add(response.json()["detail"])
 
     assert details == {"query.limit: Input should be less than or equal to 100"}
+
+
+async def test_every_board_route_refuses_a_misspelled_field(client, factory):
+    admin = await factory.create_admin()
+    accepting_routes = []
+
+    for operation in OPERATIONS:
+        has_json_body = any(each.location == "json" for each in operation.parameters)
+        if "/admin/" in operation.path and has_json_body:
+            values = build_valid_values(operation, {"club_id": admin.club_id})
+            values[Parameter("json", "misspelled", is_required=False, schema={})] = 1
+            response = await send_request(client, operation.build_request(values), admin)
+            if "body.misspelled" not in response.text:
+                accepting_routes.append(str(operation))
+
+    assert accepting_routes == []

@@ -22,6 +22,7 @@ EXPORT_COLUMNS = (
     "manager_number",
     "relation",
     "status",
+    "leaving_date",
     "billing_start_date",
 )
 
@@ -63,5 +64,6 @@ def _build_row(membership: Membership, user: User, manager_number: str | None) -
         manager_number if is_dependant else None,
         person.relation if is_dependant else None,
         membership.status,
+        membership.ends_on,
         membership.first_unbilled_date,
     ]

@@ -18,15 +18,9 @@ PROFILE_COLUMNS = (
 )
 
 
-async def lock_accounts(session: AsyncSession, rows: list[MemberRow]) -> dict[str | None, User]:
-    """Return the existing users that have the rows' addresses, by address."""
-    users = await session.scalars(
-        select(User)
-        .where(User.email.in_([row.email for row in rows if row.email]))
-        .order_by(User.id)
-        .with_for_update(key_share=True)
-    )
-    return {user.email: user for user in users}
+async def list_email_owner_ids(session: AsyncSession, rows: list[MemberRow]) -> set[str]:
+    emails = [row.email for row in rows if row.email]
+    return set(await session.scalars(select(User.id).where(User.email.in_(emails))))
 
 
 def is_unclaimed(user: User) -> bool:
@@ -35,7 +29,7 @@ def is_unclaimed(user: User) -> bool:
 
 
 def can_link_account(user: User, row: MemberRow, directory: MemberDirectory) -> bool:
-    is_created_by_club = is_unclaimed(user) and user.id in directory.users_by_id
+    is_created_by_club = is_unclaimed(user) and directory.has_membership(user)
     is_trusted = user.is_email_verified or is_created_by_club
     return is_trusted and user.date_of_birth == row.date_of_birth
 

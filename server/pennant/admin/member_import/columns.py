@@ -6,23 +6,29 @@ from collections.abc import Sequence
 
 # Normalized headings, most specific first: of "Nr." and "Mitgliedsnummer", the latter is used.
 COLUMN_HEADINGS = {
-    "number": "membernumber membershipnumber mitgliedsnummer mitgliedsnr mitglnr memberno "
-    "memberid number nummer nr no",
-    "first_name": "firstname givenname forename vorname",
+    "number": "membernumber membershipnumber mitgliedsnummer mitgliedsnr mitgliednr mitglnr "
+    "membershipno memberno memberid number nummer nr no",
+    "first_name": "firstname firstnames givenname forename forenames vorname",
     "last_name": "lastname surname familyname nachname familienname name",
     "date_of_birth": "dateofbirth birthdate geburtsdatum gebdatum gebdat dob birthday geburtstag "
-    "geborenam geboren",
-    "email": "email emailaddress emailadresse mailadresse mail",
-    "phone": "phone phonenumber telephone telefon telefonnummer tel mobile mobil handy",
-    "street": "street strasse strassehausnummer strassenr address adresse anschrift",
+    "geborenam geboren gebam",
+    "email": "email emailaddress emailadresse mailadresse emailprivat mail",
+    "phone": "phone phonenumber telephone telefon telefonnummer homephone telefonprivat telnr tel",
+    "mobile": "mobilenumber mobilephone mobile mobiltelefon mobilnummer handynummer mobil handy",
+    "street": "street strasse strassehausnummer strasseundhausnummer strassehausnr strassenr "
+    "addressline1 address1 address adresse anschrift",
     "house_number": "housenumber hausnummer hausnr",
+    "address_line_2": "addressline2 address2",
     "postcode": "postcode postalcode zipcode zip plz postleitzahl",
-    "town": "town city ort wohnort stadt",
-    "plan": "plan feeplan membershiptype beitragsart beitragsgruppe beitragsklasse tarif beitrag",
+    "town": "town city towncity ort wohnort stadt",
+    "plan": "plan feeplan membershiptype membershipcategory beitragsart beitragsgruppe "
+    "beitragsklasse tarif mitgliedsart beitrag category",
     "sections": "sections section abteilungen abteilung sparten sparte",
     "manager_number": "managernumber hauptmitgliedsnummer hauptmitgliednr hauptmitglied manager",
     "relation": "relation relationship beziehung",
-    "status": "mitgliedsstatus status",
+    "status": "membershipstatus memberstatus mitgliedsstatus status",
+    "leaving_date": "leavingdate dateleft austrittsdatum austrittam austrittzum austritt "
+    "ausgetretenam kundigungzum gekundigtzum",
     "billing_start_date": "billingstartdate billingstart abrechnungsbeginn abrechnungab",
 }
 REQUIRED_COLUMNS = ("number", "first_name", "last_name", "date_of_birth", "plan")

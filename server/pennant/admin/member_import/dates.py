@@ -45,7 +45,7 @@ def _split_date(text: str, date_order: DateOrder | None) -> tuple[int, int, int]
             return year, second, first
         return year, first, second
     match = re.fullmatch(
-        r"(?P<day>\d\d?)[-. ]+(?P<month>\w+)[-. ]+(?P<year>\d{4})", text
+        r"(?P<day>\d\d?)(?:st|nd|rd|th)?[-. ]+(?P<month>\w+)[-. ]+(?P<year>\d{4})", text
     ) or re.fullmatch(r"(?P<month>\w+)\.? (?P<day>\d\d?),? (?P<year>\d{4})", text)
     if match and (month := MONTH_NUMBERS.get(match["month"].casefold())):
         return int(match["year"]), month, int(match["day"])

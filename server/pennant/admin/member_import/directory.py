@@ -1,48 +1,45 @@
 """Finds the stored member that a row describes."""
 
 from collections import defaultdict
-from collections.abc import Collection, Iterable
-from datetime import date
+from collections.abc import Collection, Iterable, Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pennant.admin.member_import.errors import RowError
+from pennant.admin.member_import.member_index import get_identity
 from pennant.admin.member_import.rows import MemberRow
 from pennant.auth.models import User
 from pennant.clubs.models import Section
 from pennant.dues.coverage import APPROVED_STATUSES
-from pennant.members.family import Member, lock_members
+from pennant.members.family import Member
 from pennant.members.models import Membership, Person, SectionMembership
-
-Identity = tuple[str, str, date | None]
-
-
-def get_identity(person: Person | MemberRow) -> Identity:
-    return person.first_name.casefold(), person.last_name.casefold(), person.date_of_birth
 
 
 class MemberDirectory:
-    """The club's members as they were before the import."""
+    """The stored users and families that the rows of one batch refer to."""
 
     def __init__(
-        self, members: list[Member], users: Iterable[User], sections: dict[UUID, set[Section]]
+        self, members: list[Member], users: Sequence[User], sections: dict[UUID, set[Section]]
     ) -> None:
         self.members = set(members)
         self.members_by_number = {member.membership.number: member for member in members}
         self.users_by_id: dict[str | None, User] = {user.id: user for user in users}
+        self.users_by_email: dict[str | None, User] = {
+            user.email: user for user in users if user.email
+        }
         self._sections = sections
         self._account_holders: dict[str | None, Member] = {}
         self._dependants: dict[str | None, list[Member]] = defaultdict(list)
-        self._namesakes: dict[Identity, list[Member]] = defaultdict(list)
         for member in members:
-            person = member.person
-            self._namesakes[get_identity(person)].append(member)
-            if person.user_id:
-                self._account_holders[person.user_id] = member
-            elif person.manager_user_id:
-                self._dependants[person.manager_user_id].append(member)
+            if member.is_dependant:
+                self._dependants[member.person.manager_user_id].append(member)
+            else:
+                self._account_holders[member.person.user_id] = member
+
+    def has_membership(self, user: User) -> bool:
+        return user.id in self._account_holders
 
     def has_left(self, number: str) -> bool:
         """True also if the former member has applied again, which the board must decide."""
@@ -66,11 +63,10 @@ class MemberDirectory:
         if member is None:
             return None
         # One difference is a correction. The last name proves nothing within a family.
-        first_name, _, date_of_birth = get_identity(member.person)
-        if first_name != row.first_name.casefold() and date_of_birth != row.date_of_birth:
-            raise RowError(
-                "number", f"{row.number} belongs to another member, {member.person.full_name}"
-            )
+        person = member.person
+        has_other_name = person.first_name.casefold() != row.first_name.casefold()
+        if has_other_name and person.date_of_birth != row.date_of_birth:
+            raise RowError("number", f"{row.number} belongs to another member, {person.full_name}")
         return member
 
     def find_by_account(self, user: User) -> Member | None:
@@ -83,37 +79,52 @@ class MemberDirectory:
         return member
 
     def find_unapproved_dependant(self, row: MemberRow, manager: Member) -> Member | None:
+        row_identity = get_identity(row.first_name, row.last_name, row.date_of_birth)
         for member in self.list_dependants(manager):
-            if member.membership.number is None and get_identity(member.person) == get_identity(
-                row
-            ):
+            person = member.person
+            identity = get_identity(person.first_name, person.last_name, person.date_of_birth)
+            if member.membership.number is None and identity == row_identity:
                 return member
         return None
 
-    def reject_duplicate(self, row: MemberRow, file_numbers: Collection[str]) -> None:
-        """A namesake whose own number is also in the file is a different person."""
-        for member in self._namesakes.get(get_identity(row), []):
-            number = member.membership.number
-            if number and number not in file_numbers:
-                raise RowError("number", f"member {number} has the same name and date of birth")
 
-
-async def lock_directory(session: AsyncSession, club_id: UUID) -> MemberDirectory:
-    is_in_club = Person.club_id == club_id
-    users = await session.scalars(
-        select(User)
-        .join(Person, Person.user_id == User.id)
-        .where(is_in_club)
+async def lock_families(session: AsyncSession, club_id: UUID, user_ids: Collection[str]) -> None:
+    """Lock the users, then their own memberships, then those of their dependants."""
+    await session.execute(
+        select(User.id)
+        .where(User.id.in_(user_ids))
         .order_by(User.id)
-        .with_for_update(of=User, key_share=True)
+        .with_for_update(key_share=True)
     )
-    managers = await lock_members(session, is_in_club, Person.user_id.is_not(None))
-    dependants = await lock_members(session, is_in_club, Person.user_id.is_(None))
-    sections = defaultdict(set)
-    for membership_id, section in await session.execute(
-        select(SectionMembership.membership_id, Section)
-        .join_from(SectionMembership, Section)
-        .where(Section.club_id == club_id)
+    await session.execute(
+        _select_members(club_id, user_ids)
+        .with_only_columns(Membership.id)
+        .order_by(Person.user_id.is_(None), Membership.id)
+        .with_for_update(key_share=True)
+    )
+
+
+async def load_directory(
+    session: AsyncSession, club_id: UUID, user_ids: Collection[str], sections: Iterable[Section]
+) -> MemberDirectory:
+    users = (await session.scalars(select(User).where(User.id.in_(user_ids)))).all()
+    # The request's scope loaded the admin's own rows before they were locked.
+    member_query = _select_members(club_id, user_ids).execution_options(populate_existing=True)
+    members = [Member(*row) for row in await session.execute(member_query)]
+    sections_by_id = {section.id: section for section in sections}
+    member_sections = defaultdict(set)
+    for membership_id, section_id in await session.execute(
+        select(SectionMembership.membership_id, SectionMembership.section_id).where(
+            SectionMembership.membership_id.in_([member.membership.id for member in members])
+        )
     ):
-        sections[membership_id].add(section)
-    return MemberDirectory([*managers, *dependants], users, sections)
+        member_sections[membership_id].add(sections_by_id[section_id])
+    return MemberDirectory(members, users, member_sections)
+
+
+def _select_members(club_id: UUID, user_ids: Collection[str]) -> Select[Person, Membership]:
+    return (
+        select(Person, Membership)
+        .join_from(Person, Membership)
+        .where(Person.club_id == club_id, Person.manager_user_id.in_(user_ids))
+    )

@@ -2,16 +2,14 @@
 
 from dataclasses import dataclass, field
 from datetime import date
-from functools import cached_property
 from uuid import UUID, uuid4
-
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from pennant.admin.member_import import accounts
 from pennant.admin.member_import.batch import WriteBatch
 from pennant.admin.member_import.billing_start import start_billing, start_family_cover
 from pennant.admin.member_import.directory import MemberDirectory
 from pennant.admin.member_import.errors import CellMessages, RowError
+from pennant.admin.member_import.member_index import MemberIndex
 from pennant.admin.member_import.plans import assign_plan, validate_family_cover
 from pennant.admin.member_import.rows import CONTACT_COLUMNS, MemberRow
 from pennant.admin.member_import.schemas import ImportedMember
@@ -27,74 +25,73 @@ ENDED_MANAGER_MESSAGE = "the manager's membership has ended"
 
 @dataclass
 class RowImporter:
-    """Expects every manager's row before the rows of their dependants."""
+    """Changes objects in memory only, so a dry run and an import differ only in the writing."""
 
     club: Club
     plans: dict[UUID, FeePlan]
     plan_start_dates: dict[FeePlan, date]
     locale: Locale
-    directory: MemberDirectory
+    index: MemberIndex
     file_rows: dict[str, Row]
     """All rows by number, including invalid ones."""
     errors: CellMessages
     warnings: CellMessages
     members_by_line: dict[int, ImportedMember] = field(default_factory=dict)
-    _managers_by_number: dict[str, Member] = field(default_factory=dict)
     _lines_by_email: dict[str, int] = field(default_factory=dict)
-    _batch: WriteBatch = field(default_factory=WriteBatch)
+    # These three belong to the current batch.
+    _directory: MemberDirectory = field(init=False)
+    _managers_by_number: dict[str, Member] = field(init=False)
+    _batch: WriteBatch = field(init=False)
 
-    async def import_rows(self, session: AsyncSession, rows: list[MemberRow]) -> None:
-        users_by_email = await accounts.lock_accounts(session, rows)
-        self._batch = WriteBatch()
-        for row in rows:
+    def apply_rows(self, rows: list[MemberRow], directory: MemberDirectory) -> WriteBatch:
+        """Update the objects in `directory`, and return the new ones."""
+        self._directory, self._managers_by_number, self._batch = directory, {}, WriteBatch()
+        for row in sorted(rows, key=self._is_dependant_row):
             with self.errors.collect_row_error(row.line):
-                self._import_row(row, users_by_email.get(row.email))
-        if not self.errors:
-            await self._batch.flush_rows(session)
+                self._import_row(row)
+        return self._batch
 
-    @cached_property
-    def _manager_numbers(self) -> set[str | None]:
-        return {row.manager_number for row in self.file_rows.values()}
+    def _is_dependant_row(self, row: MemberRow) -> bool:
+        return bool(row.manager_number) or self._directory.is_dependant(row.number)
 
-    def _import_row(self, row: MemberRow, email_owner: User | None) -> None:
-        if self.directory.has_left(row.number):
+    def _import_row(self, row: MemberRow) -> None:
+        if self._directory.has_left(row.number):
             if row.status != MembershipStatus.ENDED:
                 self.warnings.add_message(
                     row.line, "number", "this membership has ended, so the line is ignored"
                 )
             return
-        member = self.directory.find_by_number(row)
+        member = self._directory.find_by_number(row)
         if row.manager_number is None:
-            manager = self.directory.find_manager(member) if member else None
+            manager = self._directory.find_manager(member) if member else None
             if manager:
                 self._import_dependant(row, member, manager)
             else:
-                self._import_account_holder(row, member, email_owner)
+                self._import_account_holder(row, member)
         elif manager := self._find_manager(row.manager_number):
             self._import_dependant(row, member, manager)
 
     def _find_manager(self, number: str) -> Member | None:
         """Return None if the manager's own row was rejected."""
-        if self.directory.has_left(number):
+        if self._directory.has_left(number):
             raise RowError("manager_number", ENDED_MANAGER_MESSAGE)
         file_row = self.file_rows.get(number)
-        if self.directory.is_dependant(number) or (file_row and file_row.manager_number):
+        if self._directory.is_dependant(number) or (file_row and file_row.manager_number):
             raise RowError("manager_number", f"manager {number} has a manager too")
         if file_row:
             return self._managers_by_number.get(number)
-        if number not in self.directory.members_by_number:
+        if number not in self._directory.members_by_number:
             raise RowError("manager_number", f"unknown manager {number}")
-        return self.directory.members_by_number[number]
+        return self._directory.members_by_number[number]
 
-    def _import_account_holder(
-        self, row: MemberRow, member: Member | None, email_owner: User | None
-    ) -> None:
+    def _import_account_holder(self, row: MemberRow, member: Member | None) -> None:
         self._reject_shared_email(row)
+        email_owner = self._directory.users_by_email.get(row.email)
         if member:
-            user = self.directory.users_by_id[member.person.user_id]
-        elif email_owner and accounts.can_link_account(email_owner, row, self.directory):
+            user = self._directory.users_by_id[member.person.user_id]
+        elif email_owner and accounts.can_link_account(email_owner, row, self._directory):
             user = email_owner
-            member = self.directory.find_by_account(user)
+            member = self._directory.find_by_account(user)
         else:
             user = User(id=generate_user_id(), locale=self.locale)
             self._batch.users.append(user)
@@ -107,12 +104,11 @@ class RowImporter:
         self._start_billing(row, member.membership)
         unlisted_dependants = [
             dependant
-            for dependant in self.directory.list_dependants(member)
+            for dependant in self._directory.list_dependants(member)
             if dependant.membership.number not in self.file_rows
         ]
         validate_family_cover(member, unlisted_dependants, self.plans)
-        if row.number in self._manager_numbers:
-            self._managers_by_number[row.number] = member
+        self._managers_by_number[row.number] = member
         self._record_member(row, member, user, None)
 
     def _reject_shared_email(self, row: MemberRow) -> None:
@@ -128,7 +124,7 @@ class RowImporter:
             raise RowError("manager_number", "an import cannot move a member into another family")
         member = (
             member
-            or self.directory.find_unapproved_dependant(row, manager)
+            or self._directory.find_unapproved_dependant(row, manager)
             or self._create_member(row)
         )
         person, membership = member.person, member.membership
@@ -151,7 +147,7 @@ class RowImporter:
         self._record_member(row, member, None, manager)
 
     def _create_member(self, row: MemberRow) -> Member:
-        self.directory.reject_duplicate(row, self.file_rows)
+        self.index.reject_duplicate(row)
         person = Person(id=uuid4(), club_id=self.club.id)
         member = Member(person, Membership(id=uuid4(), person_id=person.id, club_id=self.club.id))
         self._batch.members.append(member)
@@ -160,14 +156,18 @@ class RowImporter:
     def _update_membership(self, row: MemberRow, membership: Membership) -> None:
         if membership.number is None:
             membership.status = row.status or MembershipStatus.ACTIVE
-            membership.ends_on = None
+            membership.ends_on = row.leaving_date
         elif row.status and row.status != membership.status:
             self.warnings.add_message(
                 row.line, "status", f"stays {membership.status}; an import changes no status"
             )
+        elif row.leaving_date and row.leaving_date != membership.ends_on:
+            self.warnings.add_message(
+                row.line, "leaving_date", "an import ends no existing membership"
+            )
         membership.number = row.number
         assign_plan(membership, row.plan, self.plans)
-        if row.sections and row.sections != self.directory.get_sections(membership):
+        if row.sections and row.sections != self._directory.get_sections(membership):
             self._batch.sections_by_membership_id[membership.id] = row.sections
 
     def _start_billing(self, row: MemberRow, membership: Membership) -> None:
@@ -176,7 +176,7 @@ class RowImporter:
         start_date = row.billing_start_date or self.plan_start_dates.get(row.plan)
         if start_date:
             start_billing(membership, start_date, self.club.get_current_date())
-        elif row.number not in self.directory.members_by_number:
+        elif row.number not in self._directory.members_by_number:
             raise RowError(
                 "billing_start_date",
                 f"give the first unpaid day, in this column or for the plan '{row.plan.name}'",
@@ -186,9 +186,9 @@ class RowImporter:
         self, row: MemberRow, member: Member, user: User | None, manager: Member | None
     ) -> None:
         person, membership = member.person, member.membership
-        sections = row.sections or self.directory.get_sections(membership)
+        sections = row.sections or self._directory.get_sections(membership)
         self.members_by_line[row.line] = ImportedMember(
-            action="updated" if member in self.directory.members else "created",
+            action="updated" if member in self._directory.members else "created",
             number=row.number,
             first_name=person.first_name,
             last_name=person.last_name,
@@ -198,6 +198,7 @@ class RowImporter:
             manager_number=manager.membership.number if manager else None,
             relation=person.relation,
             status=membership.status,
+            leaving_date=membership.ends_on,
             billing_start_date=membership.billing_start_date,
             **{column: getattr(user, column, None) for column in CONTACT_COLUMNS},
         )

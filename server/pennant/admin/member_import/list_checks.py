@@ -8,6 +8,8 @@ from pennant.admin.member_import.rows import CONTACT_COLUMNS
 from pennant.admin.member_import.table import Row
 
 SPREADSHEET_ERROR_PATTERN = re.compile(r"#(N/A|NV|[A-Z/0]+[!?]|#+)")
+# What UTF-8, Mac OS Roman and DOS umlauts become in Windows-1252, and the replacement character.
+WRONG_ENCODING_PATTERN = re.compile(r"Ã[^\x00-\x7f]|[A-Za-z][ŸŠ§„”][a-z]|\ufffd")
 
 
 def drop_note_rows(rows: list[Row], warnings: CellMessages) -> list[Row]:
@@ -29,6 +31,7 @@ def check_rows(rows: list[Row], errors: CellMessages, warnings: CellMessages) ->
             row.line, "first_name", f"line {first_line} has the same name and date of birth"
         )
     _check_spreadsheet_errors(rows, errors)
+    _check_encoding(rows, warnings)
     _check_postcodes(rows, warnings)
     _check_dependant_contacts(rows, warnings)
 
@@ -47,6 +50,15 @@ def _check_spreadsheet_errors(rows: list[Row], errors: CellMessages) -> None:
         for column, value in row.values.items():
             if SPREADSHEET_ERROR_PATTERN.fullmatch(value):
                 errors.add_message(row.line, column, f"the cell holds the formula error {value}")
+
+
+def _check_encoding(rows: list[Row], warnings: CellMessages) -> None:
+    for row in rows:
+        for column, value in row.values.items():
+            if WRONG_ENCODING_PATTERN.search(value):
+                warnings.add_message(
+                    row.line, column, f"'{value}' looks wrongly encoded; save the list as xlsx"
+                )
 
 
 def _check_postcodes(rows: list[Row], warnings: CellMessages) -> None:

@@ -1,11 +1,16 @@
 from typing import Annotated
 
-from fastapi import APIRouter, FastAPI, Query, Request, UploadFile
+from fastapi import APIRouter, FastAPI, File, Query, Request
 from fastapi.responses import JSONResponse
 
 from pennant.admin.member_import import service
 from pennant.admin.member_import.errors import InvalidMemberListError
-from pennant.admin.member_import.schemas import ImportErrorResponse, ImportOptions, ImportResult
+from pennant.admin.member_import.schemas import (
+    ImportErrorResponse,
+    ImportOptions,
+    ImportResult,
+    MemberListUpload,
+)
 from pennant.core.context import DatabaseSession
 from pennant.core.uploads import read_upload_content
 from pennant.members.scope import Admin
@@ -21,14 +26,14 @@ async def import_members(
     session: DatabaseSession,
     scope: Admin,
     options: Annotated[ImportOptions, Query()],
-    file: UploadFile,
+    upload: Annotated[MemberListUpload, File()],
 ) -> ImportResult:
     """Imports a CSV or xlsx member list, or updates the members by number.
 
     The list needs the columns number, first name, last name, date of birth and plan, in English or
     German. Any error saves nothing, and no member gets a message.
     """
-    content = await read_upload_content(file)
+    content = await read_upload_content(upload.file)
     return await service.import_members(session, scope.club, content, options)
 
 

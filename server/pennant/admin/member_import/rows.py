@@ -4,14 +4,16 @@ import re
 from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date
-from typing import TypeVar
+from typing import Self, TypeVar
 
 from pydantic import (
+    AliasChoices,
     ConfigDict,
     Field,
     ValidationError,
     ValidationInfo,
     field_validator,
+    model_validator,
 )
 
 from pennant.admin.member_import.dates import DateOrder, parse_date
@@ -27,15 +29,22 @@ from pennant.members.models import MembershipStatus, Relation
 ValueT = TypeVar("ValueT")
 
 CONTACT_COLUMNS = ("email", "phone", "street", "postcode", "town")
+PHONE_COLUMNS = ("phone", "mobile")
 STATUS_NAMES = {
     # A passive member pays a lower fee, which is a plan and not a status here.
-    **dict.fromkeys(["active", "aktiv", "passive", "passiv"], MembershipStatus.ACTIVE),
+    **dict.fromkeys(["active", "current", "passive", "aktiv", "passiv"], MembershipStatus.ACTIVE),
     **dict.fromkeys(["suspended", "gesperrt", "ruhend"], MembershipStatus.SUSPENDED),
-    **dict.fromkeys(["ended", "beendet", "ausgetreten"], MembershipStatus.ENDED),
+    **dict.fromkeys(
+        ["ended", "lapsed", "resigned", "deceased", "beendet", "ausgetreten", "verstorben"],
+        MembershipStatus.ENDED,
+    ),
 }
 RELATION_NAMES = {
-    **dict.fromkeys(["child", "kind"], Relation.CHILD),
-    **dict.fromkeys(["partner", "partnerin", "ehepartner"], Relation.PARTNER),
+    **dict.fromkeys(["child", "son", "daughter", "kind", "sohn", "tochter"], Relation.CHILD),
+    **dict.fromkeys(
+        ["partner", "spouse", "wife", "husband", "partnerin", "ehepartner", "ehefrau", "ehemann"],
+        Relation.PARTNER,
+    ),
     **dict.fromkeys(["other", "sonstige"], Relation.OTHER),
 }
 
@@ -47,6 +56,7 @@ class RowContext:
     plans: dict[str, FeePlan]
     sections: dict[str, Section]
     date_order: DateOrder | None
+    today: date
 
 
 def get_by_name(values: dict[str, ValueT], name: str, kind: str) -> ValueT:
@@ -66,7 +76,7 @@ class MemberRow(RequestModel):
     last_name: PersonName
     date_of_birth: DateOfBirth
     email: EmailAddress | None = None
-    phone: PhoneNumber | None = None
+    phone: PhoneNumber | None = Field(None, validation_alias=AliasChoices(*PHONE_COLUMNS))
     street: AddressLine | None = None
     postcode: Postcode | None = None
     town: AddressLine | None = None
@@ -75,9 +85,17 @@ class MemberRow(RequestModel):
     manager_number: str | None = None
     relation: Relation | None = None
     status: MembershipStatus | None = None
+    leaving_date: CalendarDate | None = None
     billing_start_date: CalendarDate | None = None
 
-    @field_validator("date_of_birth", "billing_start_date", mode="before")
+    @model_validator(mode="after")
+    def apply_past_leaving_date(self, info: ValidationInfo[RowContext]) -> Self:
+        # Clubs keep former members in their list, often with their last status.
+        if self.leaving_date and self.leaving_date < info.context.today:
+            self.status = MembershipStatus.ENDED
+        return self
+
+    @field_validator("date_of_birth", "leaving_date", "billing_start_date", mode="before")
     @classmethod
     def parse_date_cell(cls, text: str, info: ValidationInfo[RowContext]) -> date:
         return parse_date(text, info.context.date_order)
@@ -132,8 +150,9 @@ def parse_rows(rows: list[Row], context: RowContext, errors: CellMessages) -> li
 def _build_fields(row: Row) -> dict[str, int | str | None]:
     values = row.values
     fields = {**values, "line": row.line, "manager_number": row.manager_number}
-    if "street" in values and "house_number" in values:
-        fields["street"] = f"{values['street']} {values['house_number']}"
+    for column, separator in (("house_number", " "), ("address_line_2", ", ")):
+        if "street" in values and column in values:
+            fields["street"] = f"{fields['street']}{separator}{values[column]}"
     return fields
 
 
@@ -145,7 +164,7 @@ def _add_cell_errors(row: Row, validation_error: ValidationError, errors: CellMe
                 message = "the cell is empty"
             case "value_error":
                 message = error["msg"].removeprefix("Value error, ")
-            case "string_pattern_mismatch" if column == "phone":
+            case "string_pattern_mismatch" if column in PHONE_COLUMNS:
                 message = f"'{row.values[column]}' is not one phone number of 6 to 20 characters"
             case "string_pattern_mismatch":
                 message = f"{row.values[column]!r} contains a control character"

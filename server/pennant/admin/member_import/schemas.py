@@ -1,15 +1,22 @@
+from dataclasses import dataclass
 from datetime import date
 from typing import Literal
 
+from fastapi import UploadFile
 from pydantic import Field
 
 from pennant.admin.member_import.dates import DateOrder
+from pennant.admin.schemas import AdminRequest
 from pennant.core.localization import Locale
-from pennant.core.schemas import ErrorResponse, RequestModel, ResponseModel
+from pennant.core.schemas import ErrorResponse, ResponseModel
 from pennant.members.models import MembershipStatus, Relation
 
 
-class ImportOptions(RequestModel):
+class MemberListUpload(AdminRequest):
+    file: UploadFile
+
+
+class ImportOptions(AdminRequest):
     dry_run: bool = False
     """Shows the members as understood and saves nothing."""
     billing_start_date: list[str] = Field(default_factory=list, max_length=100)
@@ -21,7 +28,9 @@ class ImportOptions(RequestModel):
     """The language of e-mails to members who have not used the app yet."""
 
 
-class ImportedMember(ResponseModel):
+# Not a model, which takes several times the memory: a result has up to 50,000 of these.
+@dataclass(frozen=True, slots=True)
+class ImportedMember:
     """A member as stored after the import."""
 
     action: Literal["created", "updated"]
@@ -39,6 +48,7 @@ class ImportedMember(ResponseModel):
     manager_number: str | None
     relation: Relation
     status: MembershipStatus
+    leaving_date: date | None
     billing_start_date: date | None
 
 

@@ -4,24 +4,26 @@ import csv
 import io
 import re
 import unicodedata
+from codecs import BOM_UTF16_BE, BOM_UTF16_LE
 from collections import Counter
 from collections.abc import Iterable, Iterator
 from contextlib import suppress
 from dataclasses import dataclass
+from functools import lru_cache
 from itertools import islice
-
-import charset_normalizer
 
 from pennant.admin.member_import.columns import REQUIRED_COLUMNS, map_columns, normalize_heading
 from pennant.admin.member_import.errors import InvalidFileError
 from pennant.admin.member_import.workbook import read_sheets
 from pennant.core.csv_export import unescape_text
+from pennant.core.file_types import ZIP_SIGNATURE
 
 MAX_ROW_COUNT = 50_000
 MAX_HEADER_LINE = 50
 MIN_HEADER_MATCH_COUNT = 3
+CELL_CACHE_SIZE = 10_000
 CSV_DELIMITERS = ",;\t|"
-ZIP_SIGNATURE = b"PK\x03\x04"
+EMPTY_VALUES = ("", "-", "–", "—")
 OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
 INVISIBLE_CHARACTERS = re.compile("[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff\x1a]")
 MISSING_HEADER_MESSAGE = (
@@ -32,7 +34,7 @@ MISSING_HEADER_MESSAGE = (
 NumberedCells = tuple[int, list[str]]
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class Row:
     line: int
     values: dict[str, str]
@@ -83,15 +85,19 @@ def _read_workbook_table(content: bytes) -> Table:
     return _build_table(header, lines)
 
 
+def _detect_encoding(content: bytes) -> str:
+    is_utf16 = content.startswith((BOM_UTF16_LE, BOM_UTF16_BE))
+    for encoding in ["utf-16"] if is_utf16 else ["utf-8-sig", "cp1252"]:
+        with suppress(UnicodeDecodeError):
+            content.decode(encoding)
+            return encoding
+    raise InvalidFileError("the file is neither xlsx nor text in UTF-8, UTF-16 or Windows-1252")
+
+
 def _read_csv_table(content: bytes) -> Table:
-    decoded = charset_normalizer.from_bytes(
-        content, cp_isolation=["utf_8", "utf_16", "cp1252"]
-    ).best()
-    if decoded is None:
-        raise InvalidFileError("the file is neither xlsx nor text in UTF-8, UTF-16 or Windows-1252")
-    text = str(decoded)
+    encoding = _detect_encoding(content)
     for delimiter in CSV_DELIMITERS:
-        lines = _parse_csv(text, delimiter)
+        lines = _parse_csv(io.TextIOWrapper(io.BytesIO(content), encoding, newline=""), delimiter)
         header = None
         # Quoted cells are a syntax error under every delimiter but the file's own.
         with suppress(InvalidFileError):
@@ -101,11 +107,9 @@ def _read_csv_table(content: bytes) -> Table:
     raise InvalidFileError(MISSING_HEADER_MESSAGE)
 
 
-def _parse_csv(text: str, delimiter: str) -> Iterator[NumberedCells]:
+def _parse_csv(text_lines: Iterable[str], delimiter: str) -> Iterator[NumberedCells]:
     # Without `strict`, an unclosed quote would silently swallow all following members.
-    reader = csv.reader(
-        io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=True
-    )
+    reader = csv.reader(text_lines, delimiter=delimiter, skipinitialspace=True, strict=True)
     line = 1
     try:
         for cells in reader:
@@ -140,12 +144,14 @@ def _build_table(header: NumberedCells, lines: Iterable[NumberedCells]) -> Table
     headings = {column: header_cells[index] for column, index in indexes.items()}
     _validate_header(header, headings)
 
+    # Repeated cells share one string, which matters for memory in a long list.
+    clean_cell = lru_cache(CELL_CACHE_SIZE)(_clean_cell)
     rows: list[Row] = []
     for line, cells in lines:
         values = {
             column: value
             for column, index in indexes.items()
-            if index < len(cells) and (value := _clean_cell(cells[index]))
+            if index < len(cells) and (value := clean_cell(cells[index])) not in EMPTY_VALUES
         }
         # Lists that were joined or laid out for printing repeat their header.
         if values and values != headings:

@@ -27,6 +27,12 @@ CHILD = ADULT | {
 }
 
 
+def build_adults(numbers):
+    return [
+        ADULT | {"number": f"M{n}", "first_name": f"N{n}", "sections": "Padel"} for n in numbers
+    ]
+
+
 def build_csv(*rows):
     output = io.StringIO()
     writer = csv.DictWriter(output, list({column: None for row in rows for column in row}))

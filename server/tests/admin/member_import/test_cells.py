@@ -40,6 +40,7 @@ async def test_section_name_may_contain_a_separator(board, factory, name):
         ("date_of_birth", "2030-01-01", "must not be in the future"),
         ("E-Mail", "joerg(at)example.org", "not a valid email address"),
         ("Telefon", "4,93516E+11", "'4,93516E+11' is not one phone number"),
+        ("Handy", "ask Ute", "'ask Ute' is not one phone number"),
         ("PLZ", "123", "at least 4 characters"),
         ("Ort", "#NV", "formula error #NV"),
         ("Sparte", "Tennis, Chess", "unknown section 'chess'"),

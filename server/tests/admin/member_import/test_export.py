@@ -13,7 +13,7 @@ async def test_export_keeps_formulas_and_leading_zeros_as_text(board):
 
     assert response.text.splitlines()[-1] == (
         '"=""917""";"Jörg";"\'=1+1";"1980-04-03";"";"";"";"=""01067""";"";'
-        '"Adult";"";"";"";"active";"2028-01-01"'
+        '"Adult";"";"";"";"active";"";"2028-01-01"'
     )
 
 

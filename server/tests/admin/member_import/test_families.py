@@ -3,7 +3,7 @@ from datetime import date
 import pytest
 
 from pennant.members.models import MembershipStatus
-from tests.admin.member_import.board import ADULT, CHILD, OTHER_ADULT
+from tests.admin.member_import.board import ADULT, CHILD, OTHER_ADULT, build_adults
 
 FAMILY_PLAN = {"plan": "Family"}
 COVER_ERROR = "dependant 918 has the family plan 'Family', but their manager 917 does not"
@@ -13,6 +13,18 @@ async def test_dependant_may_precede_the_manager(board):
     result = await board.import_rows(CHILD, ADULT)
 
     assert [member["manager_number"] for member in result["members"]] == ["917", None]
+
+
+@pytest.mark.parametrize("dry_run", [True, False])
+async def test_family_may_be_spread_over_a_long_list(board, dry_run):
+    await board.import_rows(ADULT, CHILD)
+    child = CHILD | FAMILY_PLAN | {"manager_number": ""}
+
+    result = await board.import_rows(
+        child, *build_adults(range(300)), ADULT | FAMILY_PLAN, dry_run=dry_run
+    )
+
+    assert (result["created_count"], result["updated_count"]) == (300, 2)
 
 
 async def test_manager_may_come_from_an_earlier_import(board):

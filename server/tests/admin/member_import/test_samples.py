@@ -4,7 +4,7 @@ from sqlalchemy import event
 from pennant.auth.models import User
 from pennant.members.models import Person
 from pennant.notifications.models import QueuedEmail, QueuedPush
-from tests.admin.member_import.board import ADULT
+from tests.admin.member_import.board import ADULT, build_adults, build_csv
 
 EXPECTED_MEMBERS = [
     {
@@ -23,6 +23,7 @@ EXPECTED_MEMBERS = [
         "manager_number": None,
         "relation": "self",
         "status": "active",
+        "leaving_date": None,
         "billing_start_date": "2028-01-01",
     },
     {
@@ -41,6 +42,7 @@ EXPECTED_MEMBERS = [
         "manager_number": "00917",
         "relation": "child",
         "status": "active",
+        "leaving_date": None,
         "billing_start_date": "2028-01-01",
     },
     {
@@ -59,15 +61,10 @@ EXPECTED_MEMBERS = [
         "manager_number": None,
         "relation": "self",
         "status": "active",
+        "leaving_date": None,
         "billing_start_date": "2028-01-01",
     },
 ]
-
-
-def build_adults(numbers):
-    return [
-        ADULT | {"number": f"M{n}", "first_name": f"N{n}", "sections": "Padel"} for n in numbers
-    ]
 
 
 @pytest.mark.parametrize("name", ["clean.csv", "excel-german.csv", "workbook.xlsx"])
@@ -109,6 +106,27 @@ async def test_dry_run_returns_the_members_and_writes_nothing(board, factory):
     assert response.json()["is_saved"] is False
     assert response.json()["members"] == EXPECTED_MEMBERS
     assert [person.id for person in await factory.list_rows(Person)] == [board.admin.person.id]
+
+
+async def test_dry_run_of_a_second_import_changes_nothing(board):
+    await board.import_rows(ADULT)
+
+    result = await board.import_rows(ADULT | {"last_name": "Möller"}, dry_run=True)
+
+    assert result["members"][0]["last_name"] == "Möller"
+    assert (await board.get_user("917")).last_name == "Müller"
+
+
+@pytest.mark.parametrize("option", [{"params": {"dry-run": True}}, {"data": {"dry_run": True}}])
+async def test_misspelled_or_misplaced_dry_run_is_refused(board, client, option):
+    response = await client.post(
+        f"/clubs/{board.admin.club_id}/admin/member-imports",
+        files={"file": build_csv(ADULT | {"billing_start_date": "2028-01-01"})},
+        headers=board.admin.auth_headers,
+        **option,
+    )
+
+    assert response.status_code == 422
 
 
 async def test_second_run_duplicates_nobody(board, factory):

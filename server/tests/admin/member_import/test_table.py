@@ -79,6 +79,14 @@ def test_unreadable_file_gets_a_message_with_the_cause(expected_message):
     assert get_error_message(UNREADABLE_FILES[expected_message]).startswith(expected_message)
 
 
+def test_windows_1252_list_with_many_symbols_is_read():
+    lines = "1,Zoë,Ó,1.2.1980,Adult,120 €,„Ü60“\n" * 100
+
+    table = read_table(f"{HEADER},fee,team\n{lines}".encode("cp1252"))
+
+    assert table.rows[0].values["last_name"] == "Ó"
+
+
 def test_line_numbers_count_titles_empty_lines_and_line_breaks_in_cells():
     table = read_table(f'Members\n\n{HEADER},note\n{LINE},"a\nb"\n\n{LINE},'.encode())
 
