@@ -1,10 +1,11 @@
 from uuid import UUID
 
-from fastapi import APIRouter, status
+from fastapi import APIRouter, Depends, status
 
 from pennant.core.context import Context, DatabaseSession
 from pennant.core.schemas import ItemList
 from pennant.family import dependants, invitations, removal
+from pennant.family.rate_limit import limit_board_emails
 from pennant.family.schemas import (
     DependantRequest,
     DependantResponse,
@@ -24,7 +25,11 @@ async def list_dependants(
     return ItemList(items=await dependants.list_dependants(session, scope))
 
 
-@router.post("", status_code=status.HTTP_201_CREATED)
+@router.post(
+    "",
+    status_code=status.HTTP_201_CREATED,
+    dependencies=[Depends(limit_board_emails)],
+)
 async def add_dependant(
     session: DatabaseSession, scope: ActiveMember, request: DependantRequest
 ) -> DependantResponse:

@@ -1,9 +1,10 @@
 from uuid import UUID
 
-from fastapi import APIRouter, status
+from fastapi import APIRouter, Depends, status
 
 from pennant.core.context import Context, DatabaseSession
 from pennant.family import applications, changes, invitations
+from pennant.family.rate_limit import limit_board_emails
 from pennant.family.schemas import InvitationAcceptRequest, PlanSelection
 from pennant.members.responses import get_own_membership
 from pennant.members.schemas import MembershipResponse
@@ -34,7 +35,11 @@ async def accept_invitation(
     return await invitations.accept_invitation(session, context.settings, scope, request.code)
 
 
-@router.put("/memberships/{membership_id}/change-request", status_code=status.HTTP_204_NO_CONTENT)
+@router.put(
+    "/memberships/{membership_id}/change-request",
+    status_code=status.HTTP_204_NO_CONTENT,
+    dependencies=[Depends(limit_board_emails)],
+)
 async def request_change(
     session: DatabaseSession, scope: ActiveMember, membership_id: UUID, selection: PlanSelection
 ) -> None:
@@ -59,7 +64,11 @@ async def request_termination(
     await changes.request_termination(session, scope, membership_id)
 
 
-@router.delete("/memberships/{membership_id}/termination", status_code=status.HTTP_204_NO_CONTENT)
+@router.delete(
+    "/memberships/{membership_id}/termination",
+    status_code=status.HTTP_204_NO_CONTENT,
+    dependencies=[Depends(limit_board_emails)],
+)
 async def withdraw_termination(
     session: DatabaseSession, scope: AnyMember, membership_id: UUID
 ) -> None:

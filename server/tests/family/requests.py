@@ -49,6 +49,11 @@ async def request_termination(client, manager, member):
     return await send_request(client, manager, "PUT", path)
 
 
+async def withdraw_termination(client, member):
+    path = f"/memberships/{member.membership.id}/termination"
+    return await send_request(client, member, "DELETE", path)
+
+
 async def update_member(client, admin, member, **body):
     return await send_request(
         client, admin, "PATCH", f"/admin/members/{member.membership.id}", body

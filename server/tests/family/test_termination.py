@@ -8,16 +8,11 @@ from tests.family.requests import (
     get_membership,
     list_dependants,
     request_termination,
-    send_request,
+    withdraw_termination,
 )
 
 # Midnight in Europe/Berlin after the factory's billing period, which is the year 2027.
 END_OF_PERIOD = datetime(2027, 12, 31, 23, 0, tzinfo=UTC)
-
-
-async def withdraw_termination(client, member):
-    path = f"/memberships/{member.membership.id}/termination"
-    return await send_request(client, member, "DELETE", path)
 
 
 async def test_notice_is_for_the_end_of_the_current_period(client, factory):
