@@ -57,8 +57,9 @@ class Person(Base):
     # Not a flush event, which the member import's bulk insert would bypass.
     @validates("first_name", "last_name")
     def update_search_text(self, key: str, name: str) -> str:
-        names = {"first_name": self.first_name, "last_name": self.last_name, key: name}
-        self.search_text = build_search_text(*filter(None, names.values()))
+        if name != getattr(self, key):
+            names = {"first_name": self.first_name, "last_name": self.last_name, key: name}
+            self.search_text = build_search_text(*filter(None, names.values()))
         return name
 
     @property

@@ -165,6 +165,7 @@ def upgrade() -> None:
         sa.Column("manager_user_id", sa.Text(), nullable=True),
         sa.Column("first_name", sa.Text(), nullable=False),
         sa.Column("last_name", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
         sa.Column("date_of_birth", sa.Date(), nullable=True),
         sa.Column(
             "relation",
