@@ -16,7 +16,8 @@ module.exports = {
     colors: {transparent: 'transparent', ...colors},
     fontFamily: fontFamilies,
     fontSize: {
-      display: ['30px', '36px'],
+      // Below 1.31 times the size, iOS clips the accents of Poppins's capitals.
+      display: ['30px', '40px'],
       title: ['24px', '32px'],
       heading: ['18px', '24px'],
       subheading: ['16px', '22px'],

@@ -38,6 +38,8 @@ export function Screen({glowTone, children}: ScreenProps) {
 
   return (
     <View
+      // Otherwise each change of importantForAccessibility reattaches the native children.
+      collapsable={false}
       importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
       className="flex-1 bg-background"
       style={{

@@ -2,6 +2,7 @@ import {View} from 'react-native';
 
 import {joinClasses} from '../theme/joinClasses';
 import type {SingleChoiceProps} from './ChipRow';
+import {TabList} from './TabList';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -13,8 +14,7 @@ export function SegmentedControl<Value extends string>({
   className,
 }: SingleChoiceProps<Value> & {className?: string}) {
   return (
-    <View
-      role="tablist"
+    <TabList
       aria-label={accessibilityLabel}
       className={joinClasses(
         'flex-row flex-wrap rounded-3xl bg-muted',
@@ -30,6 +30,8 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             className="min-w-[28%] grow p-1">
             <View
+              // Android drops the radius of a flattened view that later gets a fill.
+              collapsable={false}
               className={joinClasses(
                 'items-center rounded-[20px] px-2 py-[9px]',
                 isSelected && 'bg-raised',
@@ -41,6 +43,6 @@ export function SegmentedControl<Value extends string>({
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }

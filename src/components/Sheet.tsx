@@ -158,6 +158,10 @@ function OpenSheet({
           role="dialog"
           aria-modal
           aria-label={title}
+          // TalkBack would read the label instead of the text inside.
+          importantForAccessibility="no"
+          // VoiceOver's escape gesture reaches only a native ancestor.
+          collapsable={false}
           onAccessibilityEscape={requestClose}
           className="rounded-[32px] border border-card-border px-5"
           style={{paddingBottom}}>

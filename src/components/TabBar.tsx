@@ -8,6 +8,7 @@ import {joinClasses} from '../theme/joinClasses';
 import {durationsMs, shadows} from '../theme/metrics';
 import {useTheme} from '../theme/ThemeProvider';
 import {Icon, type IconName} from './Icon';
+import {TabList} from './TabList';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 import {TAB_BAR_HEIGHT, useBottomInset} from './useBottomInset';
@@ -142,8 +143,7 @@ export function TabBar({state, descriptors, navigation}: BottomTabBarProps) {
   return (
     <>
       <BottomFade height={bottom + TAB_BAR_HEIGHT} />
-      <View
-        role="tablist"
+      <TabList
         className={joinClasses(
           'absolute flex-row items-center rounded-full border border-card-border bg-surface px-[7px]',
           isCompact ? 'left-2 right-2' : 'left-[18px] right-[18px]',
@@ -178,7 +178,7 @@ export function TabBar({state, descriptors, navigation}: BottomTabBarProps) {
             />
           );
         })}
-      </View>
+      </TabList>
     </>
   );
 }
