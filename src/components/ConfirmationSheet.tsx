@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {useErrorMessage} from '../hooks/app/useErrorMessage';
 import {Button, type ButtonVariant} from './Button';
 import {Notice} from './Notice';
 import {Sheet} from './Sheet';
@@ -18,7 +19,7 @@ interface ConfirmationSheetProps {
   isLoading?: boolean;
   disabled?: boolean;
   /** Why the last attempt failed. */
-  error?: string;
+  error?: Error | null;
   onConfirm: () => void;
   onClose: () => void;
   children?: ReactNode;
@@ -37,6 +38,7 @@ export function ConfirmationSheet({
   ...sheetProps
 }: ConfirmationSheetProps) {
   const {t} = useTranslation();
+  const getErrorMessage = useErrorMessage();
 
   return (
     <Sheet {...sheetProps} isLocked={isLoading}>
@@ -46,7 +48,7 @@ export function ConfirmationSheet({
         </Text>
       ) : null}
       {children}
-      {error ? <Notice tone="error" message={error} /> : null}
+      {error && <Notice tone="error" message={getErrorMessage(error)} />}
       <View className="gap-1 pt-1">
         <Button
           label={confirmLabel}

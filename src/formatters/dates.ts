@@ -1,4 +1,5 @@
-import {getDatePart, parseWallClock} from './calendarDates';
+import {parseWallClock} from './calendarDates';
+import {isMultiDay} from './calendarLayout';
 import {getDateTimeFormat} from './intl';
 
 const dateStyles = {
@@ -73,11 +74,7 @@ export function createDateFormatters(locale: string) {
 
   /** "Sat 15 May, 16:00–17:00". The end's date appears if the range spans days. */
   function formatDateTimeRange(start: string, end: string): string {
-    // `end` is exclusive, so a range that ends at midnight stays on one day.
-    const lastMoment = new Date(
-      parseWallClock(end).getTime() - 1,
-    ).toISOString();
-    if (getDatePart(lastMoment) > getDatePart(start)) {
+    if (isMultiDay({start, end})) {
       return `${formatDateTime(start)} – ${formatDateTime(end)}`;
     }
     return `${formatDate(start, 'weekdayDayMonth')}, ${formatTimeRange(start, end)}`;

@@ -12,7 +12,6 @@ import {Screen} from '../../components/Screen';
 import {ScrollContainer} from '../../components/ScrollContainer';
 import {Text} from '../../components/Text';
 import {showToast} from '../../components/Toast';
-import {useErrorMessage} from '../../hooks/app/useErrorMessage';
 import {useIsOffline} from '../../hooks/connection/useIsOffline';
 import {useDeleteAccount} from '../../hooks/profile/useAccountMutations';
 import {useDeletionPreviewQuery} from '../../hooks/profile/usePreviewQueries';
@@ -46,7 +45,6 @@ function ClubPreview({preview}: {preview: ClubDeletionPreview}) {
 
 function DeleteButton() {
   const {t} = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const [isConfirming, setIsConfirming] = useState(false);
   const deleteAccount = useDeleteAccount(() =>
@@ -69,9 +67,7 @@ function DeleteButton() {
         cancelLabel={t('profile.deletion.keep')}
         isLoading={deleteAccount.isPending}
         disabled={isOffline}
-        error={
-          deleteAccount.error ? getErrorMessage(deleteAccount.error) : undefined
-        }
+        error={deleteAccount.error}
         onConfirm={deleteAccount.mutate}
         onClose={() => setIsConfirming(false)}
       />

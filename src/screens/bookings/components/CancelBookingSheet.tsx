@@ -4,7 +4,6 @@ import {ConfirmationSheet} from '../../../components/ConfirmationSheet';
 import {Notice} from '../../../components/Notice';
 import {showToast} from '../../../components/Toast';
 import {useFormatters} from '../../../formatters/useFormatters';
-import {useErrorMessage} from '../../../hooks/app/useErrorMessage';
 import {useCancelBooking} from '../../../hooks/bookings/useBookingMutations';
 import {useIsOffline} from '../../../hooks/connection/useIsOffline';
 import type {Booking} from '../../../services/bookings';
@@ -24,7 +23,6 @@ export function CancelBookingSheet({
   const {t} = useTranslation();
   const {formatDateTime} = useFormatters();
   const {formatPrice} = useBookingText();
-  const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const {
     mutate: cancelBooking,
@@ -50,7 +48,7 @@ export function CancelBookingSheet({
       cancelLabel={t(`bookings.${wording}.keep`)}
       isLoading={isPending}
       disabled={isOffline}
-      error={error ? getErrorMessage(error) : undefined}
+      error={error}
       onConfirm={() => cancelBooking(undefined, {onSuccess: handleSuccess})}
       onClose={onClose}>
       {isRefundable && (

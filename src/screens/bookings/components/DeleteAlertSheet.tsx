@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {ConfirmationSheet} from '../../../components/ConfirmationSheet';
 import {showToast} from '../../../components/Toast';
 import {useFormatters} from '../../../formatters/useFormatters';
-import {useErrorMessage} from '../../../hooks/app/useErrorMessage';
 import {useDeleteSlotAlert} from '../../../hooks/bookings/useSlotAlerts';
 import {useIsOffline} from '../../../hooks/connection/useIsOffline';
 
@@ -20,7 +19,6 @@ export function DeleteAlertSheet({
 }: DeleteAlertSheetProps) {
   const {t} = useTranslation();
   const {formatDateTime} = useFormatters();
-  const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const {mutate: deleteAlert, isPending, error} = useDeleteSlotAlert();
 
@@ -39,7 +37,7 @@ export function DeleteAlertSheet({
       cancelLabel={t('bookings.alerts.keep')}
       isLoading={isPending}
       disabled={isOffline}
-      error={error ? getErrorMessage(error) : undefined}
+      error={error}
       onConfirm={() => deleteAlert(alertId, {onSuccess: handleSuccess})}
       onClose={onClose}
     />

@@ -5,9 +5,9 @@ import {ConfirmationSheet} from '../../../components/ConfirmationSheet';
 import {DateTile} from '../../../components/DateTile';
 import {ListGroup} from '../../../components/ListGroup';
 import {ListRow} from '../../../components/ListRow';
+import {Notice} from '../../../components/Notice';
 import {showToast} from '../../../components/Toast';
 import {useFormatters} from '../../../formatters/useFormatters';
-import {useErrorMessage} from '../../../hooks/app/useErrorMessage';
 import {useRescheduleBooking} from '../../../hooks/bookings/useBookingMutations';
 import {useIsOffline} from '../../../hooks/connection/useIsOffline';
 import {getErrorCode} from '../../../services/ApiError';
@@ -30,7 +30,6 @@ export function RescheduleSheet({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatTimeRange, formatDateTimeRange} = useFormatters();
-  const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const {
     mutate: rescheduleBooking,
@@ -38,7 +37,6 @@ export function RescheduleSheet({
     error,
   } = useRescheduleBooking(booking.id);
   const isSlotTaken = getErrorCode(error) === 'slot_taken';
-  const errorMessage = error ? getErrorMessage(error) : undefined;
 
   const handleSuccess = () => {
     onClose();
@@ -60,7 +58,7 @@ export function RescheduleSheet({
       cancelLabel={t('bookings.chooseAnotherTime')}
       isLoading={isPending}
       disabled={isOffline || isSlotTaken}
-      error={isSlotTaken ? t('bookings.reschedule.slotTaken') : errorMessage}
+      error={isSlotTaken ? null : error}
       onConfirm={() =>
         rescheduleBooking(toSlotReference({resource, slot}), {
           onSuccess: handleSuccess,
@@ -86,6 +84,9 @@ export function RescheduleSheet({
         />
       </ListGroup>
       <CancellationTerms resource={resource} slot={slot} />
+      {isSlotTaken && (
+        <Notice tone="error" message={t('bookings.reschedule.slotTaken')} />
+      )}
     </ConfirmationSheet>
   );
 }

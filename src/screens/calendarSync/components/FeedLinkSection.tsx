@@ -8,7 +8,6 @@ import {ListGroup} from '../../../components/ListGroup';
 import {ListRow} from '../../../components/ListRow';
 import {Text} from '../../../components/Text';
 import {showToast} from '../../../components/Toast';
-import {useErrorMessage} from '../../../hooks/app/useErrorMessage';
 import {
   type FeedAction,
   useCalendarFeedAction,
@@ -23,7 +22,6 @@ function FeedActionSheet({
   onClose: () => void;
 }) {
   const {t} = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const {mutate, isPending, error} = useCalendarFeedAction(action, () => {
     showToast({title: t(`calendarSync.${action}.success`)});
@@ -37,7 +35,7 @@ function FeedActionSheet({
       confirmLabel={t(`calendarSync.${action}.confirm`)}
       isLoading={isPending}
       disabled={isOffline}
-      error={error ? getErrorMessage(error) : undefined}
+      error={error}
       onConfirm={mutate}
       onClose={onClose}
     />

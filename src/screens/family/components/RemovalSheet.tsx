@@ -36,7 +36,7 @@ export function RemovalSheet({
       confirmLabel={t('profile.removal.confirm')}
       isLoading={isPending}
       disabled={isOffline || previewQuery.data === undefined}
-      error={error ? getErrorMessage(error) : undefined}
+      error={error}
       onConfirm={() => removeDependant(dependant.id, {onSuccess: onRemoved})}
       onClose={onClose}>
       {previewQuery.data && (

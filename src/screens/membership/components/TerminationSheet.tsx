@@ -4,7 +4,6 @@ import {ConfirmationSheet} from '../../../components/ConfirmationSheet';
 import {Notice} from '../../../components/Notice';
 import {showToast} from '../../../components/Toast';
 import {useFormatters} from '../../../formatters/useFormatters';
-import {useErrorMessage} from '../../../hooks/app/useErrorMessage';
 import {useIsOffline} from '../../../hooks/connection/useIsOffline';
 import {useDependantsQuery} from '../../../hooks/family/useDependants';
 import {useRequestTermination} from '../../../hooks/membership/useMembershipChanges';
@@ -19,7 +18,6 @@ interface TerminationSheetProps {
 export function TerminationSheet({membership, onClose}: TerminationSheetProps) {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
-  const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const isManager = useMembership().id === membership.id;
   const {data: dependants = []} = useDependantsQuery();
@@ -49,7 +47,7 @@ export function TerminationSheet({membership, onClose}: TerminationSheetProps) {
       cancelLabel={t('profile.termination.keep')}
       isLoading={isPending}
       disabled={isOffline}
-      error={error ? getErrorMessage(error) : undefined}
+      error={error}
       onConfirm={requestTermination}
       onClose={onClose}>
       {isManager && dependants.length > 0 && (
