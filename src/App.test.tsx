@@ -190,6 +190,17 @@ describe('end of a session', () => {
     ]);
   });
 
+  test('sign-out unregisters the device', async () => {
+    const {adapters} = await openSignOut();
+    await waitFor(() =>
+      expect(adapters.pushChannel.registration).not.toBeNull(),
+    );
+
+    await signOut();
+
+    expect(adapters.pushChannel.registration).toBeNull();
+  });
+
   test('sign-out offline deletes the tokens, the cache and the files', async () => {
     const {server, adapters} = await openSignOut();
     const scope = {userId: 'user-1', clubId: 'club-1'};

@@ -3,7 +3,10 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {createInMemoryAdapters} from '../../dev/adapters/memory/createInMemoryAdapters';
 import {createHome} from '../../dev/api/homeFixtures';
-import {createPushMessage} from '../../dev/api/notificationFixtures';
+import {
+  createPushMessage,
+  createReminder,
+} from '../../dev/api/notificationFixtures';
 import {renderApp} from '../../dev/testing/renderApp';
 import {queryClient} from '../services/cache/queryClient';
 import {endSession} from '../services/http/session';
@@ -45,6 +48,17 @@ describe('push messages', () => {
         {id: 'a'},
       ]),
     );
+  });
+
+  test('shows an incoming message as a banner when the permission is denied', async () => {
+    const {adapters} = await renderApp();
+    adapters.localNotifications.permission = 'denied';
+
+    adapters.pushChannel.emitMessage(
+      createPushMessage({title: 'Court closed'}),
+    );
+
+    expect(await screen.findByText('Court closed')).toBeOnTheScreen();
   });
 
   test('displays a queued message in a background refresh', async () => {
@@ -128,6 +142,31 @@ describe('live updates', () => {
 
     expect(paths).toEqual(['club-2/dues']);
   });
+
+  test.each(['club-1', 'club-2'])(
+    'a bookings update of %s schedules the new reminder',
+    async clubId => {
+      const {server, adapters, sockets} = await renderConnectedApp();
+      await waitFor(() =>
+        expect(server.listRequests('get', '/me/reminders')).toHaveLength(1),
+      );
+      server.setResponse('get', '/me/reminders', {
+        items: [createReminder('reminder-1', '2099-05-15T14:00:00+02:00')],
+      });
+
+      sockets[0].emitMessage({
+        type: 'update',
+        topic: 'bookings',
+        club_id: clubId,
+      });
+
+      await waitFor(() =>
+        expect(adapters.localNotifications.reminders.has('reminder-1')).toBe(
+          true,
+        ),
+      );
+    },
+  );
 
   test('refetches after a reconnect', async () => {
     const {server, sockets} = await renderConnectedApp();

@@ -5,12 +5,12 @@ import {createServer} from '../../../dev/api/createServer';
 import {fillField, pressButton} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/renderApp';
 
-const ACCEPT = '/clubs/{club_id}/invitation/accept';
-const MEMBERSHIP = '/clubs/{club_id}/membership';
+const ACCEPT_PATH = '/clubs/{club_id}/invitation/accept';
+const MEMBERSHIP_PATH = '/clubs/{club_id}/membership';
 
 function renderAcceptance() {
   const server = createServer();
-  server.setError('get', MEMBERSHIP, 404, 'membership_not_found');
+  server.setError('get', MEMBERSHIP_PATH, 404, 'membership_not_found');
   return renderApp({server, route: {name: 'AcceptInvitation'}});
 }
 
@@ -21,13 +21,15 @@ async function submitCode(code: string) {
 
 test('opens the tabs after acceptance', async () => {
   const {server} = await renderAcceptance();
-  server.setResponse('post', ACCEPT, createMembership());
-  server.setResponse('get', MEMBERSHIP, createMembership());
+  server.setResponse('post', ACCEPT_PATH, createMembership());
+  server.setResponse('get', MEMBERSHIP_PATH, createMembership());
 
   await submitCode('123456');
 
   expect(await screen.findByRole('tab', {name: 'Profile'})).toBeOnTheScreen();
-  expect(server.listRequests('post', ACCEPT)[0].body).toEqual({code: '123456'});
+  expect(server.listRequests('post', ACCEPT_PATH)[0].body).toEqual({
+    code: '123456',
+  });
 });
 
 test('an incomplete code uses up no attempt', async () => {
@@ -36,12 +38,12 @@ test('an incomplete code uses up no attempt', async () => {
   await submitCode('123');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/six digits/);
-  expect(server.listRequests('post', ACCEPT)).toEqual([]);
+  expect(server.listRequests('post', ACCEPT_PATH)).toEqual([]);
 });
 
 test('explains a refused code', async () => {
   const {server} = await renderAcceptance();
-  server.setError('post', ACCEPT, 400, 'invalid_invitation');
+  server.setError('post', ACCEPT_PATH, 400, 'invalid_invitation');
 
   await submitCode('123456');
 

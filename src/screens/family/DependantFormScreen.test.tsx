@@ -11,13 +11,13 @@ import {
 } from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/renderApp';
 
-const DEPENDANTS = '/clubs/{club_id}/dependants';
-const DEPENDANT = '/clubs/{club_id}/dependants/{person_id}';
+const DEPENDANTS_PATH = '/clubs/{club_id}/dependants';
+const DEPENDANT_PATH = '/clubs/{club_id}/dependants/{person_id}';
 
 function renderForm(params?: {personId: string}) {
   const server = createFamilyServer();
-  server.setResponse('post', DEPENDANTS, createDependant());
-  server.setResponse('put', DEPENDANT, createDependant());
+  server.setResponse('post', DEPENDANTS_PATH, createDependant());
+  server.setResponse('put', DEPENDANT_PATH, createDependant());
   return renderApp({server, route: {name: 'DependantForm', params}});
 }
 
@@ -35,7 +35,7 @@ test('adds a child', async () => {
   await submitDependant('2018-03-04');
 
   await screen.findByText('Added to your family');
-  expect(server.listRequests('post', DEPENDANTS)[0].body).toEqual({
+  expect(server.listRequests('post', DEPENDANTS_PATH)[0].body).toEqual({
     first_name: 'Ben',
     last_name: 'Keller',
     date_of_birth: '2018-03-04',
@@ -55,7 +55,12 @@ test('rejects a date of birth in the future', async () => {
 
 test('explains the limit of pending dependants and keeps the input', async () => {
   const {server} = await renderForm();
-  server.setError('post', DEPENDANTS, 409, 'pending_dependant_limit_reached');
+  server.setError(
+    'post',
+    DEPENDANTS_PATH,
+    409,
+    'pending_dependant_limit_reached',
+  );
 
   await submitDependant('2018-03-04');
 
@@ -72,7 +77,7 @@ test('edits an existing dependant', async () => {
   await pressButton('Save');
 
   await screen.findByText('Changes saved');
-  expect(server.listRequests('put', DEPENDANT)).toMatchObject([
+  expect(server.listRequests('put', DEPENDANT_PATH)).toMatchObject([
     {
       path: {person_id: 'person-mia'},
       body: {first_name: 'Mia', date_of_birth: '2015-06-02', relation: 'other'},
@@ -86,5 +91,5 @@ test('a double tap on Save sends one request', async () => {
   await pressButtonTwice('Save');
 
   await screen.findByText('Changes saved');
-  expect(server.listRequests('put', DEPENDANT)).toHaveLength(1);
+  expect(server.listRequests('put', DEPENDANT_PATH)).toHaveLength(1);
 });

@@ -7,12 +7,12 @@ import {
 import {pressButton} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/renderApp';
 
-const DEPENDANT = '/clubs/{club_id}/dependants/{person_id}';
-const PREVIEW = '/clubs/{club_id}/dependants/{person_id}/removal-preview';
+const DEPENDANT_PATH = '/clubs/{club_id}/dependants/{person_id}';
+const PREVIEW_PATH = '/clubs/{club_id}/dependants/{person_id}/removal-preview';
 
 function renderDependant(server = createFamilyServer()) {
-  server.setResponse('get', PREVIEW, createEndingPreview());
-  server.setResponse('delete', DEPENDANT, undefined);
+  server.setResponse('get', PREVIEW_PATH, createEndingPreview());
+  server.setResponse('delete', DEPENDANT_PATH, undefined);
   return renderApp({
     server,
     route: {name: 'Dependant', params: {personId: 'person-mia'}},
@@ -43,7 +43,7 @@ test('says what a removal cancels and refunds', async () => {
 
 test('allows no removal without its preview', async () => {
   const {server} = await renderDependant();
-  server.setError('get', PREVIEW, 500, 'internal_error');
+  server.setError('get', PREVIEW_PATH, 500, 'internal_error');
 
   await pressButton('Remove from family');
 
@@ -58,7 +58,7 @@ test('removes the dependant once confirmed', async () => {
   await pressButton('Remove now');
 
   await screen.findByText('Mia was removed');
-  expect(server.listRequests('delete', DEPENDANT)).toMatchObject([
+  expect(server.listRequests('delete', DEPENDANT_PATH)).toMatchObject([
     {path: {person_id: 'person-mia'}},
   ]);
 });

@@ -8,14 +8,14 @@ import {fillField, pressButton} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/renderApp';
 import type {Dependant} from '../../services/family';
 
-const INVITATION = '/clubs/{club_id}/dependants/{person_id}/invitation';
+const INVITATION_PATH = '/clubs/{club_id}/dependants/{person_id}/invitation';
 
 function renderInvitation(invitation: Dependant['invitation'] = null) {
   const server = createFamilyServer({
     dependants: [createDependant({can_be_invited: true, invitation})],
   });
-  server.setResponse('put', INVITATION, undefined);
-  server.setResponse('delete', INVITATION, undefined);
+  server.setResponse('put', INVITATION_PATH, undefined);
+  server.setResponse('delete', INVITATION_PATH, undefined);
   return renderApp({
     server,
     route: {name: 'InviteDependant', params: {personId: 'person-mia'}},
@@ -29,7 +29,7 @@ test('sends the invitation to the entered address', async () => {
   await pressButton('Send invitation');
 
   await screen.findByText('Invitation sent');
-  expect(server.listRequests('put', INVITATION)[0].body).toEqual({
+  expect(server.listRequests('put', INVITATION_PATH)[0].body).toEqual({
     email: 'mia@example.org',
   });
 });
@@ -54,5 +54,5 @@ test('withdraws an open invitation', async () => {
   await pressButton('Withdraw invitation');
 
   await screen.findByText('Invitation withdrawn');
-  expect(server.listRequests('delete', INVITATION)).toHaveLength(1);
+  expect(server.listRequests('delete', INVITATION_PATH)).toHaveLength(1);
 });

@@ -6,10 +6,11 @@ import {pressButton} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/renderApp';
 import type {Membership} from '../../services/memberships';
 
-const MEMBERSHIP = '/clubs/{club_id}/membership';
-const CHANGE_REQUEST =
+const MEMBERSHIP_PATH = '/clubs/{club_id}/membership';
+const CHANGE_REQUEST_PATH =
   '/clubs/{club_id}/memberships/{membership_id}/change-request';
-const TERMINATION = '/clubs/{club_id}/memberships/{membership_id}/termination';
+const TERMINATION_PATH =
+  '/clubs/{club_id}/memberships/{membership_id}/termination';
 const [ADULT_PLAN] = createClub().plans;
 
 function renderMembership(
@@ -17,7 +18,7 @@ function renderMembership(
   params?: {personId: string},
 ) {
   const server = createFamilyServer({membership: createMembership(values)});
-  for (const path of [CHANGE_REQUEST, TERMINATION] as const) {
+  for (const path of [CHANGE_REQUEST_PATH, TERMINATION_PATH] as const) {
     server.setResponse('put', path, undefined);
     server.setResponse('delete', path, undefined);
   }
@@ -61,7 +62,7 @@ test.each([
   await pressButton('Send request');
 
   await screen.findByText('Request sent to the board');
-  expect(server.listRequests('put', CHANGE_REQUEST)).toMatchObject([
+  expect(server.listRequests('put', CHANGE_REQUEST_PATH)).toMatchObject([
     {
       path: {membership_id: membershipId},
       body: {
@@ -85,12 +86,12 @@ test('withdraws an open request', async () => {
   const {server} = await renderMembership({
     change_request: {id: 'request-1', plan: ADULT_PLAN, sections: []},
   });
-  server.setResponse('get', MEMBERSHIP, createMembership());
+  server.setResponse('get', MEMBERSHIP_PATH, createMembership());
 
   await pressButton('Withdraw request');
 
   await screen.findByText('Request withdrawn');
-  expect(server.listRequests('delete', CHANGE_REQUEST)).toHaveLength(1);
+  expect(server.listRequests('delete', CHANGE_REQUEST_PATH)).toHaveLength(1);
 });
 
 test('names the end date and the family before notice is given', async () => {
@@ -107,7 +108,7 @@ test('offers withdrawal after notice is given', async () => {
   await pressButton('Give notice');
   server.setResponse(
     'get',
-    MEMBERSHIP,
+    MEMBERSHIP_PATH,
     createMembership({ends_on: '2027-12-31'}),
   );
 
@@ -116,12 +117,17 @@ test('offers withdrawal after notice is given', async () => {
   expect(
     await screen.findByRole('button', {name: 'Withdraw notice'}),
   ).toBeOnTheScreen();
-  expect(server.listRequests('put', TERMINATION)).toHaveLength(1);
+  expect(server.listRequests('put', TERMINATION_PATH)).toHaveLength(1);
 });
 
 test('reports a failed withdrawal of the notice', async () => {
   const {server} = await renderMembership({ends_on: '2027-12-31'});
-  server.setError('delete', TERMINATION, 409, 'membership_status_conflict');
+  server.setError(
+    'delete',
+    TERMINATION_PATH,
+    409,
+    'membership_status_conflict',
+  );
 
   await pressButton('Withdraw notice');
 
