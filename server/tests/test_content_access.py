@@ -4,9 +4,9 @@ from datetime import timedelta
 
 import pytest
 
+from tests.api import send_request
 from tests.documents.factories import create_document
 from tests.events.factories import TOMORROW, create_event
-from tests.family.requests import send_request
 from tests.news.factories import create_post_with_image
 
 ITEMS = ("post", "section_post", "event", "section_event", "public_file", "file", "section_file")

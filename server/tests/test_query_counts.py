@@ -1,11 +1,9 @@
 """A route's query count grows with its result if it runs a statement once per row."""
 
 from collections import Counter
-from contextlib import contextmanager
 
 import httpx
 import pytest
-from sqlalchemy import event
 
 from benchmarks.dataset import ClubSize, DatasetSize, seed_dataset
 from pennant.auth.models import User
@@ -18,6 +16,7 @@ from pennant.payments.models import Payment, Refund
 from tests.bookings.api import post_booking
 from tests.bookings.factories import build_time, create_alert, create_block, create_hold
 from tests.factory import Member
+from tests.statements import count_statements
 
 QUERY_PARAMETERS = {"query": "er", "start_date": "2027-05-01", "end_date": "2027-05-31"}
 # Routes whose lists are not in `items`.
@@ -46,20 +45,6 @@ def list_item_routes(document):
             if media_type.startswith("text/") or "items" in schema.get("properties", {}):
                 routes.append(route)
     return routes
-
-
-@contextmanager
-def count_statements(engine):
-    counts = Counter()
-
-    def count_statement(statement, **arguments):
-        counts[statement] += 1
-
-    event.listen(engine.sync_engine, "before_cursor_execute", count_statement, named=True)
-    try:
-        yield counts
-    finally:
-        event.remove(engine.sync_engine, "before_cursor_execute", count_statement)
 
 
 @pytest.fixture

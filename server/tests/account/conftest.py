@@ -3,11 +3,12 @@ from datetime import date
 import pytest
 
 from pennant.news.models import NewsRead
+from tests.api import send_request
 from tests.bookings.factories import create_alert, create_hold, create_resource
 from tests.dues.factories import create_due, create_one_off_due
 from tests.factory import NOW
 from tests.family.factories import create_event_registration, create_paid_booking
-from tests.family.requests import add_dependant, request_change, send_invitation, send_request
+from tests.family.requests import add_dependant, request_change, send_invitation
 from tests.news.factories import create_post
 from tests.payments.clients import Payer
 

@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
-from tests.family.requests import get_error
+from tests.api import get_error
 
 
 async def update_profile(client, signed_in, **body):

@@ -2,17 +2,8 @@
 
 from uuid import uuid4
 
+from tests.api import get_json, send_request
 from tests.bookings.factories import DEFAULT_START
-
-
-async def send_request(client, member, method, path, **options):
-    url = f"/clubs/{member.club_id}{path}"
-    return await client.request(method, url, headers=member.auth_headers, **options)
-
-
-async def get_json(client, member, path, **params):
-    response = await send_request(client, member, "GET", path, params=params)
-    return response.raise_for_status().json()
 
 
 async def post_booking(client, member, resource, start=DEFAULT_START, *, person=None, **fields):
@@ -73,7 +64,3 @@ async def get_slots(client, member, resource, date="2027-05-15"):
     availability = await get_json(client, member, "/availability", date=date)
     [item] = [item for item in availability["items"] if item["resource"]["id"] == str(resource.id)]
     return {slot["start"][11:16]: slot for slot in item["slots"]}
-
-
-def get_error(response):
-    return response.status_code, response.json().get("code")

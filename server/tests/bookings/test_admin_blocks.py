@@ -5,7 +5,8 @@ import pytest
 from pennant.bookings.models import ResourceBlock
 from pennant.core.localization import Locale
 from pennant.payments.jobs import send_refunds
-from tests.bookings.api import get_error, get_json, get_slots, pay_booking, post_block, send_request
+from tests.api import get_error, get_json, send_request
+from tests.bookings.api import get_slots, pay_booking, post_block
 from tests.bookings.factories import (
     BERLIN,
     build_time,

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.bookings.api import get_error, get_json, get_slots, send_request
+from tests.api import get_error, get_json, send_request
+from tests.bookings.api import get_slots
 from tests.bookings.factories import build_time, create_block, create_booking, create_resource
 
 

@@ -4,7 +4,8 @@ import pytest
 
 from pennant.bookings.jobs import expire_holds
 from pennant.members.models import MembershipStatus
-from tests.bookings.api import cancel_booking, post_block, reschedule_booking, send_request
+from tests.api import send_request
+from tests.bookings.api import cancel_booking, post_block, reschedule_booking
 from tests.bookings.factories import (
     build_time,
     create_alert,

@@ -1,14 +1,7 @@
 from pennant.bookings.jobs import delete_past_alerts
 from pennant.bookings.models import SlotAlert
-from tests.bookings.api import (
-    get_error,
-    get_json,
-    get_slots,
-    post_alert,
-    post_booking,
-    reschedule_booking,
-    send_request,
-)
+from tests.api import get_error, get_json, send_request
+from tests.bookings.api import get_slots, post_alert, post_booking, reschedule_booking
 from tests.bookings.factories import (
     build_time,
     create_alert,

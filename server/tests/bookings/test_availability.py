@@ -4,7 +4,8 @@ import pytest
 
 from pennant.bookings.models import BookingStatus
 from pennant.members.models import MembershipStatus
-from tests.bookings.api import get_error, get_json, get_slots, send_request
+from tests.api import get_error, get_json, send_request
+from tests.bookings.api import get_slots
 from tests.bookings.factories import (
     build_time,
     create_block,

@@ -4,7 +4,8 @@ import pytest
 
 from pennant.bookings.models import BookingStatus
 from pennant.members.models import MembershipStatus
-from tests.bookings.api import get_error, get_json, post_booking
+from tests.api import get_error, get_json
+from tests.bookings.api import post_booking
 from tests.bookings.factories import build_time, create_booking, create_hold
 
 

@@ -10,7 +10,8 @@ from pennant.bookings.cancellation import (
 from pennant.bookings.models import SlotAlert
 from pennant.members.models import MembershipStatus
 from pennant.payments.jobs import send_refunds
-from tests.bookings.api import cancel_booking, get_error, get_json, pay_booking, post_booking
+from tests.api import get_error, get_json
+from tests.bookings.api import cancel_booking, pay_booking, post_booking
 from tests.bookings.factories import build_time, create_alert, create_booking, create_hold
 from tests.factory import NOW
 

@@ -6,7 +6,8 @@ from sqlalchemy.exc import IntegrityError
 
 from pennant.bookings.models import Booking
 from pennant.members.models import MembershipStatus
-from tests.bookings.api import get_error, post_booking
+from tests.api import get_error
+from tests.bookings.api import post_booking
 from tests.bookings.factories import (
     build_time,
     create_block,

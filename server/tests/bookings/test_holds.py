@@ -2,10 +2,9 @@ from datetime import timedelta
 
 from pennant.bookings.jobs import expire_holds
 from pennant.payments.jobs import cancel_intents, send_refunds
+from tests.api import get_error, get_json
 from tests.bookings.api import (
     cancel_booking,
-    get_error,
-    get_json,
     pay_booking,
     post_booking,
     post_payment,

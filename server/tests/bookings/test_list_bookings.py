@@ -4,7 +4,7 @@ import pytest
 
 from pennant.bookings.models import BookingStatus
 from pennant.members.models import MembershipStatus
-from tests.bookings.api import get_error, get_json, send_request
+from tests.api import get_error, get_json, send_request
 from tests.bookings.factories import build_time, create_booking, create_hold
 
 

@@ -13,9 +13,9 @@ from pennant.bookings.payment import confirm_paid_booking, lock_booking
 from pennant.bookings.schemas import BookingRequest, SlotRequest
 from pennant.members.scope import MemberScope
 from pennant.payments.jobs import send_refunds
+from tests.api import get_error
 from tests.bookings.api import (
     cancel_booking,
-    get_error,
     pay_booking,
     post_alert,
     post_block,

@@ -3,7 +3,7 @@ from datetime import datetime, time
 import pytest
 
 from pennant.members.models import MembershipStatus
-from tests.bookings.api import get_json
+from tests.api import get_json
 from tests.bookings.factories import BERLIN, build_time, create_block, create_booking
 
 LAST_TUESDAY = build_time(18, day=11)

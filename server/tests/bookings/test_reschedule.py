@@ -3,7 +3,8 @@ from datetime import timedelta
 import pytest
 
 from pennant.payments.jobs import send_refunds
-from tests.bookings.api import get_error, get_slots, pay_booking, reschedule_booking
+from tests.api import get_error
+from tests.bookings.api import get_slots, pay_booking, reschedule_booking
 from tests.bookings.factories import (
     build_time,
     create_block,

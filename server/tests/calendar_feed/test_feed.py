@@ -5,8 +5,8 @@ import pytest
 
 from pennant.bookings.models import BookingStatus
 from pennant.calendar_feed.service import export_calendar_feeds
-from pennant.events.models import Event, EventKind, EventRegistration, RegistrationStatus
-from tests.bookings.api import get_error, get_json, reschedule_booking, send_request
+from tests.api import get_error, get_json, send_request
+from tests.bookings.api import reschedule_booking
 from tests.bookings.factories import (
     BERLIN,
     build_time,
@@ -14,6 +14,7 @@ from tests.bookings.factories import (
     create_hold,
     create_resource,
 )
+from tests.events.factories import create_event, create_registration
 from tests.factory import NOW
 
 
@@ -31,20 +32,10 @@ async def list_values(client, member, property_name):
     return re.findall(rf"^{property_name}:(.*)\r$", response.raise_for_status().text, re.MULTILINE)
 
 
-async def create_registered_event(factory, title, persons, status=RegistrationStatus.REGISTERED):
-    event = Event(
-        club_id=persons[0].club_id,
-        kind=EventKind.EVENT,
-        title=title,
-        location="Clubhouse",
-        start=build_time(18),
-        end=build_time(22),
-    )
-    await factory.save_row(event)
-    for person in persons:
-        await factory.save_row(
-            EventRegistration(event_id=event.id, person_id=person.id, status=status)
-        )
+async def create_registered_event(factory, club, title, participants, **values):
+    event = await create_event(factory, club, title=title)
+    for participant in participants:
+        await create_registration(factory, event, participant, **values)
 
 
 async def test_feed_is_off_by_default(client, member):
@@ -111,9 +102,9 @@ async def test_moved_booking_keeps_uid(client, factory, member):
 async def test_feed_lists_each_registered_event_of_family_once(client, factory, member):
     child = await factory.create_dependant(member)
     other_member = await factory.create_member(member.club)
-    await create_registered_event(factory, "Summer party", [member.person, child.person])
-    await create_registered_event(factory, "Camp", [child.person], RegistrationStatus.WAITLISTED)
-    await create_registered_event(factory, "Tournament", [other_member.person])
+    await create_registered_event(factory, member.club, "Summer party", [member, child])
+    await create_registered_event(factory, member.club, "Camp", [child], status="waitlisted")
+    await create_registered_event(factory, member.club, "Tournament", [other_member])
 
     assert await list_values(client, member, "SUMMARY") == ["Summer party"]
 

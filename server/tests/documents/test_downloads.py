@@ -1,7 +1,7 @@
 import pytest
 
+from tests.api import send_request
 from tests.documents.factories import create_document
-from tests.family.requests import send_request
 
 
 async def download_document(client, member, document):

@@ -6,8 +6,8 @@ import pytest
 
 from pennant.core.body_limits import MAX_UPLOAD_BYTES
 from pennant.documents.models import Document
+from tests.api import get_error, send_request
 from tests.documents.factories import create_document
-from tests.family.requests import send_request
 from tests.sample_files import PDF_CONTENT, create_jpeg, list_stored_keys
 
 PDF_FILE = ("rules.pdf", PDF_CONTENT, "application/pdf")
@@ -92,7 +92,7 @@ async def test_file_as_programs_save_it_is_accepted(client, admin, file):
 async def test_mislabelled_upload_leaves_no_file(client, context, admin, file, expected_code):
     response = await upload_document(client, admin, file)
 
-    assert (response.status_code, response.json()["code"]) == (422, expected_code)
+    assert get_error(response) == (422, expected_code)
     assert list_stored_keys(context) == []
 
 

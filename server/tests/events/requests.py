@@ -1,4 +1,4 @@
-from tests.family.requests import send_request
+from tests.api import send_request
 
 
 async def get_event(client, member, event):

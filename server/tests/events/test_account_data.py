@@ -1,8 +1,8 @@
 from datetime import timedelta
 
+from tests.api import send_request
 from tests.events.factories import create_event, create_registration, create_waitlist_entry
 from tests.factory import NOW
-from tests.family.requests import send_request
 
 
 async def test_removing_a_dependant_promotes_the_waitlist(client, factory):

@@ -4,10 +4,10 @@ import pytest
 
 from pennant.events.service import find_next_event
 from pennant.members.scope import MemberScope
+from tests.api import send_request
 from tests.events.factories import TOMORROW, create_event, create_registration
 from tests.events.requests import get_event
 from tests.factory import NOW
-from tests.family.requests import send_request
 
 
 async def list_titles(client, member, path="/events"):

@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from pennant.events.models import Event
+from tests.api import get_error, send_request
 from tests.events.factories import (
     create_event,
     create_full_event,
@@ -10,7 +11,6 @@ from tests.events.factories import (
     create_waitlist_entry,
 )
 from tests.factory import NOW
-from tests.family.requests import send_request
 
 # The same values as create_event's defaults.
 EVENT_BODY = {
@@ -141,7 +141,7 @@ async def test_edit_cannot_discard_registrations(
 
     response = await update_event(client, admin, event, **values)
 
-    assert (response.status_code, response.json()["code"]) == (409, expected_code)
+    assert get_error(response) == (409, expected_code)
 
 
 async def test_cancellation_is_sent_to_participants_only(client, factory, outbox, admin, member):

@@ -4,6 +4,7 @@ from collections import Counter
 import pytest
 
 from pennant.events.models import EventRegistration
+from tests.api import get_error
 from tests.events.factories import create_event, create_full_event, create_registration
 from tests.events.requests import get_event, register_person, unregister_person
 from tests.factory import NOW
@@ -60,7 +61,7 @@ async def test_started_event_and_appointment_refuse_registration(client, factory
 
     response = await register_person(client, member, event)
 
-    assert (response.status_code, response.json()["code"]) == (409, "registration_closed")
+    assert get_error(response) == (409, "registration_closed")
 
 
 @pytest.mark.parametrize(
@@ -101,7 +102,7 @@ async def test_dependant_of_another_family_is_not_found(client, factory, send_ch
 
     response = await send_change(client, member, event, other_child)
 
-    assert (response.status_code, response.json()["code"]) == (404, "person_not_found")
+    assert get_error(response) == (404, "person_not_found")
 
 
 async def test_unregister_frees_the_place(client, factory):
@@ -128,4 +129,4 @@ async def test_unregister_returns_409_once_the_event_has_started(client, factory
 
     response = await unregister_person(client, member, event)
 
-    assert (response.status_code, response.json()["code"]) == (409, "registration_closed")
+    assert get_error(response) == (409, "registration_closed")

@@ -2,18 +2,14 @@
 
 import re
 
+from tests.api import send_request
+
 MIA = {
     "first_name": "Mia",
     "last_name": "Keller",
     "date_of_birth": "2015-06-02",
     "relation": "child",
 }
-
-
-async def send_request(client, member, method, path, body=None):
-    """Send a request as `member` to `path` below their club."""
-    url = f"/clubs/{member.club_id}{path}"
-    return await client.request(method, url, json=body, headers=member.auth_headers)
 
 
 def build_selection(plan, sections=()):
@@ -73,10 +69,6 @@ async def approve_application(client, admin, member, **body):
 async def reject_application(client, admin, member):
     path = f"/admin/applications/{member.membership.id}/reject"
     return await send_request(client, admin, "POST", path)
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
 
 
 async def send_invitation(client, manager, dependant, email):

@@ -4,7 +4,8 @@ import pytest
 
 from pennant.core.localization import Locale
 from pennant.members.models import MembershipStatus, Person
-from tests.family.requests import get_error, get_membership, send_application
+from tests.api import get_error
+from tests.family.requests import get_membership, send_application
 
 
 async def test_get_membership_returns_404_before_an_application(client, factory):

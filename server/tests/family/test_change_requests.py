@@ -2,13 +2,12 @@ from datetime import date
 
 import pytest
 
+from tests.api import get_error, send_request
 from tests.family.requests import (
     change_status,
-    get_error,
     get_membership,
     list_dependants,
     request_change,
-    send_request,
     update_member,
 )
 

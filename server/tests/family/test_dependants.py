@@ -2,7 +2,8 @@ import asyncio
 
 import pytest
 
-from tests.family.requests import MIA, add_dependant, get_error, list_dependants, send_request
+from tests.api import get_error, send_request
+from tests.family.requests import MIA, add_dependant, list_dependants
 
 
 async def test_added_dependant_is_pending_in_the_managers_sections(client, factory):

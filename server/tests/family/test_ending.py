@@ -4,11 +4,12 @@ import pytest
 
 from pennant.family.jobs import apply_membership_changes
 from pennant.payments.models import Payment, Refund
+from tests.api import send_request
 from tests.bookings.factories import create_alert, create_booking, create_resource
 from tests.dues.factories import create_one_off_due
 from tests.factory import NOW
 from tests.family.factories import create_event_registration, create_paid_booking
-from tests.family.requests import change_status, list_dependants, reject_application, send_request
+from tests.family.requests import change_status, list_dependants, reject_application
 from tests.payments.clients import Payer
 
 # The club's cancel_cutoff_hours is 2.

@@ -3,14 +3,13 @@ from datetime import UTC, date, datetime, timedelta
 
 import pytest
 
+from tests.api import get_error, send_request
 from tests.bookings.factories import create_booking
 from tests.family.requests import (
     accept_invitation,
-    get_error,
     invite_dependant,
     list_dependants,
     send_invitation,
-    send_request,
 )
 
 EMAIL = "mia@example.org"

@@ -6,10 +6,11 @@ from uuid import uuid4
 import pytest
 
 from pennant.payments.models import Payment
+from tests.api import send_request
 from tests.bookings.factories import create_booking, create_hold
 from tests.dues.factories import create_due, create_one_off_due
 from tests.family.factories import create_event_registration
-from tests.family.requests import MIA, send_request
+from tests.family.requests import MIA
 from tests.payments.clients import Payer
 
 SLOT = {"resource_id": "{resource_id}", "start": "2027-05-15T09:00:00+02:00"}

@@ -8,10 +8,11 @@ import pytest
 from pennant.bookings.models import Booking
 from pennant.events.models import EventRegistration
 from pennant.payments.models import Payment
+from tests.api import send_request
 from tests.bookings.factories import build_time, create_resource
 from tests.dues.factories import create_one_off_due
 from tests.events.factories import create_event
-from tests.family.requests import change_status, send_request
+from tests.family.requests import change_status
 
 WRITE_COUNT = 4
 

@@ -1,8 +1,8 @@
 import pytest
 
+from tests.api import get_error
 from tests.family.requests import (
     add_dependant,
-    get_error,
     request_change,
     request_termination,
     withdraw_termination,

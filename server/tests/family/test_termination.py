@@ -3,8 +3,8 @@ from datetime import UTC, date, datetime
 import pytest
 
 from pennant.family.jobs import apply_membership_changes
+from tests.api import get_error
 from tests.family.requests import (
-    get_error,
     get_membership,
     list_dependants,
     request_termination,

@@ -1,7 +1,7 @@
 from datetime import timedelta
 
+from tests.api import send_request
 from tests.factory import NOW
-from tests.family.requests import send_request
 from tests.news.factories import create_post
 
 

@@ -4,7 +4,7 @@ from io import BytesIO
 import pytest
 from PIL import Image
 
-from tests.family.requests import send_request
+from tests.api import get_error, send_request
 from tests.news.factories import create_post, create_post_with_image
 from tests.sample_files import PDF_CONTENT, create_jpeg, list_stored_keys
 
@@ -43,7 +43,7 @@ async def test_refused_image_leaves_no_file(client, context, factory, file, expe
 
     response = await upload_image(client, admin, post, file)
 
-    assert (response.status_code, response.json()["code"]) == (422, expected_code)
+    assert get_error(response) == (422, expected_code)
     assert list_stored_keys(context) == []
 
 

@@ -5,8 +5,8 @@ import pytest
 
 from pennant.news.jobs import announce_scheduled_posts
 from pennant.news.models import NewsPost
+from tests.api import send_request
 from tests.factory import NOW
-from tests.family.requests import send_request
 from tests.news.factories import create_post
 
 POST_BODY = {

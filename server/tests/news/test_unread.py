@@ -3,8 +3,8 @@ from datetime import timedelta
 
 from pennant.members.scope import MemberScope
 from pennant.news.service import count_unread_posts
+from tests.api import send_request
 from tests.factory import NOW
-from tests.family.requests import send_request
 from tests.news.factories import create_post
 
 

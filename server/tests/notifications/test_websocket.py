@@ -1,18 +1,15 @@
 import asyncio
 import json
 import socket
-from contextlib import asynccontextmanager
 from datetime import date
 
 import pytest
 import uvicorn
-from websockets.asyncio.client import connect
 
 from pennant.notifications.schemas import LiveTopic
 from pennant.notifications.updates import publish_club_update, publish_user_update
 from tests.notifications.factories import send_push
-
-TIMEOUT_SECONDS = 30
+from tests.sockets import open_socket, open_subscription, receive_close_code, receive_json
 
 
 @pytest.fixture
@@ -24,24 +21,6 @@ async def socket_url(api, context):
     yield f"ws://127.0.0.1:{listening_socket.getsockname()[1]}/ws"
     server.should_exit = True
     await server_task
-
-
-async def receive_json(connection):
-    return json.loads(await asyncio.wait_for(connection.recv(), TIMEOUT_SECONDS))
-
-
-async def receive_close_code(connection):
-    await asyncio.wait_for(connection.wait_closed(), TIMEOUT_SECONDS)
-    return connection.close_code
-
-
-@asynccontextmanager
-async def open_subscription(socket_url, member, **values):
-    subscription = {"access_token": member.tokens.access_token, "club_id": str(member.club_id)}
-    async with connect(socket_url) as connection:
-        await connection.send(json.dumps(subscription | values))
-        assert await receive_json(connection) == {"type": "ready"}
-        yield connection
 
 
 async def test_member_receives_a_club_update(socket_url, context, factory):
@@ -138,7 +117,7 @@ async def test_ended_session_cannot_subscribe(socket_url, client, factory):
     member = await factory.create_member()
     await client.post("/auth/logout", json={"refresh_token": member.tokens.refresh_token})
 
-    async with connect(socket_url) as connection:
+    async with open_socket(socket_url) as connection:
         await connection.send(json.dumps({"access_token": member.tokens.access_token}))
 
         assert await receive_close_code(connection) == 4401
@@ -156,7 +135,7 @@ async def test_ended_session_cannot_subscribe(socket_url, client, factory):
 async def test_invalid_first_message_closes_the_socket(
     socket_url, first_message, expected_close_code
 ):
-    async with connect(socket_url) as connection:
+    async with open_socket(socket_url) as connection:
         await connection.send(first_message)
 
         assert await receive_close_code(connection) == expected_close_code

@@ -10,7 +10,6 @@ from dataclasses import dataclass
 from pathlib import Path
 
 import httpx
-from websockets.asyncio.client import connect
 
 from dev.database import create_database, drop_database, get_database_url
 from tests.operations.polling import TIMEOUT_SECONDS, wait_until
@@ -68,9 +67,9 @@ class ServerProcess:
             os.killpg(self.process.pid, signal.SIGKILL)
         self.process.wait()
 
-    def open_socket(self):
-        url = f"ws://127.0.0.1:{self.client.base_url.port}/ws"
-        return connect(url, proxy=None, open_timeout=TIMEOUT_SECONDS)
+    @property
+    def socket_url(self):
+        return f"ws://127.0.0.1:{self.client.base_url.port}/ws"
 
     async def wait_for_log_text(self, expected_text):
         """Return the whole log once it contains `expected_text`."""

@@ -15,6 +15,7 @@ from tests.operations.server import (
     run_server,
 )
 from tests.operations.smtp_server import SmtpServer
+from tests.sockets import open_socket, receive_close_code
 
 
 @pytest.fixture(scope="module")
@@ -66,11 +67,10 @@ async def test_endless_chunked_body_is_refused(shared_server):
 async def test_socket_message_above_4_kb_is_refused_before_it_is_sent(shared_server):
     masked_text_frame_header = b"\x81\xfe" + (4097).to_bytes(2) + bytes(4)
 
-    async with shared_server.open_socket() as socket:
+    async with open_socket(shared_server.socket_url) as socket:
         socket.transport.write(masked_text_frame_header)
-        await asyncio.wait_for(socket.wait_closed(), TIMEOUT_SECONDS)
 
-    assert socket.close_code == 1009
+        assert await receive_close_code(socket) == 1009
 
 
 async def test_clients_behind_a_trusted_proxy_are_rate_limited_separately(
@@ -85,7 +85,7 @@ async def test_clients_behind_a_trusted_proxy_are_rate_limited_separately(
 
 
 async def test_log_is_json_without_paths_or_client_addresses(shared_server):
-    async with shared_server.open_socket():
+    async with open_socket(shared_server.socket_url):
         response = await shared_server.client.get("/me/devices/confidential/messages")
 
     log_text = await shared_server.wait_for_log_text(response.headers["X-Request-ID"])

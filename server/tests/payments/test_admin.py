@@ -5,6 +5,7 @@ import pytest
 
 from dev.fake_payment_provider import ProviderBehavior
 from pennant.payments.jobs import cancel_intents, send_refunds
+from tests.api import get_error
 from tests.dues.factories import create_due, create_one_off_due
 from tests.payments.clients import AdminClient
 
@@ -46,7 +47,7 @@ async def test_one_off_due_requires_chargeable_amount(admin, member, amount_cent
 async def test_one_off_due_returns_404_for_member_of_other_club(admin, factory):
     response = await post_due(admin, await factory.create_member())
 
-    assert (response.status_code, response.json()["code"]) == (404, "membership_not_found")
+    assert get_error(response) == (404, "membership_not_found")
 
 
 async def test_dues_list_covers_club_only(admin, factory, due):
@@ -102,7 +103,7 @@ async def test_voided_due_cannot_be_paid(admin, payer, due):
 
     response = await payer.request_payment(due)
 
-    assert (response.status_code, response.json()["code"]) == (409, "due_voided")
+    assert get_error(response) == (409, "due_voided")
 
 
 async def test_paid_due_cannot_be_voided(admin, payer, due):
@@ -110,7 +111,7 @@ async def test_paid_due_cannot_be_voided(admin, payer, due):
 
     response = await admin.void_due(due, "cash")
 
-    assert (response.status_code, response.json()["code"]) == (409, "due_already_paid")
+    assert get_error(response) == (409, "due_already_paid")
 
 
 async def test_void_returns_404_for_due_of_other_club(admin, factory):
@@ -118,7 +119,7 @@ async def test_void_returns_404_for_due_of_other_club(admin, factory):
         await create_due(factory, await factory.create_member()), "cash"
     )
 
-    assert (response.status_code, response.json()["code"]) == (404, "due_not_found")
+    assert get_error(response) == (404, "due_not_found")
 
 
 async def test_void_racing_success_collects_amount_once(admin, payer, due):
@@ -198,7 +199,7 @@ async def test_ledger_filters_by_club_date(admin, payer, clock, due, day, expect
 async def test_ledger_returns_422_for_reversed_range(admin):
     response = await admin.get("/admin/ledger", first_date="2027-02-01", last_date="2027-01-31")
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_date_range")
+    assert get_error(response) == (422, "invalid_date_range")
 
 
 async def test_ledger_keeps_formula_as_text(admin, payer, factory, member, due):

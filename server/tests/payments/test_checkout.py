@@ -7,6 +7,7 @@ from dev.fake_payment_provider import ProviderBehavior
 from pennant.dues.models import Due
 from pennant.members.models import Membership, MembershipStatus
 from pennant.payments.models import Payment
+from tests.api import get_error
 from tests.dues.factories import create_due
 from tests.payments.clients import run_during_call
 
@@ -54,7 +55,7 @@ async def test_payment_returns_409_without_payment_account(payer, factory, membe
 
     response = await payer.request_payment(due)
 
-    assert (response.status_code, response.json()["code"]) == (409, "payments_not_enabled")
+    assert get_error(response) == (409, "payments_not_enabled")
 
 
 @pytest.mark.parametrize("status", ["pending", "suspended", "ended"])
@@ -63,7 +64,7 @@ async def test_payment_requires_active_membership(payer, factory, member, due, s
 
     response = await payer.request_payment(due)
 
-    assert (response.status_code, response.json()["code"]) == (403, "membership_not_active")
+    assert get_error(response) == (403, "membership_not_active")
 
 
 async def test_manager_pays_due_of_former_dependant(payer, factory, member):
@@ -81,7 +82,7 @@ async def test_due_of_other_family_returns_404(payer, factory, member, action):
 
     response = await payer.post(f"/dues/{due.id}/{action}")
 
-    assert (response.status_code, response.json()["code"]) == (404, "due_not_found")
+    assert get_error(response) == (404, "due_not_found")
 
 
 async def test_simultaneous_due_payments_share_one_intent(payer, payment_provider, due):
@@ -119,7 +120,7 @@ async def test_submitted_debit_cannot_be_paid_again(payer, due):
 
     response = await payer.request_payment(due)
 
-    assert (response.status_code, response.json()["code"]) == (409, "payment_in_progress")
+    assert get_error(response) == (409, "payment_in_progress")
 
 
 async def test_paid_due_cannot_be_paid_again(payer, due):
@@ -127,7 +128,7 @@ async def test_paid_due_cannot_be_paid_again(payer, due):
 
     response = await payer.request_payment(due)
 
-    assert (response.status_code, response.json()["code"]) == (409, "due_already_paid")
+    assert get_error(response) == (409, "due_already_paid")
 
 
 async def test_charged_card_cannot_be_paid_again_before_its_event(payer, payment_provider, due):
@@ -135,7 +136,7 @@ async def test_charged_card_cannot_be_paid_again_before_its_event(payer, payment
 
     response = await payer.request_payment(due)
 
-    assert (response.status_code, response.json()["code"]) == (409, "payment_in_progress")
+    assert get_error(response) == (409, "payment_in_progress")
     assert (await payer.get_item(due))["state"] == "settling"
 
 
@@ -145,7 +146,7 @@ async def test_due_stays_open_when_provider_fails(payer, payment_provider, due, 
 
     response = await payer.request_payment(due)
 
-    assert (response.status_code, response.json()["code"]) == (503, "payment_provider_unavailable")
+    assert get_error(response) == (503, "payment_provider_unavailable")
     item = await payer.get_item(due)
     assert (item["status"], item["can_pay"]) == ("open", True)
 
@@ -210,7 +211,7 @@ async def test_void_during_provider_call_withholds_secret(payer, admin, payment_
 
     response = await payer.request_payment(due)
 
-    assert (response.status_code, response.json()["code"]) == (409, "payment_cancelled")
+    assert get_error(response) == (409, "payment_cancelled")
 
 
 async def test_stale_read_of_intent_does_not_overwrite_success(payer, payment_provider, due):

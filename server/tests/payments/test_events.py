@@ -7,6 +7,7 @@ import pytest
 from dev.fake_payment_provider import FakeIntent, ProviderBehavior
 from pennant.payments.models import Payment
 from pennant.webhooks.jobs import reconcile_events
+from tests.api import get_error
 from tests.dues.factories import create_due, create_one_off_due
 
 
@@ -174,7 +175,7 @@ async def test_unsigned_event_returns_400(client, payer, payment_provider, due):
 
     response = await client.post("/webhooks/payments", content=event.model_dump_json())
 
-    assert (response.status_code, response.json()["code"]) == (400, "invalid_event")
+    assert get_error(response) == (400, "invalid_event")
     assert (await payer.get_item(due))["status"] == "processing"
 
 

@@ -7,6 +7,7 @@ from pypdf import PdfReader
 
 from pennant.payments.receipts import allocate_receipt_number
 from pennant.payments.visual_text import convert_to_visual_order
+from tests.api import get_error
 from tests.dues.factories import create_due, create_one_off_due
 from tests.payments.clients import ClubClient
 
@@ -128,7 +129,7 @@ async def test_payment_of_other_family_returns_404(client, payer, factory, membe
 
     response = await other_member.get(f"/payments/{payment_id}{suffix}")
 
-    assert (response.status_code, response.json()["code"]) == (404, "payment_not_found")
+    assert get_error(response) == (404, "payment_not_found")
 
 
 async def test_incomplete_payment_has_no_receipt(payer, due):

@@ -10,6 +10,7 @@ from pennant.integrations.payment_provider import (
     RefundStatus,
 )
 from pennant.payments.jobs import cancel_intents, send_refunds
+from tests.api import get_error
 from tests.payments.clients import ClubClient, run_during_call
 
 
@@ -134,7 +135,7 @@ async def test_event_of_earlier_attempt_does_not_fail_retry(admin, payer, contex
 async def test_retry_returns_404_for_admin_of_other_club(client, factory, payer, intent):
     response = await retry_refund(ClubClient(client, await factory.create_admin()), payer)
 
-    assert (response.status_code, response.json()["code"]) == (404, "payment_not_found")
+    assert get_error(response) == (404, "payment_not_found")
 
 
 async def test_job_adopts_refund_made_in_dashboard(payer, context, intent):

@@ -2,6 +2,8 @@ from datetime import date
 
 import pytest
 
+from tests.api import get_error
+
 YOUTH_PLAN = {"name": "Youth", "amount_cents": 6000, "interval": "yearly"}
 
 
@@ -30,7 +32,7 @@ async def test_section_name_that_differs_only_in_case_returns_409(send_request, 
 
     response = await send_request("POST", "sections", name="PADEL")
 
-    assert (response.status_code, response.json()["code"]) == (409, "name_taken")
+    assert get_error(response) == (409, "name_taken")
 
 
 async def test_section_can_be_renamed_to_its_own_name_in_another_case(send_request, factory, admin):
@@ -55,7 +57,7 @@ async def test_deleting_a_section_with_members_returns_409(send_request, factory
 
     response = await send_request("DELETE", f"sections/{section.id}")
 
-    assert (response.status_code, response.json()["code"]) == (409, "section_in_use")
+    assert get_error(response) == (409, "section_in_use")
 
 
 @pytest.mark.parametrize("method", ["PUT", "DELETE"])
@@ -88,7 +90,7 @@ async def test_interval_change_of_a_billed_plan_returns_409(send_request, factor
 
     response = await send_request("PATCH", f"plans/{admin.membership.plan_id}", interval="monthly")
 
-    assert (response.status_code, response.json()["code"]) == (409, "plan_in_use")
+    assert get_error(response) == (409, "plan_in_use")
 
 
 @pytest.mark.parametrize("name", ["Adult", "Youth"])
@@ -109,7 +111,7 @@ async def test_family_plan_cannot_be_the_default(send_request, factory, admin):
 
     response = await send_request("PATCH", f"plans/{plan.id}", is_default=True)
 
-    assert (response.status_code, response.json()["code"]) == (409, "family_plan_as_default")
+    assert get_error(response) == (409, "family_plan_as_default")
 
 
 @pytest.mark.parametrize(("values", "expected_status"), [({}, 204), ({"is_default": True}, 409)])
@@ -126,4 +128,4 @@ async def test_unused_plan_is_deleted_unless_it_is_the_default(
 async def test_deleting_a_plan_with_members_returns_409(send_request, admin):
     response = await send_request("DELETE", f"plans/{admin.membership.plan_id}")
 
-    assert (response.status_code, response.json()["code"]) == (409, "plan_in_use")
+    assert get_error(response) == (409, "plan_in_use")

@@ -3,6 +3,7 @@ from datetime import date
 import pytest
 
 from pennant.dues.models import Due
+from tests.api import get_error
 
 
 async def update_settings(client, admin, **values):
@@ -63,7 +64,7 @@ async def test_currency_change_returns_409_once_a_due_exists(client, factory):
 
     response = await update_settings(client, admin, currency="CHF")
 
-    assert (response.status_code, response.json()["code"]) == (409, "currency_in_use")
+    assert get_error(response) == (409, "currency_in_use")
 
 
 @pytest.mark.parametrize(("method", "expected_active"), [("PUT", True), ("DELETE", False)])

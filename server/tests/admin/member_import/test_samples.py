@@ -1,10 +1,10 @@
 import pytest
-from sqlalchemy import event
 
 from pennant.auth.models import User
 from pennant.members.models import Person
 from pennant.notifications.models import QueuedEmail, QueuedPush
 from tests.admin.member_import.board import ADULT, build_adults, build_csv
+from tests.statements import count_statements
 
 EXPECTED_MEMBERS = [
     {
@@ -149,15 +149,9 @@ async def test_import_sends_no_message(board, factory, mailer):
 
 
 async def test_statement_count_does_not_grow_within_a_batch(board, engine):
-    statement_counts = []
+    with count_statements(engine) as short_list_counts:
+        await board.import_rows(*build_adults(range(2)))
+    with count_statements(engine) as long_list_counts:
+        await board.import_rows(*build_adults(range(2, 202)))
 
-    def count_statement(*arguments):
-        statement_counts[-1] += 1
-
-    event.listen(engine.sync_engine, "before_cursor_execute", count_statement)
-    for numbers in (range(2), range(2, 202)):
-        statement_counts.append(0)
-        await board.import_rows(*build_adults(numbers))
-    event.remove(engine.sync_engine, "before_cursor_execute", count_statement)
-
-    assert statement_counts[0] == statement_counts[1]
+    assert long_list_counts.total() == short_list_counts.total()

@@ -4,13 +4,12 @@ from datetime import date
 import pytest
 
 from pennant.dues.models import Due
+from tests.api import get_error, send_request
 from tests.family.requests import (
     approve_application,
     change_status,
-    get_error,
     reject_application,
     send_application,
-    send_request,
 )
 
 

@@ -2,7 +2,8 @@ from datetime import date
 
 import pytest
 
-from tests.family.requests import get_error, get_membership, list_dependants, send_request
+from tests.api import get_error, send_request
+from tests.family.requests import get_membership, list_dependants
 
 EMAIL = "anna@example.org"
 

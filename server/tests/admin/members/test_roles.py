@@ -3,7 +3,8 @@ import asyncio
 import pytest
 
 from pennant.members.models import Membership, Role
-from tests.family.requests import change_status, get_error, send_request, update_member
+from tests.api import get_error, send_request
+from tests.family.requests import change_status, update_member
 
 
 async def test_promoted_member_can_use_board_routes(client, factory):

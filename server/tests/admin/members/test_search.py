@@ -1,6 +1,6 @@
 import pytest
 
-from tests.family.requests import send_request
+from tests.api import send_request
 
 
 @pytest.fixture

@@ -3,8 +3,9 @@ from datetime import UTC, date, datetime
 import pytest
 
 from pennant.dues.models import Due
+from tests.api import get_error
 from tests.bookings.factories import create_booking
-from tests.family.requests import change_status, get_error, update_member
+from tests.family.requests import change_status, update_member
 
 
 @pytest.fixture

@@ -1,4 +1,8 @@
+import pytest
+
+from pennant.integrations.mail import Email, MailDeliveryError, SmtpMailer, SmtpSettings
 from pennant.notifications.models import QueuedEmail
+from tests.api import get_error
 from tests.factory import NOW
 from tests.operations.polling import wait_until
 
@@ -34,8 +38,17 @@ async def test_code_request_returns_503_only_during_an_smtp_outage(start_server,
     await smtp_server.start_listening()
     later_response = await client.post("/auth/code/request", json=body)
 
-    assert (outage_response.status_code, outage_response.json()["code"]) == (
+    assert get_error(outage_response) == (
         503,
         "mail_unavailable",
     )
     assert later_response.status_code == 204
+
+
+async def test_relay_without_starttls_gets_no_email_by_default(smtp_server):
+    settings = SmtpSettings(host="127.0.0.1", port=smtp_server.port, sender="pennant@example.org")
+
+    with pytest.raises(MailDeliveryError, match="SMTPNotSupportedError"):
+        await SmtpMailer(settings).send_email(Email("anna@example.org", "Code", "123456"))
+
+    assert smtp_server.messages.empty()
