@@ -40,7 +40,7 @@ from pennant.events.router import router as events_router
 from pennant.family.dependants_router import router as dependants_router
 from pennant.family.membership_router import router as membership_router
 from pennant.home.router import router as home_router
-from pennant.jobs import create_scheduler
+from pennant.jobs import run_jobs
 from pennant.news.router import router as news_router
 from pennant.notifications.hub import SocketHub
 from pennant.notifications.router import router as devices_router
@@ -105,12 +105,10 @@ async def run_background_services(app: FastAPI) -> AsyncIterator[dict[str, Socke
             context.settings.database_url, hub.handle_listener_connect, hub.handle_signal
         )
     )
-    scheduler = create_scheduler(context)
-    scheduler.start()
     try:
-        yield {"socket_hub": hub}
+        async with run_jobs(context):
+            yield {"socket_hub": hub}
     finally:
-        scheduler.shutdown()
         listener.cancel()
         await asyncio.wait([listener])
         await context.engine.dispose()

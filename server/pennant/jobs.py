@@ -1,6 +1,8 @@
 """The job schedule. Every worker runs every job, so each job claims its rows in the database."""
 
-from collections.abc import Awaitable, Callable
+import asyncio
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
 from datetime import UTC, timedelta
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
@@ -16,7 +18,10 @@ from pennant.notifications.jobs import delete_expired_notifications, send_queued
 from pennant.payments.jobs import cancel_intents, send_refunds
 from pennant.webhooks.jobs import reconcile_events
 
-JOB_INTERVALS: dict[Callable[[AppContext], Awaitable[None]], timedelta] = {
+Job = Callable[[AppContext], Awaitable[None]]
+
+SHUTDOWN_TIMEOUT_SECONDS = 10
+JOB_INTERVALS: dict[Job, timedelta] = {
     send_queued_emails: timedelta(seconds=5),
     send_refunds: timedelta(seconds=5),
     cancel_intents: timedelta(seconds=5),
@@ -33,16 +38,34 @@ JOB_INTERVALS: dict[Callable[[AppContext], Awaitable[None]], timedelta] = {
 }
 
 
-def create_scheduler(context: AppContext) -> AsyncIOScheduler:
+@asynccontextmanager
+async def run_jobs(context: AppContext) -> AsyncIterator[None]:
+    running_tasks: set[asyncio.Future[None]] = set()
+
+    async def run_job(job: Job) -> None:
+        task = asyncio.ensure_future(job(context))
+        running_tasks.add(task)
+        task.add_done_callback(running_tasks.discard)
+        await task
+
     scheduler = AsyncIOScheduler(timezone=UTC)
     for job, interval in JOB_INTERVALS.items():
         scheduler.add_job(
-            job,
+            run_job,
             "interval",
-            args=[context],
+            args=[job],
+            name=job.__name__,
             seconds=interval.total_seconds(),
             # Running at start-up keeps frequent restarts from starving jobs with long intervals.
             next_run_time=get_current_time(),
             misfire_grace_time=None,
         )
-    return scheduler
+    scheduler.start()
+    try:
+        yield
+    finally:
+        # APScheduler's shutdown cancels running jobs, after which a sent e-mail is sent again.
+        scheduler.pause()
+        if running_tasks:
+            await asyncio.wait(running_tasks, timeout=SHUTDOWN_TIMEOUT_SECONDS)
+        scheduler.shutdown()
