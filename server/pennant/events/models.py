@@ -35,9 +35,6 @@ class Event(Base):
     end: Mapped[datetime]
     # Null is unlimited.
     capacity: Mapped[int | None]
-    updated_at: Mapped[datetime] = mapped_column(
-        default=get_current_time, onupdate=get_current_time
-    )
 
     @property
     def is_registration_open(self) -> bool:
