@@ -301,7 +301,6 @@ def upgrade() -> None:
         sa.Column("start", sa.DateTime(timezone=True), nullable=False),
         sa.Column("end", sa.DateTime(timezone=True), nullable=False),
         sa.Column("capacity", sa.Integer(), nullable=True),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_events_club_id")),
         sa.ForeignKeyConstraint(["section_id"], ["sections.id"], name=op.f("fk_events_section_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
