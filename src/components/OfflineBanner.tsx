@@ -5,6 +5,9 @@ import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
+// The banner never scrolls away, so at full scale it would cover a quarter of the screen.
+const MAX_FONT_SCALE = 1.4;
+
 interface OfflineBannerProps {
   title: string;
   detail?: string;
@@ -20,8 +23,14 @@ export function OfflineBanner({title, detail, onRetry}: OfflineBannerProps) {
       aria-live="polite"
       className="mx-5 mb-1.5 mt-2 flex-row items-center gap-2 rounded-2xl bg-inverse pl-4">
       <Icon name="offline" size={20} tone="onInverse" />
-      <Text tone="onInverse" className="flex-1 py-2">
-        <Text weight="medium" tone="onInverse">
+      <Text
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        tone="onInverse"
+        className="flex-1 py-2">
+        <Text
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          weight="medium"
+          tone="onInverse">
           {title}
         </Text>
         {detail ? ` · ${detail}` : null}
@@ -29,7 +38,10 @@ export function OfflineBanner({title, detail, onRetry}: OfflineBannerProps) {
       <Touchable
         onPress={() => onRetry()}
         className="min-h-11 justify-center pl-2 pr-4">
-        <Text weight="semibold" tone="onInverse">
+        <Text
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          weight="semibold"
+          tone="onInverse">
           {t('components.retry')}
         </Text>
       </Touchable>

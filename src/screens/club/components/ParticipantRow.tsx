@@ -104,7 +104,8 @@ export function ParticipantRow({event, participant}: ParticipantRowProps) {
 
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-2 py-3">
-      <View className="shrink grow flex-row items-center gap-3">
+      {/* With shrink, Yoga would start this only flexible child at width 0 and never wrap. */}
+      <View className="max-w-full grow flex-row items-center gap-3">
         <Avatar name={fullName} />
         <View className="shrink">
           <Text variant="subheading">
