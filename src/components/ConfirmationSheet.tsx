@@ -9,7 +9,6 @@ import {Sheet} from './Sheet';
 import {Text} from './Text';
 
 interface ConfirmationSheetProps {
-  isOpen?: boolean;
   title: string;
   /** What will happen, or what will be lost. */
   message?: string;

@@ -79,7 +79,11 @@ function ModalContainer({children}: {children?: ReactNode}) {
   );
 }
 
-function OpenSheet({
+/**
+ * A modal sheet as tall as its content, which scrolls when the window is shorter.
+ * It is open while it is mounted, and keeps its last content while closing.
+ */
+export function Sheet({
   title,
   header,
   onClose,
@@ -184,17 +188,6 @@ function OpenSheet({
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
-}
-
-/**
- * A modal sheet as tall as its content, which scrolls when the window is shorter.
- * It is open while it is mounted with `isOpen`, and keeps its last content while closing.
- */
-export function Sheet({
-  isOpen = true,
-  ...sheetProps
-}: SheetProps & {isOpen?: boolean}) {
-  return isOpen ? <OpenSheet {...sheetProps} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -24,7 +24,6 @@ export interface ToastOptions {
   message?: string;
   tone?: Tone;
   icon?: IconName;
-  onPress?: () => void;
 }
 
 export function showToast(options: ToastOptions): void {
@@ -42,7 +41,6 @@ function ToastCard({
   message,
   tone = 'success',
   icon = toneIcons[tone],
-  onPress,
 }: ToastOptions) {
   useAnnouncement(message ? `${title}. ${message}` : title);
 
@@ -51,15 +49,10 @@ function ToastCard({
     return () => useToastStore.setState({isVisible: false});
   }, []);
 
-  const handlePress = () => {
-    Toast.hide();
-    onPress?.();
-  };
-
   return (
     <View role="status" className="w-full px-4">
       <Touchable
-        onPress={handlePress}
+        onPress={() => Toast.hide()}
         className="flex-row items-center gap-3 rounded-3xl border border-card-border bg-surface p-3"
         style={shadows.floating}>
         <IconCircle icon={icon} tone={tone} />

@@ -28,7 +28,6 @@ import Global from 'iconsax-react-nativejs/dist/cjs/Global';
 import Home from 'iconsax-react-nativejs/dist/cjs/Home';
 import InfoCircle from 'iconsax-react-nativejs/dist/cjs/InfoCircle';
 import Key from 'iconsax-react-nativejs/dist/cjs/Key';
-import Link21 from 'iconsax-react-nativejs/dist/cjs/Link21';
 import Location from 'iconsax-react-nativejs/dist/cjs/Location';
 import Lock1 from 'iconsax-react-nativejs/dist/cjs/Lock1';
 import LogoutCurve from 'iconsax-react-nativejs/dist/cjs/LogoutCurve';
@@ -87,7 +86,6 @@ export const icons = {
   image: Gallery,
   info: InfoCircle,
   key: Key,
-  link: Link21,
   location: Location,
   lock: Lock1,
   logout: LogoutCurve,

@@ -59,18 +59,19 @@ function DeleteButton() {
         disabled={isOffline}
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmationSheet
-        isOpen={isConfirming}
-        title={t('profile.deletion.confirmTitle')}
-        message={t('profile.deletion.confirmMessage')}
-        confirmLabel={t('profile.deletion.confirm')}
-        cancelLabel={t('profile.deletion.keep')}
-        isLoading={deleteAccount.isPending}
-        disabled={isOffline}
-        error={deleteAccount.error}
-        onConfirm={deleteAccount.mutate}
-        onClose={() => setIsConfirming(false)}
-      />
+      {isConfirming && (
+        <ConfirmationSheet
+          title={t('profile.deletion.confirmTitle')}
+          message={t('profile.deletion.confirmMessage')}
+          confirmLabel={t('profile.deletion.confirm')}
+          cancelLabel={t('profile.deletion.keep')}
+          isLoading={deleteAccount.isPending}
+          disabled={isOffline}
+          error={deleteAccount.error}
+          onConfirm={deleteAccount.mutate}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
     </>
   );
 }
