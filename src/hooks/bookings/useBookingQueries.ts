@@ -6,7 +6,6 @@ import {
 } from '@tanstack/react-query';
 
 import {
-  type Booking,
   type BookingPeriod,
   getBooking,
   getRebookingSuggestion,
