@@ -60,9 +60,9 @@ test('an invited adult takes over their membership and leaves the family', async
     managerPage,
     /^Family/,
     'Nora Lindner',
-    'Invite to own login',
+    'Invite to their own login',
   );
-  await fillField(managerPage, 'E-mail address of Nora', email);
+  await fillField(managerPage, 'Nora’s e-mail', email);
   await managerPage.getByRole('button', {name: 'Send invitation'}).click();
   const code = await waitForMailCode(email);
 
@@ -94,7 +94,7 @@ test('removing a child cancels the bookings that the preview named', async ({
   await page.getByRole('button', {name: 'Done'}).click();
   await openProfile(page, /^Family/, 'Ben Keller', 'Remove from family');
   await expect(page.getByRole('dialog')).toContainText(
-    '1 booking is cancelled',
+    '1 booking will be cancelled',
   );
 
   await getSheetButton(page, 'Remove now').click();

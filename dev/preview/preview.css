@@ -30,6 +30,11 @@ body,
   text-rendering: geometricPrecision;
 }
 
+/* Yoga lets a flexible text shrink below its longest word; CSS does not. */
+:where(.flex-1, .shrink) {
+  min-width: 0;
+}
+
 /* Fields draw their own focus border, as on a phone. */
 input:focus {
   outline: none;

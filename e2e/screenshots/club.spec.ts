@@ -26,7 +26,7 @@ test('events, registration and waitlist', async ({memberPage: page}) => {
 test('calendar', async ({memberPage: page}) => {
   await openClubTab(page, 'Calendar');
   await page
-    .getByRole('radio', {name: /Tuesday.*club date/})
+    .getByRole('radio', {name: /Tuesday.*club event/})
     .last()
     .click();
   await captureScreen(page, 'calendar');

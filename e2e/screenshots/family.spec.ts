@@ -28,8 +28,8 @@ test('invitation', async ({club, openApp}) => {
   const page = await openApp(club.accounts.member);
   await openProfile(page, /^Family/, 'Nora Lindner');
   await captureScreen(page, 'family-member');
-  await page.getByRole('button', {name: 'Invite to own login'}).click();
-  await fillField(page, 'E-mail address of Nora', 'nora@example.org');
+  await page.getByRole('button', {name: 'Invite to their own login'}).click();
+  await fillField(page, 'Nora’s e-mail', 'nora@example.org');
   await captureScreen(page, 'family-invitation');
   await page.getByRole('button', {name: 'Send invitation'}).click();
   await page.getByRole('button', {name: 'Sent to nora@example.org'}).click();

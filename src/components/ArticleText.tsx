@@ -1,17 +1,11 @@
-import {useTranslation} from 'react-i18next';
-import {Linking, View} from 'react-native';
+import {View} from 'react-native';
 
 import {splitLinks, splitParagraphs} from '../formatters/articleText';
 import {Text} from './Text';
-import {showToast} from './Toast';
+import {useOpenLink} from './useOpenLink';
 
 function InlineLink({text, url}: {text: string; url: string}) {
-  const {t} = useTranslation();
-
-  const openLink = () =>
-    Linking.openURL(url).catch(() =>
-      showToast({title: t('news.linkFailed'), tone: 'error'}),
-    );
+  const openLink = useOpenLink();
 
   return (
     <Text
@@ -20,7 +14,7 @@ function InlineLink({text, url}: {text: string; url: string}) {
       weight="medium"
       tone="info"
       className="underline"
-      onPress={openLink}>
+      onPress={() => openLink(url)}>
       {text}
     </Text>
   );

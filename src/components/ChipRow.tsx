@@ -44,11 +44,12 @@ export function ChipRow<Value extends string | null>({
               className="min-h-11 justify-center">
               <View
                 className={joinClasses(
-                  'rounded-full px-4 py-[9px]',
+                  'max-w-64 rounded-full px-4 py-[9px]',
                   isSelected ? 'bg-inverse' : 'bg-surface',
                 )}>
                 <Text
                   variant="label"
+                  numberOfLines={1}
                   tone={isSelected ? 'onInverse' : 'primary'}>
                   {option.label}
                 </Text>

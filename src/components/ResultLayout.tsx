@@ -4,13 +4,12 @@ import {View} from 'react-native';
 import type {Tone} from '../theme/tones';
 import {StatusMessage, type StatusMessageProps} from './EmptyState';
 import {Screen} from './Screen';
-import {ScrollContainer} from './ScrollContainer';
+import {ScreenFooter, ScrollContainer} from './ScrollContainer';
 import {useAnnouncement} from './useAnnouncement';
 
 interface ResultLayoutProps extends StatusMessageProps {
   tone: Tone;
-
-  /** Buttons, at the bottom of the screen. */
+  /** Buttons that stay visible, because the screen has no back button. */
   actions: ReactNode;
   /** Details, usually a ListGroup of DetailRow. */
   children?: ReactNode;
@@ -31,8 +30,8 @@ export function ResultLayout({
           <StatusMessage {...messageProps} />
         </View>
         {children}
-        <View className="grow justify-end gap-2 pt-2">{actions}</View>
       </ScrollContainer>
+      <ScreenFooter>{actions}</ScreenFooter>
     </Screen>
   );
 }

@@ -22,7 +22,7 @@ const TOP_GAP = 8;
 
 const iconByKind: Record<PushKind, IconName> = {
   booking: 'calendar',
-  event: 'ticket',
+  event: 'people',
   news: 'news',
 };
 

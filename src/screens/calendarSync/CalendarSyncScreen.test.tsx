@@ -97,7 +97,7 @@ test('a failed revocation shows an error and keeps the link', async () => {
   await pressButton('Turn off');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(
-    /That didn’t work/,
+    /Something went wrong/,
   );
   expect(
     screen.getByText('https://api.example.org/feeds/old.ics'),

@@ -85,7 +85,7 @@ test('a failed download is reported and can be repeated', async () => {
   adapters.fileStore.downloadErrors.push(new DownloadError(null));
 
   await pressButton('House rules');
-  await screen.findByText(/^We can’t reach your club/);
+  await screen.findByText(/^We can’t connect/);
   await pressButton('House rules');
 
   expect(await screen.findByTestId('pdf-viewer')).toBeVisible();

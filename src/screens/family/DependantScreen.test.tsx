@@ -24,7 +24,7 @@ test('offers no invitation for a minor', async () => {
 
   await screen.findByText('Child · born 2 Jun 2015');
 
-  expect(screen.queryByText('Invite to own login')).toBeNull();
+  expect(screen.queryByText('Invite to their own login')).toBeNull();
 });
 
 test('says what a removal cancels and refunds', async () => {
@@ -32,11 +32,13 @@ test('says what a removal cancels and refunds', async () => {
 
   await pressButton('Remove from family');
 
-  expect(await screen.findByText('2 bookings are cancelled')).toBeOnTheScreen();
-  expect(screen.getByText('€12.00 is refunded')).toBeOnTheScreen();
-  expect(screen.getByText('€8.00 is not refunded')).toBeOnTheScreen();
   expect(
-    screen.getByText('1 event registration is cancelled'),
+    await screen.findByText('2 bookings will be cancelled'),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('€12.00 will be refunded')).toBeOnTheScreen();
+  expect(screen.getByText('€8.00 won’t be refunded')).toBeOnTheScreen();
+  expect(
+    screen.getByText('1 event registration will be cancelled'),
   ).toBeOnTheScreen();
   expect(screen.getByText('€45.00 in fees is still to pay')).toBeOnTheScreen();
 });

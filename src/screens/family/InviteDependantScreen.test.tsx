@@ -24,7 +24,7 @@ function renderInvitation(invitation: Dependant['invitation'] = null) {
 
 test('sends the invitation to the entered address', async () => {
   const {server} = await renderInvitation();
-  await fillField('E-mail address of Mia', ' mia@example.org');
+  await fillField('Mia’s e-mail', ' mia@example.org');
 
   await pressButton('Send invitation');
 
@@ -36,7 +36,7 @@ test('sends the invitation to the entered address', async () => {
 
 test.each(['', 'mia@'])('rejects the address "%s"', async email => {
   await renderInvitation();
-  await fillField('E-mail address of Mia', email);
+  await fillField('Mia’s e-mail', email);
 
   await pressButton('Send invitation');
 

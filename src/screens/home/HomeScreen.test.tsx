@@ -123,8 +123,8 @@ test.each([
 test.each([
   ['active', 'Book a court'],
   ['pending', 'View application'],
-  ['suspended', 'See details'],
-  ['ended', 'Rejoin the club'],
+  ['suspended', 'View membership'],
+  ['ended', 'Apply again'],
 ])('the next step for status=%s is "%s"', async (status, expectedLabel) => {
   const server = createServer();
   server.setResponse('get', MEMBERSHIP_PATH, createMembership({status}));

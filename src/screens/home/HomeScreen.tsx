@@ -34,8 +34,8 @@ export function HomeScreen() {
         {home.outstanding_dues && (
           <OutstandingDuesCard dues={home.outstanding_dues} />
         )}
-        <Shortcuts home={home} />
         {status === 'pending' && <ApplicationProgress />}
+        <Shortcuts home={home} />
         <NextEventSection event={home.next_event} />
       </ScrollContainer>
     </Screen>

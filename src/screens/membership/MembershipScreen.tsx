@@ -13,11 +13,11 @@ import {Text} from '../../components/Text';
 import {formatFullName} from '../../formatters/names';
 import {useIsOffline} from '../../hooks/connection/useIsOffline';
 import {usePlanPrice} from '../../hooks/membership/usePlanPrice';
-import {useClub} from '../../hooks/session/useClub';
 import {useInvalidateTopics} from '../../hooks/session/useInvalidateTopics';
 import {useMembership} from '../../hooks/session/useMembership';
 import type {RootScreenProps} from '../../navigation/types';
 import type {Membership} from '../../services/memberships';
+import {ContactCard} from './components/ContactCard';
 import {MembershipLoader} from './components/MembershipLoader';
 import {StatusBadge} from './components/StatusBadge';
 import {StatusNotice} from './components/StatusNotice';
@@ -25,6 +25,8 @@ import {TerminationSheet} from './components/TerminationSheet';
 import {UpcomingChanges} from './components/UpcomingChanges';
 import {formatSectionNames} from './formatSectionNames';
 import {useValidity} from './useValidity';
+
+const MAX_DISPLAY_LENGTH = 12;
 
 interface MembershipProps {
   membership: Membership;
@@ -37,6 +39,7 @@ function isApproved({status}: Membership): boolean {
 function PlanCard({membership}: MembershipProps) {
   const {t} = useTranslation();
   const formatPlanPrice = usePlanPrice();
+  const planName = membership.plan.name;
   const isCovered =
     useMembership().id !== membership.id && membership.plan.family;
 
@@ -49,7 +52,12 @@ function PlanCard({membership}: MembershipProps) {
         <StatusBadge status={membership.status} activeTone="solid" />
       </View>
       <View className="gap-1">
-        <Text variant="display">{membership.plan.name}</Text>
+        <Text
+          variant={
+            planName.length > MAX_DISPLAY_LENGTH ? 'heading' : 'display'
+          }>
+          {planName}
+        </Text>
         <Text variant="article">
           {isCovered
             ? t('profile.membership.covered')
@@ -62,7 +70,6 @@ function PlanCard({membership}: MembershipProps) {
 
 function MembershipDetails({membership}: MembershipProps) {
   const {t} = useTranslation();
-  const club = useClub();
   const validity = useValidity(membership);
 
   return (
@@ -75,10 +82,6 @@ function MembershipDetails({membership}: MembershipProps) {
         <DetailRow label={t('profile.card.number')} value={membership.number} />
       )}
       {validity && <DetailRow {...validity} />}
-      <DetailRow
-        label={t('profile.membership.contact')}
-        value={club.contact_email}
-      />
     </ListGroup>
   );
 }
@@ -140,6 +143,7 @@ export function MembershipScreen({
               <UpcomingChanges membership={membership} />
             )}
             <MembershipDetails membership={membership} />
+            <ContactCard />
             {isApproved(membership) && (
               <MembershipActions
                 membership={membership}

@@ -22,7 +22,7 @@ import {PermissionCard} from './components/PermissionCard';
 
 const PREFERENCES: Array<{name: keyof PushPrefs; icon: IconName}> = [
   {name: 'bookings', icon: 'calendarTick'},
-  {name: 'events', icon: 'ticket'},
+  {name: 'events', icon: 'people'},
   {name: 'news', icon: 'news'},
 ];
 

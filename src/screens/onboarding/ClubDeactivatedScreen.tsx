@@ -5,6 +5,7 @@ import {Screen} from '../../components/Screen';
 import {ScrollContainer} from '../../components/ScrollContainer';
 import {useClub, useClubQuery} from '../../hooks/session/useClub';
 import type {RootScreenProps} from '../../navigation/types';
+import {ContactCard} from '../membership/components/ContactCard';
 import {AccountActions} from './components/AccountActions';
 
 export function ClubDeactivatedScreen({
@@ -21,15 +22,13 @@ export function ClubDeactivatedScreen({
           icon="pauseCircle"
           tone="warning"
           title={t('onboarding.clubDeactivated.title')}
-          message={t('onboarding.clubDeactivated.message', {
-            club: club.name,
-            email: club.contact_email,
-          })}
+          message={t('onboarding.clubDeactivated.message', {club: club.name})}
           action={{
             label: t('onboarding.switchClub.title'),
             onPress: () => navigation.navigate('SwitchClub'),
           }}
         />
+        <ContactCard />
         <AccountActions />
       </ScrollContainer>
     </Screen>

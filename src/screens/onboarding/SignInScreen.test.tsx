@@ -63,7 +63,11 @@ describe('password sign-in', () => {
       'rate_limited',
       'Too many attempts. Please wait a few minutes and try again.',
     ],
-    [500, 'internal_error', 'That didn’t work. Please try again in a moment.'],
+    [
+      500,
+      'internal_error',
+      'Something went wrong. Please try again in a moment.',
+    ],
   ])(
     'explains status=%d code=%s and keeps the input',
     async (status, code, expected) => {

@@ -33,7 +33,7 @@ test('says what the deletion does in the club', async () => {
 
   expect(await screen.findByText('2 memberships end today')).toBeOnTheScreen();
   expect(
-    screen.getByText(/€45.00 in unpaid fees is cancelled/),
+    screen.getByText(/€45.00 in unpaid fees will be cancelled/),
   ).toBeOnTheScreen();
   expect(screen.getByText(/You are this club’s only admin/)).toBeOnTheScreen();
 });
@@ -70,6 +70,6 @@ test('reports a failed deletion', async () => {
   await confirmDeletion();
 
   expect(await screen.findByRole('alert')).toHaveTextContent(
-    /That didn’t work/,
+    /Something went wrong/,
   );
 });

@@ -63,7 +63,7 @@ test('keeps the input when saving fails', async () => {
   await pressButton('Save');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(
-    /That didn’t work/,
+    /Something went wrong/,
   );
   expect(screen.getByLabelText('Town')).toHaveDisplayValue('Köln');
 });

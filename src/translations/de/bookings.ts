@@ -17,7 +17,7 @@ export const bookings: Translation<typeof english> = {
   opensAt: 'Buchbar ab {{time}}',
   findCourt: 'Freien Platz finden',
   chooseAnotherTime: 'Andere Zeit wählen',
-  bookAgain: 'Wieder buchen',
+  bookAgain: 'Erneut buchen',
   unavailableReasons: {
     closed: 'Gesperrt',
     notOpen: 'Bald buchbar',
@@ -45,7 +45,7 @@ export const bookings: Translation<typeof english> = {
   noSlots: {
     title: 'Keine Zeiten mehr',
     message:
-      'An diesem Tag gibt es nichts mehr zu buchen. Wähl oben einen anderen Tag.',
+      'An diesem Tag gibt es nichts mehr zu buchen. Wähle oben einen anderen Tag.',
   },
   resourceRemoved: {
     title: 'Nicht mehr buchbar',
@@ -58,7 +58,7 @@ export const bookings: Translation<typeof english> = {
     usage_one: '{{used}} von {{count}} genutzt',
     usage_other: '{{used}} von {{count}} genutzt',
     action: 'Jetzt buchen',
-    pay: 'Buchen und bezahlen',
+    pay: 'Zahlungspflichtig buchen',
   },
   terms: {
     free: {
@@ -123,7 +123,7 @@ export const bookings: Translation<typeof english> = {
         'Bezahle vor Ablauf der Zeit, damit die Buchung bestehen bleibt.',
     },
     settling: {
-      title: 'Deine Zahlung wird verarbeitet',
+      title: 'Deine Zahlung wird bearbeitet',
       message: 'Sobald die Zahlung da ist, bestätigen wir deine Buchung.',
     },
     failed: {
@@ -171,6 +171,7 @@ export const bookings: Translation<typeof english> = {
       emptyTitle: 'Keine Alarme',
       emptyMessage:
         'Tippe auf eine belegte Zeit, und wir sagen dir Bescheid, wenn sie frei wird.',
+      hint: 'Wir sagen dir Bescheid, sobald eine dieser Zeiten frei wird.',
     },
   },
   details: {
@@ -211,7 +212,7 @@ export const bookings: Translation<typeof english> = {
   },
   reschedule: {
     action: 'Buchung verschieben',
-    hint: 'Wähl eine neue Zeit. {{resource}} am {{start}} bleibt gebucht, bis du bestätigst.',
+    hint: 'Wähle eine neue Zeit. {{resource}} am {{start}} bleibt gebucht, bis du bestätigst.',
     title: 'Hierhin verschieben?',
     current: 'Bisher',
     new: 'Neu',
@@ -223,11 +224,11 @@ export const bookings: Translation<typeof english> = {
     active: 'Alarm an',
     create: 'Sag mir Bescheid',
     explanation:
-      'Wird diese Zeit frei, bekommst du eine Mitteilung und eine E-Mail. Wer zuerst bucht, bekommt sie.',
+      'Wird diese Zeit frei, erfährst du es per E-Mail und Mitteilung. Wer zuerst bucht, spielt.',
     blocked: 'Vom Verein gesperrt',
     blockedIndefinitely: 'Bis auf Weiteres',
     resourceScope: 'Nur {{resource}}',
-    sectionScope: 'Alle Plätze: {{section}}',
+    sectionScope: 'Alle Plätze ({{section}})',
     created: 'Alarm gestellt',
     createdMessage: 'Wir sagen dir Bescheid, wenn die Zeit frei wird.',
     remove: 'Alarm entfernen',
@@ -256,7 +257,7 @@ export const bookings: Translation<typeof english> = {
       'So kurz vor Beginn lässt sich die Buchung nicht mehr stornieren oder verschieben.',
     hold_expired: 'Die Reservierung ist abgelaufen. Bitte buche neu.',
     invalid_slot:
-      'Die Öffnungszeiten haben sich geändert. Bitte wähl eine andere Zeit.',
+      'Die Öffnungszeiten haben sich geändert. Bitte wähle eine andere Zeit.',
     outside_booking_window:
       'So weit im Voraus nimmt dein Verein keine Buchungen an.',
     price_changed:
@@ -268,6 +269,6 @@ export const bookings: Translation<typeof english> = {
     slot_free:
       'Diese Zeit ist gerade frei geworden. Du kannst sie jetzt buchen.',
     slot_in_past: 'Diese Zeit hat schon begonnen.',
-    slot_taken: 'Gerade vergeben. Bitte wähl eine andere Zeit.',
+    slot_taken: 'Gerade vergeben. Bitte wähle eine andere Zeit.',
   },
 };

@@ -5,7 +5,7 @@ export const calendarSync: Translation<typeof english> = {
   title: 'Kalender-Abo',
   headline: 'Dein Verein in deinem Kalender',
   explanation:
-    'Die Buchungen und Anmeldungen deiner Familie erscheinen automatisch und bleiben aktuell, wenn sich etwas ändert.',
+    'Die Buchungen und Anmeldungen deiner Familie erscheinen automatisch und bleiben aktuell.',
   subscribe: 'Kalender abonnieren',
   share: 'Link teilen',
   hints: {

@@ -39,7 +39,7 @@ export const club: Translation<typeof english> = {
       family_other: '{{count}} von euch warten',
     },
     empty: {
-      title: 'Gerade steht nichts an',
+      title: 'Noch nichts geplant',
       message: 'Trainingszeiten und andere Termine findest du im Kalender.',
       openCalendar: 'Zum Kalender',
     },
@@ -50,7 +50,7 @@ export const club: Translation<typeof english> = {
     title: 'Wer ist dabei?',
     self: 'Du',
     registered: 'Dabei',
-    waitlisted: 'Warteliste, Platz {{position}}',
+    waitlisted: 'Warteplatz {{position}}',
     waitlistCount_zero: 'Noch wartet niemand',
     waitlistCount_one: '1 Person wartet',
     waitlistCount_other: '{{count}} Personen warten',

@@ -14,7 +14,7 @@ export const common: Translation<typeof english> = {
     offline: 'Offline',
     unreachable: 'Keine Verbindung',
     retryFailed: 'Immer noch keine Verbindung',
-    updated: 'Stand {{time}}',
+    updated: 'Stand\u00a0{{time}}',
   },
   recovery: {
     title: 'Da ist etwas schiefgelaufen',
@@ -35,8 +35,9 @@ export const common: Translation<typeof english> = {
   },
   errors: {
     network:
-      'Dein Verein ist gerade nicht erreichbar. Prüfe deine Verbindung und versuch es noch einmal.',
-    unknown: 'Das hat nicht geklappt. Bitte versuch es gleich noch einmal.',
+      'Pennant ist gerade nicht erreichbar. Prüfe deine Verbindung und versuch es noch einmal.',
+    unknown:
+      'Da ist etwas schiefgelaufen. Bitte versuch es gleich noch einmal.',
   },
   apiErrors: {
     club_not_found: 'Diesen Verein gibt es bei Pennant nicht mehr.',

@@ -10,14 +10,14 @@ export const components: Translation<typeof english> = {
   errorMessage: 'Prüfe deine Verbindung und versuch es noch einmal.',
   errorTitle: 'Laden fehlgeschlagen',
   hidePassword: 'Passwort verbergen',
+  linkFailed: 'Keine App auf diesem Gerät kann den Link öffnen.',
   loading: 'Wird geladen',
   retry: 'Neu laden',
   showPassword: 'Passwort anzeigen',
   restriction: {
     pending: {
       title: 'Fast geschafft',
-      message:
-        'Dein Antrag liegt beim Vorstand. Sobald er entschieden hat, bekommst du eine E-Mail.',
+      message: 'Der Vorstand prüft deinen Antrag und meldet sich.',
       action: 'Vereinsnews lesen',
     },
     suspended: {

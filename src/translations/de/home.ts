@@ -16,8 +16,7 @@ export const home: Translation<typeof english> = {
   steps: {
     active: {
       title: 'Lust auf ein Spiel?',
-      message:
-        'Du hast nichts gebucht. Schau, was frei ist, und wähle eine Zeit.',
+      message: 'Du hast nichts gebucht.',
       action: 'Platz buchen',
     },
     unverified: {

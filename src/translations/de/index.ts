@@ -30,8 +30,6 @@ export const de: Translation<typeof en> = {
     ...bookings.apiErrors,
     ...club.apiErrors,
     ...common.apiErrors,
-    ...news.apiErrors,
-    ...notifications.apiErrors,
     ...onboarding.apiErrors,
     ...payments.apiErrors,
     ...profile.apiErrors,

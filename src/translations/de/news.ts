@@ -17,6 +17,4 @@ export const news: Translation<typeof english> = {
   },
   unavailable:
     'Diese Meldung wurde entfernt oder ist für eine andere Abteilung bestimmt.',
-  linkFailed: 'Keine App auf diesem Gerät kann den Link öffnen.',
-  apiErrors: {},
 };

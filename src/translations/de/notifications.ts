@@ -9,16 +9,15 @@ export const notifications: Translation<typeof english> = {
   prefs: {
     bookings: {
       title: 'Buchungen',
-      subtitle:
-        'Bestätigungen, Stornierungen und eine Erinnerung zwei Stunden vorher',
+      subtitle: 'Bestätigung, Storno und Erinnerung',
     },
     events: {
       title: 'Termine',
-      subtitle: 'Neue Termine, Änderungen und Plätze von der Warteliste',
+      subtitle: 'Neues, Änderungen und Warteliste',
     },
     news: {
       title: 'News',
-      subtitle: 'Neuigkeiten aus deinem Verein und deinen Abteilungen',
+      subtitle: 'Aus Verein und Abteilungen',
     },
   },
   systemSettings: 'Töne und Sperrbildschirm',
@@ -49,5 +48,4 @@ export const notifications: Translation<typeof english> = {
     dismiss: 'Mitteilung schließen',
     openSettings: 'Mitteilungen in den Einstellungen erlauben',
   },
-  apiErrors: {},
 };

@@ -104,7 +104,7 @@ export const onboarding: Translation<typeof english> = {
   clubDeactivated: {
     title: 'Dieser Verein ist nicht aktiv',
     message:
-      '{{club}} nutzt Pennant zurzeit nicht. Buchungen, Beiträge und News sind deshalb nicht verfügbar. Den Vorstand erreichst du unter {{email}}.',
+      '{{club}} nutzt Pennant zurzeit nicht. Buchungen, Beiträge und News sind deshalb nicht verfügbar.',
   },
   account: {signOut: 'Abmelden', deleteAccount: 'Konto löschen'},
   apiErrors: {

@@ -84,7 +84,7 @@ export const profile: Translation<typeof english> = {
     title: 'Mitgliedschaft',
     covered: 'In deinem Familientarif enthalten',
     noSection: 'Keine Abteilung',
-    contact: 'Kontakt',
+    contact: 'Vorstand anschreiben',
   },
   change: {
     title: 'Änderung beantragen',
@@ -117,9 +117,9 @@ export const profile: Translation<typeof english> = {
   },
   family: {
     title: 'Familie',
-    size: '{{count}} Personen, ein Zugang',
+    size: '{{count}} Personen, ein\u00a0Zugang',
     add: 'Person hinzufügen',
-    emptyTitle: 'Bring deine Familie mit',
+    emptyTitle: 'Platz für die Familie',
     emptyMessage:
       'Füge Kinder, Partnerin oder Partner hinzu. Dann buchst und bezahlst du für alle mit deinem Zugang.',
     needsMembership:
@@ -228,6 +228,9 @@ export const profile: Translation<typeof english> = {
       'Wähle zuerst einen anderen Tarif oder andere Abteilungen.',
     pending_dependant_limit_reached:
       'Fünf Anträge warten schon. Weitere kannst du stellen, sobald der Vorstand entschieden hat.',
+    person_not_eligible:
+      'Die Mitgliedschaft dieser Person ruht oder ist beendet.',
+    person_not_found: 'Diese Person gehört nicht mehr zu deiner Familie.',
     plan_not_found: 'Diesen Tarif bietet der Verein nicht mehr an.',
     section_not_found: 'Eine dieser Abteilungen gibt es nicht mehr.',
     wrong_password: 'Das ist nicht dein aktuelles Passwort.',

@@ -41,7 +41,7 @@ export const bookings = {
   noSlots: {
     title: 'No times left',
     message:
-      'There is nothing more to book on this day. Pick another day above.',
+      'There is nothing more to book on this day. Choose another day above.',
   },
   resourceRemoved: {
     title: 'No longer bookable',
@@ -113,7 +113,7 @@ export const bookings = {
     },
     held: {
       title: 'Held for you',
-      message: 'Pay before the time runs out to keep this booking.',
+      message: 'Pay in time to keep this booking.',
     },
     settling: {
       title: 'Processing your payment',
@@ -160,6 +160,7 @@ export const bookings = {
       label: 'Alerts',
       emptyTitle: 'No alerts',
       emptyMessage: 'Tap a booked time, and we’ll tell you if it frees up.',
+      hint: 'We’ll tell you as soon as one of these times frees up.',
     },
   },
   details: {
@@ -200,7 +201,7 @@ export const bookings = {
   },
   reschedule: {
     action: 'Move booking',
-    hint: 'Pick a new time. {{resource}} on {{start}} stays yours until you confirm.',
+    hint: 'Choose a new time. {{resource}} on {{start}} stays yours until you confirm.',
     title: 'Move to this time?',
     current: 'From',
     new: 'To',

@@ -2,7 +2,7 @@ export const calendarSync = {
   title: 'Calendar sync',
   headline: 'Your club in your calendar',
   explanation:
-    'Your family’s bookings and the events you’ve registered for appear by themselves, and follow when plans change.',
+    'Your family’s bookings and events appear automatically and stay up to date.',
   subscribe: 'Add to my calendar',
   share: 'Copy or share the link',
   hints: {
@@ -11,7 +11,7 @@ export const calendarSync = {
       'Opens your calendar app or Google Calendar’s website. You can also copy the link and subscribe to it on a computer. Changes can take a few hours to appear.',
   },
   linkLabel: 'Your private link',
-  linkWarning: 'Anyone with this link can see your family’s dates.',
+  linkWarning: 'Anyone with this link can see your family’s plans.',
   renew: {
     label: 'Get a new link',
     title: 'Replace your link?',

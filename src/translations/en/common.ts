@@ -30,9 +30,8 @@ export const common = {
     dateOfBirthInFuture: 'The date of birth can’t be in the future.',
   },
   errors: {
-    network:
-      'We can’t reach your club right now. Check your connection and try again.',
-    unknown: 'That didn’t work. Please try again in a moment.',
+    network: 'We can’t connect right now. Check your connection and try again.',
+    unknown: 'Something went wrong. Please try again in a moment.',
   },
   apiErrors: {
     club_not_found: 'This club is no longer on Pennant.',

@@ -7,6 +7,7 @@ export const components = {
   errorMessage: 'Check your connection and try again.',
   errorTitle: 'This didn’t load',
   hidePassword: 'Hide password',
+  linkFailed: 'No app on this phone can open that link.',
   loading: 'Loading',
   retry: 'Retry',
   showPassword: 'Show password',

@@ -13,13 +13,13 @@ export const home = {
   steps: {
     active: {
       title: 'Fancy a game?',
-      message: 'You have nothing booked. See what’s free and pick a time.',
+      message: 'You have nothing booked.',
       action: 'Book a court',
     },
     unverified: {
       title: 'One more step',
       message:
-        'The board can approve your application once you’ve confirmed your address.',
+        'The board can approve your application once you’ve confirmed your e-mail address.',
       action: 'Confirm e-mail',
     },
     pending: {
@@ -32,18 +32,19 @@ export const home = {
       title: 'Your membership is suspended',
       message:
         'You can’t book, pay or register for now. The board can help: {{email}}',
-      action: 'See details',
+      action: 'View membership',
     },
     ended: {
       title: 'Your membership has ended',
-      message: 'Your card and receipts stay here, and you can come back.',
-      action: 'Rejoin the club',
+      message:
+        'Your card and receipts stay here, and you’re welcome back any time.',
+      action: 'Apply again',
     },
   },
   application: {
-    title: 'Your way in',
+    title: 'Your application',
     sent: 'Application received',
-    addressConfirmed: 'Address confirmed',
+    addressConfirmed: 'E-mail confirmed',
     decision: 'The board decides',
     decisionHint: 'We’ll e-mail you the answer.',
   },

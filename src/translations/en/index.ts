@@ -28,8 +28,6 @@ export const en = {
     ...bookings.apiErrors,
     ...club.apiErrors,
     ...common.apiErrors,
-    ...news.apiErrors,
-    ...notifications.apiErrors,
     ...onboarding.apiErrors,
     ...payments.apiErrors,
     ...profile.apiErrors,

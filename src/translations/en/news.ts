@@ -13,6 +13,4 @@ export const news = {
     showAll: 'Show all news',
   },
   unavailable: 'This post was removed, or it is meant for another section.',
-  linkFailed: 'No app on this phone can open that link.',
-  apiErrors: {},
 };

@@ -5,15 +5,15 @@ export const notifications = {
   prefs: {
     bookings: {
       title: 'Bookings',
-      subtitle: 'Confirmations, cancellations and a reminder 2 hours before',
+      subtitle: 'Confirmations, changes and reminders',
     },
     events: {
       title: 'Events',
-      subtitle: 'New dates, changes and places from the waiting list',
+      subtitle: 'New events, changes and waiting list places',
     },
     news: {
       title: 'News',
-      subtitle: 'Posts from your club and your sections',
+      subtitle: 'Club and section posts',
     },
   },
   systemSettings: 'Sounds and lock screen',
@@ -35,7 +35,8 @@ export const notifications = {
   },
   reminder: {
     title: 'Want a reminder?',
-    message: 'We’ll tell you 2 hours before a booking, and if it’s cancelled.',
+    message:
+      'We’ll tell you two hours before a booking, and if it’s cancelled.',
     action: 'Turn on reminders',
   },
   banner: {
@@ -43,5 +44,4 @@ export const notifications = {
     dismiss: 'Dismiss notification',
     openSettings: 'Turn on notifications in settings',
   },
-  apiErrors: {},
 };

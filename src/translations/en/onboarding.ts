@@ -20,7 +20,7 @@ export const onboarding = {
     },
     news: {
       title: 'Miss nothing',
-      message: 'News and dates from your sections.',
+      message: 'Club news and events.',
     },
   },
   fields: {
@@ -83,7 +83,7 @@ export const onboarding = {
     noPlans:
       'This club isn’t taking applications in the app yet. Write to the board at {{email}}.',
     invitation: 'I have an invitation code',
-    invitationHint: 'Take over your family membership',
+    invitationHint: 'Manage your own membership',
   },
   planPrice: {
     free: 'No fee',
@@ -100,7 +100,7 @@ export const onboarding = {
   clubDeactivated: {
     title: 'This club isn’t active',
     message:
-      '{{club}} is not using Pennant at the moment, so bookings, fees and news are unavailable. You can reach the board at {{email}}.',
+      '{{club}} is not using Pennant at the moment, so bookings, fees and news are unavailable.',
   },
   account: {signOut: 'Sign out', deleteAccount: 'Delete account'},
   apiErrors: {

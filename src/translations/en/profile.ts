@@ -80,12 +80,12 @@ export const profile = {
     title: 'Membership and sections',
     covered: 'Included in your family plan',
     noSection: 'No section',
-    contact: 'Club contact',
+    contact: 'Write to the board',
   },
   change: {
     title: 'Request a change',
     intro:
-      'Once the board approves, new sections apply at once. A new plan starts with the next billing period.',
+      'New sections apply as soon as the board approves. A new plan starts with the next billing period.',
     coverEnds:
       'Without the family plan, each family member moves to the club’s standard plan, with a fee of their own.',
     send: 'Send request',
@@ -142,14 +142,14 @@ export const profile = {
     done: '{{name}} was removed',
   },
   invitation: {
-    title: 'Invite to own login',
+    title: 'Invite to their own login',
     intro:
       '{{name}} is an adult and can take over the membership with a code that we send by e-mail.',
     keepsHistory: 'Number, bookings and history are kept',
     endsAccess: 'You no longer see or manage anything for {{name}}',
     endsCover:
       'From the next billing period, {{name}} pays the club’s standard fee',
-    email: 'E-mail address of {{name}}',
+    email: '{{name}}’s e-mail',
     send: 'Send invitation',
     sent: 'Invitation sent',
     sentTo: 'Sent to {{email}}',
@@ -169,17 +169,17 @@ export const profile = {
   ending: {
     memberships_one: 'The membership ends today',
     memberships_other: '{{count}} memberships end today',
-    bookings_one: '1 booking is cancelled',
-    bookings_other: '{{count}} bookings are cancelled',
-    refunded: '{{amount}} is refunded',
-    forfeited: '{{amount}} is not refunded',
+    bookings_one: '1 booking will be cancelled',
+    bookings_other: '{{count}} bookings will be cancelled',
+    refunded: '{{amount}} will be refunded',
+    forfeited: '{{amount}} won’t be refunded',
     forfeitedReason: 'The cancellation deadline has passed.',
-    registrations_one: '1 event registration is cancelled',
-    registrations_other: '{{count}} event registrations are cancelled',
+    registrations_one: '1 event registration will be cancelled',
+    registrations_other: '{{count}} event registrations will be cancelled',
     dues: {
       kept: '{{amount}} in fees is still to pay',
       voided:
-        '{{amount}} in unpaid fees is cancelled here, and the board is told',
+        '{{amount}} in unpaid fees will be cancelled here and reported to the board',
     },
   },
   export: {
@@ -206,7 +206,8 @@ export const profile = {
   apiErrors: {
     dependant_exists:
       'Someone with this name and date of birth is already in your family.',
-    dependant_not_adult: 'An own login is possible from the age of 18.',
+    dependant_not_adult:
+      'Family members can have their own login from the age of 18.',
     family_plan_mismatch:
       'A family plan only covers them if you are on that plan yourself.',
     invalid_invitation:
@@ -219,6 +220,8 @@ export const profile = {
     nothing_to_change: 'Choose another plan or other sections first.',
     pending_dependant_limit_reached:
       'Five applications are already waiting. You can add more once the board has decided.',
+    person_not_eligible: 'This person’s membership is suspended or has ended.',
+    person_not_found: 'This person is no longer in your family.',
     plan_not_found: 'The club no longer offers this plan.',
     section_not_found: 'One of these sections no longer exists.',
     wrong_password: 'That’s not your current password.',

@@ -8,6 +8,7 @@ import {IconButton} from '../../../components/IconButton';
 import {ListGroup} from '../../../components/ListGroup';
 import {ListRow} from '../../../components/ListRow';
 import {QueryFallback} from '../../../components/QueryFallback';
+import {Text} from '../../../components/Text';
 import {VirtualList} from '../../../components/VirtualList';
 import {useFormatters} from '../../../formatters/useFormatters';
 import {useSlotAlertsQuery} from '../../../hooks/bookings/useSlotAlerts';
@@ -69,6 +70,13 @@ export function AlertList({emptyAction}: {emptyAction: ButtonProps}) {
           <AlertCard alert={item} onRemove={() => setSelectedAlert(item)} />
         )}
         onRefresh={query.refetch}
+        ListHeaderComponent={
+          query.data.length > 0 ? (
+            <Text tone="secondary" className="pb-3.5">
+              {t('bookings.mine.alerts.hint')}
+            </Text>
+          ) : null
+        }
         ListEmptyComponent={
           <EmptyState
             icon="bellRinging"

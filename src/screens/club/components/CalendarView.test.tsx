@@ -36,7 +36,7 @@ test('the agenda lists events and bookings by start time', async () => {
     end: '2027-05-14T10:00:00+02:00',
   });
   await openCalendar({events: [event], bookings: [booking]});
-  await screen.findByLabelText(/14 May, Today, 1 club date, 1 booking/);
+  await screen.findByLabelText(/14 May, Today, 1 club event, 1 booking/);
 
   const rows = screen.getAllByText(/:00–/);
 

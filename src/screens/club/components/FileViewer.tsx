@@ -11,6 +11,7 @@ import {Text} from '../../../components/Text';
 import {useBottomInset} from '../../../components/useBottomInset';
 import {useFileText} from '../../../hooks/documents/useDocuments';
 import {useOpenWithSystem} from '../../../hooks/files/useOpenWithSystem';
+import {ThemeScope} from '../../../theme/ThemeProvider';
 import {getDocumentKind} from '../documentFiles';
 import {ZoomableImage} from './ZoomableImage';
 
@@ -39,10 +40,26 @@ function UnsupportedFile({file}: {file: StoredFile}) {
   );
 }
 
+/** Keeps the light theme, because PDF pages stay white in dark mode. */
+function PageIndicator({label}: {label: string}) {
+  const bottom = useBottomInset();
+
+  return (
+    <View className="pointer-events-none absolute self-center" style={{bottom}}>
+      <ThemeScope colorScheme="light">
+        <View className="rounded-full bg-inverse px-3.5 py-2">
+          <Text variant="caption" weight="medium" tone="onInverse">
+            {label}
+          </Text>
+        </View>
+      </ThemeScope>
+    </View>
+  );
+}
+
 function PdfFile({file, title}: FileViewerProps) {
   const {t} = useTranslation();
   const {PdfViewer} = useAdapters();
-  const bottom = useBottomInset();
   const [pageNumber, setPageNumber] = useState(1);
   const [pageCount, setPageCount] = useState(1);
   const [isUnreadable, setIsUnreadable] = useState(false);
@@ -62,13 +79,9 @@ function PdfFile({file, title}: FileViewerProps) {
         onError={() => setIsUnreadable(true)}
       />
       {pageCount > 1 && (
-        <View
-          className="pointer-events-none absolute self-center rounded-full bg-inverse px-3.5 py-2"
-          style={{bottom}}>
-          <Text variant="caption" weight="medium" tone="onInverse">
-            {t('club.documents.page', {pageNumber, pageCount})}
-          </Text>
-        </View>
+        <PageIndicator
+          label={t('club.documents.page', {pageNumber, pageCount})}
+        />
       )}
     </View>
   );

@@ -32,7 +32,7 @@ export function NextStepCard() {
 
   return (
     <HeroCard className="gap-4">
-      <CourtLines />
+      {step === 'active' && <CourtLines />}
       <View className="gap-1">
         <Text role="heading" variant="title">
           {t(`home.steps.${step}.title`)}

@@ -6,12 +6,14 @@ import {useClub} from '../../../hooks/session/useClub';
 import {useMembership} from '../../../hooks/session/useMembership';
 import type {Membership} from '../../../services/memberships';
 import {statusStyles} from '../statusStyles';
+import {useContactAction} from '../useContactAction';
 
 /** Explains why a membership is not active. Renders nothing for an active one. */
 export function StatusNotice({membership}: {membership: Membership}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {contact_email: email} = useClub();
+  const contactAction = useContactAction();
   const holder = useMembership().id === membership.id ? 'own' : 'dependant';
   const {status, first_name: name} = membership;
 
@@ -38,6 +40,7 @@ export function StatusNotice({membership}: {membership: Membership}) {
     <Notice
       {...statusStyles[status]}
       message={t(`profile.statusNotice.${holder}.${status}`, {name, email})}
+      action={status === 'suspended' ? contactAction : undefined}
     />
   );
 }

@@ -10,12 +10,14 @@ import {useFormatters} from '../../../formatters/useFormatters';
 import {useClub} from '../../../hooks/session/useClub';
 import {useMembership} from '../../../hooks/session/useMembership';
 import type {Due} from '../../../services/payments';
+import {useContactAction} from '../../membership/useContactAction';
 import {DueCard} from './DueCard';
 
 function PaymentUnavailableNotice() {
   const {t} = useTranslation();
   const {contact_email: email} = useClub();
   const {status} = useMembership();
+  const contactAction = useContactAction();
 
   return (
     <Notice
@@ -25,6 +27,7 @@ function PaymentUnavailableNotice() {
           ? t('payments.unavailable.notEnabled', {email})
           : t('payments.unavailable.notActive', {email})
       }
+      action={contactAction}
     />
   );
 }

@@ -81,7 +81,7 @@ export function EndingSummary({
       )}
       {registrationCount > 0 && (
         <ListRow
-          icon="ticket"
+          icon="people"
           title={t('profile.ending.registrations', {count: registrationCount})}
         />
       )}
