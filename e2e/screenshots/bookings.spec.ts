@@ -1,3 +1,5 @@
+import type {Page} from '@playwright/test';
+
 import {
   createBooking,
   getClubDate,
@@ -7,14 +9,27 @@ import {
   openDayGrid,
   openMyBookings,
 } from '../support/bookingSteps';
-import {captureScreen} from '../support/captureScreen';
+import {captureLoadingAndError, captureScreen} from '../support/captureScreen';
 import {test} from '../support/fixtures';
 import {
   closePaymentSheet,
   failPayment,
+  getPaymentSheet,
   payWithTestMethod,
   TEST_CARDS,
 } from '../support/paymentSteps';
+import {replaceFields} from '../support/replaceFields';
+
+async function startPaidBooking(page: Page): Promise<void> {
+  await openBookingsTab(page);
+  await page.getByRole('radio', {name: 'Padel'}).click();
+  await openConfirmSheet(page, {
+    resourceName: 'Padel 2',
+    date: getClubDate(2),
+    time: '08:00',
+  });
+  await getSheetButton(page, 'Confirm and pay').click();
+}
 
 test('availability', async ({memberPage: page}) => {
   await openBookingsTab(page, getClubDate(1));
@@ -37,17 +52,10 @@ test('availability', async ({memberPage: page}) => {
 
 test('availability that does not load', async ({memberPage: page}) => {
   const date = getClubDate(4);
-  const url = `**/availability?date=${date}`;
-  await page.route(url, route =>
-    route.fulfill({status: 500, json: {code: 'internal_error'}}),
+  const url = new RegExp(`/availability\\?date=${date}`);
+  await captureLoadingAndError(page, {name: 'bookings', url}, () =>
+    openBookingsTab(page, date),
   );
-  await openBookingsTab(page, date);
-  await page.getByText('This didn’t load').waitFor();
-  await captureScreen(page, 'bookings-error');
-
-  await page.route(url, () => undefined);
-  await page.getByRole('button', {name: 'Retry'}).click();
-  await captureScreen(page, 'bookings-loading');
 });
 
 test('restricted members', async ({club, openApp}) => {
@@ -119,14 +127,7 @@ test('paid booking', async ({memberPage: page}) => {
 });
 
 test('a hold that is released', async ({memberPage: page}) => {
-  await openBookingsTab(page);
-  await page.getByRole('radio', {name: 'Padel'}).click();
-  await openConfirmSheet(page, {
-    resourceName: 'Padel 2',
-    date: getClubDate(2),
-    time: '08:00',
-  });
-  await getSheetButton(page, 'Confirm and pay').click();
+  await startPaidBooking(page);
   await closePaymentSheet(page);
   await page.getByRole('button', {name: 'Later'}).click();
   await captureScreen(page, 'bookings-overview-hold');
@@ -137,6 +138,25 @@ test('a hold that is released', async ({memberPage: page}) => {
   await page.getByRole('button', {name: 'Release'}).click();
   await captureScreen(page, 'bookings-release');
 });
+
+for (const [name, status, heading] of [
+  ['processing', 'awaiting_payment', 'Processing your payment'],
+  ['expired', 'expired', 'Time ran out'],
+]) {
+  test(`${name} booking payment`, async ({memberPage: page}) => {
+    // The real states last for one second, or begin after ten minutes.
+    await page.route('**/bookings/*', route =>
+      replaceFields(route, {status, payment: null}),
+    );
+    await startPaidBooking(page);
+    await payWithTestMethod(page, TEST_CARDS.succeeding);
+    await getPaymentSheet(page).waitFor({state: 'hidden'});
+    await page.getByRole('button', {name: 'Dismiss notification'}).click();
+    await page.getByRole('heading', {name: heading}).waitFor();
+    await captureScreen(page, `bookings-result-${name}`);
+    await page.unrouteAll({behavior: 'ignoreErrors'});
+  });
+}
 
 test('moving a booking', async ({memberPage: page}) => {
   await openMyBookings(page);

@@ -19,6 +19,7 @@ test('events, registration and waitlist', async ({memberPage: page}) => {
   await goBack(page);
   await page.getByRole('button', {name: 'Join waiting list: Padel'}).click();
   await page.getByRole('button', {name: 'Join waiting list: Anna'}).click();
+  await page.getByRole('button', {name: 'On the waiting list'}).click();
   await expect(page.getByText('No. 2 on the waiting list')).toBeVisible();
   await captureScreen(page, 'event-waitlist');
 });

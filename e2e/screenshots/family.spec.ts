@@ -32,6 +32,7 @@ test('invitation', async ({club, openApp}) => {
   await fillField(page, 'Nora’s e-mail', 'nora@example.org');
   await captureScreen(page, 'family-invitation');
   await page.getByRole('button', {name: 'Send invitation'}).click();
+  await page.getByRole('button', {name: 'Invitation sent'}).click();
   await page.getByRole('button', {name: 'Sent to nora@example.org'}).click();
   await captureScreen(page, 'family-invitation-sent');
 });

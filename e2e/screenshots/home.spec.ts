@@ -1,5 +1,6 @@
 import {captureScreen} from '../support/captureScreen';
 import {test} from '../support/fixtures';
+import {endMembership} from '../support/profileSteps';
 
 test('active member', async ({memberPage: page}) => {
   await page.getByText('Next booking').waitFor();
@@ -28,15 +29,15 @@ test('suspended member', async ({club, openApp}) => {
   await captureScreen(page, 'home-suspended');
 });
 
-test('ended membership', async ({club, connectApi, memberPage: page}) => {
-  const memberApi = await connectApi(club.accounts.member);
-  const adminApi = await connectApi(club.accounts.admin);
-  const path = {club_id: club.club_id};
-  const {id} = await memberApi.get('/clubs/{club_id}/membership', {path});
-  await adminApi.post('/clubs/{club_id}/admin/members/{membership_id}/end', {
-    path: {...path, membership_id: id},
-  });
-
+test('ended membership', async ({club, openApp}) => {
+  await endMembership(club, club.accounts.member);
+  const page = await openApp(club.accounts.member);
   await page.getByText('Your membership has ended').waitFor();
   await captureScreen(page, 'home-ended');
+
+  for (const tabName of ['Bookings', 'News', 'Club']) {
+    await page.getByRole('tab', {name: tabName}).click();
+    await page.getByRole('heading', {name: 'Membership ended'}).waitFor();
+    await captureScreen(page, `${tabName.toLowerCase()}-ended`);
+  }
 });

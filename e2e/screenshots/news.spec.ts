@@ -1,6 +1,4 @@
-import type {Route} from '@playwright/test';
-
-import {captureScreen} from '../support/captureScreen';
+import {captureLoadingAndError, captureScreen} from '../support/captureScreen';
 import {goBack} from '../support/commonSteps';
 import {openNewsTab} from '../support/contentSteps';
 import {expect, test} from '../support/fixtures';
@@ -22,16 +20,9 @@ test('news feed and post', async ({memberPage: page}) => {
 });
 
 test('news loading, error and empty', async ({memberPage: page}) => {
-  const feedRequest = new Promise<Route>(resolve =>
-    page.route(FEED_URL, resolve),
+  await captureLoadingAndError(page, {name: 'news', url: FEED_URL}, () =>
+    openNewsTab(page),
   );
-  await openNewsTab(page);
-  await captureScreen(page, 'news-loading');
-
-  await page.route(FEED_URL, route => route.fulfill({status: 500}));
-  await (await feedRequest).fulfill({status: 500});
-  await expect(page.getByRole('heading', {name: 'didn’t load'})).toBeVisible();
-  await captureScreen(page, 'news-error');
 
   await page.route(FEED_URL, route =>
     route.fulfill({json: {items: [], next_cursor: null}}),
@@ -46,4 +37,14 @@ test('news of a pending member', async ({club, openApp}) => {
   await openNewsTab(page);
   await expect(page.getByText('Section news needs')).toBeVisible();
   await captureScreen(page, 'news-pending');
+});
+
+test('a removed post', async ({memberPage: page}) => {
+  await page.route(/\/news\/[0-9a-f-]{36}$/, route =>
+    route.fulfill({status: 404, json: {code: 'not_found'}}),
+  );
+  await openNewsTab(page);
+  await page.getByRole('button', {name: 'Fresh clay on every court'}).click();
+  await expect(page.getByText('No longer available')).toBeVisible();
+  await captureScreen(page, 'news-post-unavailable');
 });

@@ -1,6 +1,6 @@
 import type {Route} from '@playwright/test';
 
-import {captureScreen} from '../support/captureScreen';
+import {captureFormErrors, captureScreen} from '../support/captureScreen';
 import {fillField} from '../support/commonSteps';
 import {test} from '../support/fixtures';
 import {
@@ -49,7 +49,7 @@ test('sign-in', async ({page, club}) => {
   await openSignIn(page, CLUB_NAME);
   await signIn(page, {email, password: 'incorrect'});
   await page.getByText('Wrong e-mail or password.').waitFor();
-  await captureScreen(page, 'onboarding-sign-in');
+  await captureFormErrors(page, 'onboarding-sign-in', 'Sign in');
 
   await page.getByRole('button', {name: 'Forgot your password?'}).click();
   await fillField(page, 'Six-digit code', '482');
@@ -73,8 +73,8 @@ test('registration by code', async ({page}) => {
 test('application', async ({page}) => {
   await openSignIn(page, CLUB_NAME);
   await page.getByRole('tab', {name: 'Register'}).click();
-  await page.getByRole('button', {name: 'Create account'}).click();
   await captureScreen(page, 'onboarding-register');
+  await captureFormErrors(page, 'onboarding-register-errors', 'Create account');
 
   await registerAccount(page, createEmailAddress());
   await page.getByText('Join the club').waitFor();
@@ -83,6 +83,10 @@ test('application', async ({page}) => {
   await sendApplication(page);
   await page.getByRole('heading', {name: 'Confirm your e-mail'}).waitFor();
   await captureScreen(page, 'onboarding-confirm-email');
+
+  await page.getByRole('button', {name: 'Later'}).click();
+  await page.getByText('One more step').waitFor();
+  await captureScreen(page, 'home-unverified');
 });
 
 test.describe(() => {

@@ -1,7 +1,7 @@
-import {captureScreen} from '../support/captureScreen';
+import {captureFormErrors, captureScreen} from '../support/captureScreen';
 import {fillField, goBack} from '../support/commonSteps';
 import {test} from '../support/fixtures';
-import {getMembership, openProfile} from '../support/profileSteps';
+import {endMembership, openProfile} from '../support/profileSteps';
 
 test('profile and cards', async ({memberPage: page}) => {
   await openProfile(page);
@@ -22,8 +22,7 @@ test('personal data and password', async ({memberPage: page}) => {
   await captureScreen(page, 'profile-personal-data');
   await fillField(page, 'Phone', '0251/555');
   await fillField(page, 'Postcode', '48');
-  await page.getByRole('button', {name: 'Save'}).click();
-  await captureScreen(page, 'profile-personal-data-errors');
+  await captureFormErrors(page, 'profile-personal-data-errors', 'Save');
   await goBack(page);
   await captureScreen(page, 'profile-unsaved');
   await page.getByRole('button', {name: 'Discard changes'}).click();
@@ -38,9 +37,11 @@ test('membership changes', async ({memberPage: page}) => {
   await page.getByRole('radio', {name: 'Adult'}).click();
   await captureScreen(page, 'membership-change-request');
   await page.getByRole('button', {name: 'Send request'}).click();
+  await page.getByRole('button', {name: 'Request sent'}).click();
   await page.getByRole('button', {name: 'Give notice'}).click();
   await captureScreen(page, 'membership-notice-sheet');
   await page.getByRole('button', {name: 'Give notice now'}).click();
+  await page.getByRole('button', {name: 'Notice sent'}).click();
   await page.getByText('Notice given').waitFor();
   await captureScreen(page, 'membership-upcoming-changes');
 });
@@ -56,15 +57,11 @@ test('pending member', async ({club, openApp}) => {
   await captureScreen(page, 'family-accept-invitation');
 });
 
-test('suspended and ended member', async ({club, connectApi, openApp}) => {
+test('suspended and ended member', async ({club, openApp}) => {
   const page = await openApp(club.accounts.suspended);
   await openProfile(page);
   await captureScreen(page, 'profile-suspended');
-  const {id} = await getMembership(club, club.accounts.suspended);
-  const adminApi = await connectApi(club.accounts.admin);
-  await adminApi.post('/clubs/{club_id}/admin/members/{membership_id}/end', {
-    path: {club_id: club.club_id, membership_id: id},
-  });
+  await endMembership(club, club.accounts.suspended);
   await page.getByRole('button', {name: 'Membership card, Ended'}).waitFor();
   await captureScreen(page, 'profile-ended');
 });

@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import AxeBuilder from '@axe-core/playwright';
-import {expect, type Page} from '@playwright/test';
+import {expect, type Page, type Route} from '@playwright/test';
 
 import {PROJECT_DIRECTORY} from './environment';
 
@@ -59,15 +59,57 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
     );
 }
 
-/** Saves the current state in every variant, and fails on serious accessibility findings. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+/**
+ * Saves the current state in every variant, and fails on serious accessibility
+ * findings. `prepareVariant` runs before each picture.
+ */
+export async function captureScreen(
+  page: Page,
+  name: string,
+  prepareVariant?: () => Promise<void>,
+): Promise<void> {
   // LIGHT comes last, so that the test continues in English.
   for (const variant of [DARK, GERMAN, LIGHT]) {
     await applyVariant(page, variant);
+    await prepareVariant?.();
     const fileName = `${name}.${variant.name}.png`;
     await page.screenshot({path: path.join(OUTPUT_DIRECTORY, fileName)});
     if (variant !== GERMAN) {
       expect.soft(await listSeriousViolations(page), fileName).toEqual([]);
     }
   }
+}
+
+/** A field error keeps the language of its submission, so each variant submits again. */
+export async function captureFormErrors(
+  page: Page,
+  name: string,
+  submitLabel: string,
+): Promise<void> {
+  const button = await page
+    .getByRole('button', {name: submitLabel})
+    .elementHandle();
+  await captureScreen(page, name, async () => {
+    await button?.click();
+    await page.waitForTimeout(SETTLE_DELAY_MS);
+    await button?.waitForElementState('enabled');
+  });
+}
+
+/** Captures `<name>-loading` while the requests to `url` are pending, then `<name>-error`. */
+export async function captureLoadingAndError(
+  page: Page,
+  {name, url}: {name: string; url: RegExp},
+  openScreen: () => Promise<unknown>,
+): Promise<void> {
+  const failRequest = (route: Route) => route.fulfill({status: 500});
+  const pendingRoutes: Route[] = [];
+  await page.route(url, route => pendingRoutes.push(route));
+  await Promise.all([page.waitForRequest(url), openScreen()]);
+  await captureScreen(page, `${name}-loading`);
+
+  await page.route(url, failRequest);
+  await Promise.all(pendingRoutes.map(failRequest));
+  await page.getByRole('heading', {name: 'This didn’t load'}).waitFor();
+  await captureScreen(page, `${name}-error`);
 }

@@ -20,6 +20,17 @@ export async function getMembership(club: SampleClub, account: Account) {
   });
 }
 
+export async function endMembership(
+  club: SampleClub,
+  account: Account,
+): Promise<void> {
+  const {id} = await getMembership(club, account);
+  const adminApi = await connectApi(club.accounts.admin);
+  await adminApi.post('/clubs/{club_id}/admin/members/{membership_id}/end', {
+    path: {club_id: club.club_id, membership_id: id},
+  });
+}
+
 /** Adds Nora Lindner to the member's family, approved with the number 00777. */
 export async function createAdultDependant(club: SampleClub): Promise<void> {
   const memberApi = await connectApi(club.accounts.member);

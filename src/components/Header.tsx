@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {MAX_BAR_FONT_SCALE} from '../theme/metrics';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
 
@@ -45,6 +46,7 @@ export function BackHeader({title, action, onBack}: BackHeaderProps) {
             role="heading"
             variant="subheading"
             numberOfLines={2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             className="text-center">
             {title}
           </Text>

@@ -1,12 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {MAX_BAR_FONT_SCALE} from '../theme/metrics';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
-
-// The banner never scrolls away, so at full scale it would cover a quarter of the screen.
-const MAX_FONT_SCALE = 1.4;
 
 interface OfflineBannerProps {
   title: string;
@@ -24,11 +22,11 @@ export function OfflineBanner({title, detail, onRetry}: OfflineBannerProps) {
       className="mx-5 mb-1.5 mt-2 flex-row items-center gap-2 rounded-2xl bg-inverse pl-4">
       <Icon name="offline" size={20} tone="onInverse" />
       <Text
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         tone="onInverse"
         className="flex-1 py-2">
         <Text
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           weight="medium"
           tone="onInverse">
           {title}
@@ -39,7 +37,7 @@ export function OfflineBanner({title, detail, onRetry}: OfflineBannerProps) {
         onPress={() => onRetry()}
         className="min-h-11 justify-center pl-2 pr-4">
         <Text
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           weight="semibold"
           tone="onInverse">
           {t('components.retry')}

@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 
 import {joinClasses} from '../theme/joinClasses';
+import {MAX_BAR_FONT_SCALE} from '../theme/metrics';
 import type {SingleChoiceProps} from './ChipRow';
 import {TabList} from './TabList';
 import {Text} from './Text';
@@ -36,7 +37,10 @@ export function SegmentedControl<Value extends string>({
                 'items-center rounded-[20px] px-2 py-[9px]',
                 isSelected && 'bg-raised',
               )}>
-              <Text variant="label" tone={isSelected ? 'primary' : 'secondary'}>
+              <Text
+                variant="label"
+                tone={isSelected ? 'primary' : 'secondary'}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
                 {option.label}
               </Text>
             </View>

@@ -15,3 +15,6 @@ export const shadows = {
   card: {boxShadow: '0 3px 10px rgba(0, 0, 0, 0.04)'},
   floating: {boxShadow: '0 10px 28px rgba(0, 0, 0, 0.16)'},
 };
+
+/** Bars do not scroll, so their text scales less and leaves room for the content. */
+export const MAX_BAR_FONT_SCALE = 1.3;

@@ -26,6 +26,7 @@ import {FamilyCard} from './components/FamilyCard';
 function DependantRow({dependant}: {dependant: Dependant}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {sections, status} = dependant.membership;
   const name = formatFullName(dependant);
   const relation = t(`profile.relations.${dependant.relation}`);
 
@@ -33,8 +34,8 @@ function DependantRow({dependant}: {dependant: Dependant}) {
     <ListRow
       leading={<Avatar name={name} />}
       title={name}
-      subtitle={`${relation} · ${formatSectionNames(dependant.membership.sections, t)}`}
-      trailing={<StatusBadge status={dependant.membership.status} />}
+      subtitle={`${relation} · ${formatSectionNames(sections, t)}`}
+      trailing={status !== 'active' && <StatusBadge status={status} />}
       onPress={() => navigation.navigate('Dependant', {personId: dependant.id})}
     />
   );

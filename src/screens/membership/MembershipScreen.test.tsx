@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {Linking} from 'react-native';
 
 import {createClub, createMembership} from '../../../dev/api/accountFixtures';
 import {createFamilyServer} from '../../../dev/api/familyFixtures';
@@ -30,6 +31,26 @@ test('shows the price and the sections', async () => {
 
   expect(await screen.findByText('€120.00 a quarter')).toBeOnTheScreen();
   expect(screen.getByText('Tennis')).toBeOnTheScreen();
+});
+
+test('Write to the board opens a new e-mail', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await renderMembership();
+
+  await pressButton(/^Write to the board/);
+
+  expect(openUrl).toHaveBeenCalledWith('mailto:board@example.org');
+});
+
+test('Write to the board shows an error without a mail app', async () => {
+  jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('No handler'));
+  await renderMembership();
+
+  await pressButton(/^Write to the board/);
+
+  expect(
+    await screen.findByText('No app on this phone can open that link.'),
+  ).toBeOnTheScreen();
 });
 
 test('shows family cover in place of a dependant’s price', async () => {

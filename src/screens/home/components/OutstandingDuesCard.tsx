@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {Button} from '../../../components/Button';
 import {AttentionCard} from '../../../components/Card';
@@ -12,12 +12,15 @@ import {useErrorMessage} from '../../../hooks/app/useErrorMessage';
 import {usePayDue} from '../../../hooks/payments/usePayDue';
 import type {OutstandingDues} from '../../../services/home';
 
+const MIN_TEXT_WIDTH = 128;
+
 export function OutstandingDuesCard({dues}: {dues: OutstandingDues}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatAmount} = useFormatters();
   const getErrorMessage = useErrorMessage();
   const payDue = usePayDue();
+  const {fontScale} = useWindowDimensions();
 
   const isSingleDue = dues.count === 1;
   const amount = formatAmount(dues.total_cents, dues.currency);
@@ -28,7 +31,10 @@ export function OutstandingDuesCard({dues}: {dues: OutstandingDues}) {
     <AttentionCard className="gap-3">
       <View className="flex-row flex-wrap items-center gap-3">
         <IconCircle icon="wallet" tone="warning" />
-        <View accessible className="shrink grow-[100] basis-32">
+        <View
+          accessible
+          className="shrink grow-[100]"
+          style={{flexBasis: MIN_TEXT_WIDTH * fontScale}}>
           <Text variant="subheading">{t('home.dues.title', {amount})}</Text>
           <Text tone="secondary">
             {t('home.dues.count', {count: dues.count})}

@@ -58,12 +58,14 @@ function RebookingTile({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatWeekdayTime} = useFormatters();
+  // No-break spaces make the subtitle wrap before the time, not inside it.
+  const time = formatWeekdayTime(suggestion.start).replace(/ /g, '\u00a0');
 
   return (
     <ShortcutTile
       icon={<IconCircle icon="repeat" tone="accent" variant="Linear" />}
       title={t('bookings.bookAgain')}
-      subtitle={`${suggestion.resource_name} · ${formatWeekdayTime(suggestion.start)}`}
+      subtitle={`${suggestion.resource_name} · ${time}`}
       onPress={() =>
         navigation.navigate('ResourceDay', {
           resourceId: suggestion.resource_id,
