@@ -50,7 +50,7 @@ export const club: Translation<typeof english> = {
     title: 'Wer ist dabei?',
     self: 'Du',
     registered: 'Dabei',
-    waitlisted: 'Warteplatz {{position}}',
+    waitlisted: 'Warteliste, Platz {{position}}',
     waitlistCount_zero: 'Noch wartet niemand',
     waitlistCount_one: '1 Person wartet',
     waitlistCount_other: '{{count}} Personen warten',

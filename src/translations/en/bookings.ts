@@ -160,7 +160,7 @@ export const bookings = {
       label: 'Alerts',
       emptyTitle: 'No alerts',
       emptyMessage: 'Tap a booked time, and we’ll tell you if it frees up.',
-      hint: 'We’ll tell you as soon as one of these times frees up.',
+      hint: 'We’ll tell you if one of these times frees up.',
     },
   },
   details: {
