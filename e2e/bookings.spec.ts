@@ -8,6 +8,7 @@ import {
   openMyBookings,
   selectDate,
 } from './support/bookingSteps';
+import {goBack} from './support/commonSteps';
 import {expect, test} from './support/fixtures';
 import {getPushBanner} from './support/notificationSteps';
 
@@ -133,7 +134,7 @@ test('a cancelled booking frees its slot', async ({club, openApp}) => {
   await getSheetButton(page, 'Cancel booking').click();
 
   await expect(page.getByText('Cancelled', {exact: true})).toBeVisible();
-  await page.getByRole('button', {name: 'Back'}).click();
+  await goBack(page);
   await expect(page.getByRole('button', {name: '15:00, Free'})).toBeVisible();
 });
 
@@ -170,7 +171,7 @@ test('a booking moves to another day and court', async ({memberPage: page}) => {
   await getSheetButton(page, 'Move booking').click();
 
   await page.getByRole('heading', {name: 'Booking', exact: true}).waitFor();
-  await page.getByRole('button', {name: 'Back'}).click();
+  await goBack(page);
   await expect(page.getByRole('button', {name: 'Confirmed'})).toHaveText([
     /12:00–13:00Court 2 · You/,
   ]);

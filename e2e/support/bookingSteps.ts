@@ -2,6 +2,7 @@ import type {Locator, Page} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
 
 import {addDays, getTodayInTimeZone} from '../../src/formatters/calendarDates';
+import {pressHeaderButton} from './commonSteps';
 import {type Account, connectApi, type SampleClub} from './devApi';
 
 /**
@@ -55,7 +56,7 @@ export async function openDayGrid(
 
 export async function openMyBookings(page: Page): Promise<void> {
   await openBookingsTab(page);
-  await page.getByRole('button', {name: 'My bookings'}).click();
+  await pressHeaderButton(page, 'My bookings');
 }
 
 export async function openConfirmSheet(

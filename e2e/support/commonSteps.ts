@@ -8,6 +8,14 @@ export async function fillField(
   await page.getByRole('textbox', {name, exact: true}).fill(text);
 }
 
-export async function goBack(page: Page): Promise<void> {
-  await page.getByRole('button', {name: 'Back', exact: true}).click();
+/** Uses the keyboard, because a toast or push banner can slide over the header during a click. */
+export async function pressHeaderButton(
+  page: Page,
+  name: string,
+): Promise<void> {
+  await page.getByRole('button', {name, exact: true}).press('Enter');
+}
+
+export function goBack(page: Page): Promise<void> {
+  return pressHeaderButton(page, 'Back');
 }
