@@ -6,8 +6,11 @@ from passlib.context import CryptContext
 
 from pennant.core.settings import Settings
 
-password_context = CryptContext(schemes=["argon2"])
-# One argon2 hash takes 64 MB, so max_workers bounds the worker's memory.
+# OWASP's Argon2id parameters (19 MiB, 2 passes, 1 lane), with twice the passes.
+password_context = CryptContext(
+    schemes=["argon2"], argon2__memory_cost=19 * 1024, argon2__rounds=4, argon2__parallelism=1
+)
+# Each running hash takes memory_cost, so max_workers bounds the worker's memory.
 password_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="argon2")
 
 
