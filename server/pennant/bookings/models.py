@@ -12,8 +12,9 @@ from pennant.core.database import Base, UuidPrimaryKey
 from pennant.members.models import Person
 
 MAX_SLOT_MINUTES = 24 * 60
+MAX_CLOCK_CHANGE = timedelta(hours=2)
 # Turns a lower bound on Booking.end into one on Booking.start, which is indexed.
-MAX_SLOT_DURATION = timedelta(minutes=MAX_SLOT_MINUTES)
+MAX_SLOT_DURATION = timedelta(minutes=MAX_SLOT_MINUTES) + MAX_CLOCK_CHANGE
 
 
 class BookingStatus(StrEnum):

@@ -5,6 +5,7 @@ Results are in UTC, because Python adds and compares datetimes of one time zone 
 
 from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
+from itertools import pairwise
 from typing import NamedTuple, Protocol
 
 from pennant.bookings.models import Booking, Resource
@@ -48,13 +49,20 @@ def get_date_period(club: Club, first_date: date, last_date: date) -> Period:
 
 
 def generate_slots(club: Club, hours: OpeningHours, day: date) -> list[Period]:
-    """Each slot lasts `slot_minutes` of elapsed time. A partial last slot is dropped."""
+    """Step by wall clock, so a clock change alters only the slot in which it happens.
+
+    A partial last slot is dropped, and so is one that the clock change skips entirely.
+    """
     closing_day = day + timedelta(days=1) if hours.open_to == time.min else day
-    opens_at = combine_club_time(club, day, hours.open_from)
-    closes_at = combine_club_time(club, closing_day, hours.open_to)
-    duration = timedelta(minutes=hours.slot_minutes)
-    starts = (opens_at + index * duration for index in range((closes_at - opens_at) // duration))
-    return [Period(start, start + duration) for start in starts]
+    opens_at = datetime.combine(day, hours.open_from, club.zone_info)
+    closes_at = datetime.combine(closing_day, hours.open_to, club.zone_info)
+    step = timedelta(minutes=hours.slot_minutes)
+    slot_count = (closes_at - opens_at) // step
+    boundaries = [(opens_at + index * step).astimezone(UTC) for index in range(slot_count + 1)]
+    # A skipped wall-clock time converts to an instant that can be after the next boundary.
+    for index in reversed(range(slot_count)):
+        boundaries[index] = min(boundaries[index], boundaries[index + 1])
+    return [Period(start, end) for start, end in pairwise(boundaries) if start < end]
 
 
 def find_slot(club: Club, resource: Resource, start: datetime) -> Period | None:
