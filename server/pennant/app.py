@@ -49,6 +49,9 @@ from pennant.notifications.websocket import router as websocket_router
 from pennant.payments.router import router as payments_router
 from pennant.webhooks.router import router as webhooks_router
 
+# With Python's much lower default, the collector runs during most requests.
+GC_ALLOCATION_THRESHOLD = 20_000
+
 # FastAPI tries the routes in order, so the most frequent ones come first.
 ROUTERS = (
     health_router,
@@ -98,6 +101,7 @@ class PennantApi(FastAPI):
 async def run_background_services(app: FastAPI) -> AsyncIterator[dict[str, SocketHub]]:
     # Full collections would otherwise pause the worker to traverse every object of the imports.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     context: AppContext = app.state.context
     hub = SocketHub(context.session_factory)
     listener = asyncio.create_task(
