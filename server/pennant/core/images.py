@@ -2,6 +2,7 @@
 
 import struct
 from io import BytesIO
+from math import ceil
 
 from PIL import ExifTags, Image
 
@@ -41,7 +42,8 @@ def decode_image(content: bytes, max_side: int) -> Image.Image:
         if image.width * image.height > MAX_IMAGE_PIXELS:
             raise ImageTooLargeError
         # A JPEG is decoded at a reduced scale, which saves most of the time and memory.
-        image.draft(None, (max_side, max_side))
+        scale = max_side / max(image.size)
+        image.draft(None, (ceil(image.width * scale), ceil(image.height * scale)))
         image.load()
         return apply_orientation(image)
     except Image.DecompressionBombError as error:

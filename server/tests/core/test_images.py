@@ -4,7 +4,7 @@ import pytest
 from PIL import ExifTags, Image, ImageCms, ImageOps, PngImagePlugin
 
 from pennant.core.errors import ApiError
-from pennant.core.images import reencode_image
+from pennant.core.images import decode_image, reencode_image
 from tests.sample_files import create_jpeg, encode_image
 
 
@@ -26,6 +26,10 @@ def create_jpeg_header(size):
 )
 def test_image_is_reduced_to_max_side_and_never_enlarged(size, expected_size):
     assert open_reencoded_image(create_jpeg(size)).size == expected_size
+
+
+def test_panorama_is_decoded_at_a_reduced_scale():
+    assert decode_image(create_jpeg((6400, 800)), 1600).size == (1600, 200)
 
 
 @pytest.mark.parametrize("orientation", range(1, 9))
