@@ -34,13 +34,18 @@ COLUMN_HEADINGS = {
 REQUIRED_COLUMNS = ("number", "first_name", "last_name", "date_of_birth", "plan")
 
 
-def normalize_heading(heading: str) -> str:
-    return re.sub(r"[^a-z0-9]", "", unicodedata.normalize("NFKD", heading).casefold())
+def normalize_headings(headings: Sequence[str]) -> list[str]:
+    names: list[str] = []
+    for heading in headings:
+        name = re.sub(r"[^a-z0-9]", "", unicodedata.normalize("NFKD", heading).casefold())
+        is_house_number = name == "nr" and names[-1:] == ["strasse"]
+        names.append("hausnr" if is_house_number else name)
+    return names
 
 
 def map_columns(headings: Sequence[str]) -> dict[str, int]:
     """Return the cell index of every column that `headings` names."""
-    indexes = {normalize_heading(heading): index for index, heading in enumerate(headings)}
+    indexes = {heading: index for index, heading in enumerate(normalize_headings(headings))}
     column_indexes = {}
     for column, known_headings in COLUMN_HEADINGS.items():
         matches = [indexes[heading] for heading in known_headings.split() if heading in indexes]

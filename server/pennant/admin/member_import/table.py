@@ -12,7 +12,7 @@ from dataclasses import dataclass
 from functools import lru_cache
 from itertools import islice
 
-from pennant.admin.member_import.columns import REQUIRED_COLUMNS, map_columns, normalize_heading
+from pennant.admin.member_import.columns import REQUIRED_COLUMNS, map_columns, normalize_headings
 from pennant.admin.member_import.errors import InvalidFileError
 from pennant.admin.member_import.workbook import read_sheets
 from pennant.core.csv_export import unescape_text
@@ -142,7 +142,7 @@ def _build_table(header: NumberedCells, lines: Iterable[NumberedCells]) -> Table
     header_line, header_cells = header
     indexes = map_columns(header_cells)
     headings = {column: header_cells[index] for column, index in indexes.items()}
-    _validate_header(header, headings)
+    _validate_header(header, indexes)
 
     # Repeated cells share one string, which matters for memory in a long list.
     clean_cell = lru_cache(CELL_CACHE_SIZE)(_clean_cell)
@@ -165,14 +165,14 @@ def _build_table(header: NumberedCells, lines: Iterable[NumberedCells]) -> Table
     return Table(headings, ignored_headings, rows)
 
 
-def _validate_header(header: NumberedCells, headings: dict[str, str]) -> None:
+def _validate_header(header: NumberedCells, indexes: dict[str, int]) -> None:
     line, cells = header
-    if missing_columns := [column for column in REQUIRED_COLUMNS if column not in headings]:
+    if missing_columns := [column for column in REQUIRED_COLUMNS if column not in indexes]:
         raise InvalidFileError(f"missing columns: {', '.join(missing_columns)}", line)
-    heading_counts = Counter(map(normalize_heading, cells))
-    for heading in headings.values():
-        if heading_counts[normalize_heading(heading)] > 1:
-            raise InvalidFileError(f"the column '{heading}' appears more than once", line)
+    names = normalize_headings(cells)
+    for index in indexes.values():
+        if names.count(names[index]) > 1:
+            raise InvalidFileError(f"the column '{cells[index]}' appears more than once", line)
 
 
 def _clean_cell(cell: str) -> str:

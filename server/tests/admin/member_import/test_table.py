@@ -100,6 +100,14 @@ def test_specific_heading_is_preferred_to_a_general_one():
     assert table.ignored_headings == ["Nr."]
 
 
+def test_number_after_the_street_is_the_house_number():
+    header = f"{HEADER.replace('number', 'Nr.')},Straße,Nr."
+
+    [row] = read_table(f"{header}\n{LINE},Am Hang,4a".encode()).rows
+
+    assert (row.number, row.values["house_number"]) == ("917", "4a")
+
+
 def test_list_is_refused_at_row_50001():
     content = f"{HEADER}\n".encode() + b"1,a\n" * 60_000
 
