@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 
 import {openTomorrowsAvailability} from './support/bookingSteps';
-import {goBack} from './support/commonSteps';
+import {confirmSignOut, goBack} from './support/commonSteps';
 import {openClubTab, openNewsTab} from './support/contentSteps';
 import {API_PORT, PREVIEW_URL} from './support/environment';
 import {expect, test} from './support/fixtures';
@@ -147,6 +147,7 @@ test('signing out offline deletes the cache and the stored files', async ({
   await page.context().setOffline(true);
 
   await openProfile(page, 'Sign out');
+  await confirmSignOut(page);
 
   await expect.poll(() => readLocalStorage(page)).not.toContain('Keller');
   await expect

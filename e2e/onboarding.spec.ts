@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 
-import {fillField} from './support/commonSteps';
+import {confirmSignOut, fillField} from './support/commonSteps';
 import {createSampleClub, createSession} from './support/devApi';
 import {expect, test} from './support/fixtures';
 import {
@@ -146,6 +146,7 @@ test('the next user after a sign-out sees only their own card', async ({
 }) => {
   await page.getByRole('tab', {name: 'Profile'}).click();
   await page.getByRole('button', {name: 'Sign out'}).click();
+  await confirmSignOut(page);
 
   await signIn(page, club.accounts.second_member);
 

@@ -15,6 +15,10 @@ test('profile and cards', async ({memberPage: page}) => {
   await captureScreen(page, 'profile-settings');
   await page.getByRole('button', {name: 'Appearance and language'}).click();
   await captureScreen(page, 'profile-appearance');
+  await goBack(page);
+  await page.getByRole('button', {name: 'Sign out'}).click();
+  await page.getByRole('dialog', {name: 'Sign out?'}).waitFor();
+  await captureScreen(page, 'profile-sign-out');
 });
 
 test('personal data and password', async ({memberPage: page}) => {

@@ -19,3 +19,10 @@ export async function pressHeaderButton(
 export function goBack(page: Page): Promise<void> {
   return pressHeaderButton(page, 'Back');
 }
+
+export async function confirmSignOut(page: Page): Promise<void> {
+  await page
+    .getByRole('dialog', {name: 'Sign out?'})
+    .getByRole('button', {name: 'Sign out'})
+    .click();
+}

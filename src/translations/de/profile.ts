@@ -70,6 +70,11 @@ export const profile: Translation<typeof english> = {
     current: 'Aktuelles Passwort',
     forgotten: 'Vergessen? Melde dich ab und tippe auf „Passwort vergessen?“.',
   },
+  signOut: {
+    title: 'Abmelden?',
+    message:
+      'Erinnerungen und offline gespeicherte Inhalte werden von diesem Gerät entfernt. Deine Buchungen bleiben bestehen.',
+  },
   appearance: {
     title: 'Design und Sprache',
     theme: 'Design',

@@ -66,6 +66,11 @@ export const profile = {
     forgotten:
       'If you’ve forgotten it, sign out and tap “Forgot your password?”.',
   },
+  signOut: {
+    title: 'Sign out?',
+    message:
+      'Reminders and everything saved for offline use are removed from this phone. Your bookings stay.',
+  },
   appearance: {
     title: 'Appearance and language',
     theme: 'Appearance',

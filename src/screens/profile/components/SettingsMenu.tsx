@@ -4,14 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {ListGroup} from '../../../components/ListGroup';
 import {ListRow} from '../../../components/ListRow';
 import {useCurrentUserQuery} from '../../../hooks/session/useCurrentUser';
-import {useSignOut} from '../../../hooks/session/useSignOut';
 import {ExportRow} from './ExportRow';
+import {SignOutRow} from './SignOutRow';
 
 export function SettingsMenu() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {data: user} = useCurrentUserQuery();
-  const signOut = useSignOut();
 
   return (
     <>
@@ -36,12 +35,7 @@ export function SettingsMenu() {
           title={t('onboarding.switchClub.title')}
           onPress={() => navigation.navigate('SwitchClub')}
         />
-        <ListRow
-          icon="logout"
-          title={t('onboarding.account.signOut')}
-          disabled={signOut.isPending}
-          onPress={signOut.mutate}
-        />
+        <SignOutRow />
       </ListGroup>
       <ListGroup>
         <ListRow
