@@ -4,12 +4,13 @@ import csv
 import io
 import re
 import unicodedata
-from codecs import BOM_UTF16_BE, BOM_UTF16_LE
 from collections.abc import Iterable, Iterator
 from contextlib import suppress
 from dataclasses import dataclass
 from functools import lru_cache
 from itertools import islice
+
+import charset_normalizer
 
 from pennant.admin.member_import.columns import REQUIRED_COLUMNS, map_columns, normalize_headings
 from pennant.admin.member_import.errors import InvalidFileError
@@ -84,19 +85,15 @@ def _read_workbook_table(content: bytes) -> Table:
     return _build_table(header, lines)
 
 
-def _detect_encoding(content: bytes) -> str:
-    is_utf16 = content.startswith((BOM_UTF16_LE, BOM_UTF16_BE))
-    for encoding in ["utf-16"] if is_utf16 else ["utf-8-sig", "cp1252"]:
-        with suppress(UnicodeDecodeError):
-            content.decode(encoding)
-            return encoding
-    raise InvalidFileError("the file is neither xlsx nor text in UTF-8, UTF-16 or Windows-1252")
-
-
 def _read_csv_table(content: bytes) -> Table:
-    encoding = _detect_encoding(content)
+    # The default threshold takes a list with many symbols, such as € and „“, for binary data.
+    decoded = charset_normalizer.from_bytes(
+        content, cp_isolation=["utf_8", "utf_16", "cp1252"], threshold=1.0
+    ).best()
+    if decoded is None:
+        raise InvalidFileError("the file is neither xlsx nor text in UTF-8, UTF-16 or Windows-1252")
     for delimiter in CSV_DELIMITERS:
-        lines = _parse_csv(io.TextIOWrapper(io.BytesIO(content), encoding, newline=""), delimiter)
+        lines = _parse_csv(io.StringIO(str(decoded), newline=""), delimiter)
         header = None
         # Quoted cells are a syntax error under every delimiter but the file's own.
         with suppress(InvalidFileError):
