@@ -1,4 +1,4 @@
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pennant.account.schemas import OwnClubResponse, ProfileUpdateRequest
@@ -10,6 +10,14 @@ from pennant.members.family import lock_members
 from pennant.members.models import Membership, MembershipStatus, Person
 from pennant.notifications.schemas import LiveTopic
 from pennant.notifications.updates import publish_user_update
+
+CLUB_MEMBERSHIPS_QUERY = (
+    select(Club, Membership.status)
+    .join(Membership, Membership.club_id == Club.id)
+    .join(Person, Person.id == Membership.person_id)
+    .where(Person.user_id == bindparam("user_id"))
+    .order_by(Club.search_text, Club.id)
+)
 
 
 async def update_profile(
@@ -28,13 +36,7 @@ async def update_profile(
 async def list_club_memberships(
     session: AsyncSession, user_id: str
 ) -> list[tuple[Club, MembershipStatus]]:
-    rows = await session.execute(
-        select(Club, Membership.status)
-        .join(Membership, Membership.club_id == Club.id)
-        .join(Person, Person.id == Membership.person_id)
-        .where(Person.user_id == user_id)
-        .order_by(Club.search_text, Club.id)
-    )
+    rows = await session.execute(CLUB_MEMBERSHIPS_QUERY, {"user_id": user_id})
     return [(club, status) for club, status in rows]
 
 

@@ -14,7 +14,7 @@ from sqlalchemy import (
     true,
     union_all,
 )
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from pennant.bookings.alerts import ALERT_COVERS_RESOURCE
 from pennant.bookings.models import Booking, Resource, ResourceBlock, SlotAlert
@@ -80,9 +80,11 @@ async def get_availability(
         "person_id": scope.person.id,
     }
 
+    # The rows are plain tuples, so the session's entity loading would be overhead.
+    connection = await session.connection()
     grid_factory = SlotGridFactory(club, window, day)
     resources, grids = [], {}
-    for row in await session.execute(BOOKED_RESOURCES_QUERY, parameters):
+    for row in await connection.execute(BOOKED_RESOURCES_QUERY, parameters):
         resource = ResourceResponse.model_validate(row._asdict())
         grid = grids[resource.id] = grid_factory.create_free_grid(resource)
         for start, end in zip(row.starts or [], row.ends or [], strict=True):
@@ -90,7 +92,7 @@ async def get_availability(
         if resource.blocked:
             grid.mark_occupied(*day_period, "blocked")
         resources.append(resource)
-    await _mark_slot_details(session, grids, parameters)
+    await _mark_slot_details(connection, grids, parameters)
 
     return AvailabilityResponse(
         date=day,
@@ -104,9 +106,9 @@ async def get_availability(
 
 
 async def _mark_slot_details(
-    session: AsyncSession, grids: dict[UUID, SlotGrid], parameters: dict[str, object]
+    connection: AsyncConnection, grids: dict[UUID, SlotGrid], parameters: dict[str, object]
 ) -> None:
-    rows = await session.execute(SLOT_DETAILS_QUERY, parameters)
+    rows = await connection.execute(SLOT_DETAILS_QUERY, parameters)
     for resource_id, start, end, block_reason, booking_id, person_id, alert_id in rows:
         grid = grids.get(resource_id)
         if grid is None:

@@ -2,7 +2,7 @@ import unicodedata
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pennant.clubs.models import Club, FeePlan, Section
@@ -11,6 +11,11 @@ from pennant.core.errors import NotFoundError
 from pennant.core.search import build_search_condition
 
 MAX_SEARCH_RESULTS = 30
+
+SECTIONS_QUERY = (
+    select(Section).where(Section.club_id == bindparam("club_id")).order_by(Section.name)
+)
+PLANS_QUERY = select(FeePlan).where(FeePlan.club_id == bindparam("club_id")).order_by(FeePlan.name)
 
 
 async def search_clubs(session: AsyncSession, query: str) -> list[ClubSummary]:
@@ -54,8 +59,7 @@ def normalize_name(name: str) -> str:
 
 
 async def list_sections(session: AsyncSession, club_id: UUID) -> Sequence[Section]:
-    query = select(Section).where(Section.club_id == club_id).order_by(Section.name)
-    return (await session.scalars(query)).all()
+    return (await session.scalars(SECTIONS_QUERY, {"club_id": club_id})).all()
 
 
 async def get_section(session: AsyncSession, club_id: UUID, section_id: UUID) -> Section:
@@ -73,8 +77,7 @@ async def validate_section_ids(
 
 
 async def list_plans(session: AsyncSession, club_id: UUID) -> Sequence[FeePlan]:
-    query = select(FeePlan).where(FeePlan.club_id == club_id).order_by(FeePlan.name)
-    return (await session.scalars(query)).all()
+    return (await session.scalars(PLANS_QUERY, {"club_id": club_id})).all()
 
 
 async def get_plan(session: AsyncSession, club_id: UUID, plan_id: UUID) -> FeePlan:
