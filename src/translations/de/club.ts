@@ -26,7 +26,7 @@ export const club: Translation<typeof english> = {
     unlimited_one: '1 dabei · ohne Limit',
     unlimited_other: '{{count}} dabei · ohne Limit',
     occupancy: '{{count}} von {{capacity}} Plätzen belegt',
-    full: 'Ausgebucht',
+    remaining_zero: 'Ausgebucht',
     closed: 'Die Anmeldefrist ist vorbei',
     registered: {
       self: 'Du bist dabei',

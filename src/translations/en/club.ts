@@ -23,7 +23,7 @@ export const club = {
     unlimited_one: '1 going · no limit',
     unlimited_other: '{{count}} going · no limit',
     occupancy: '{{count}} of {{capacity}} places taken',
-    full: 'Event full',
+    remaining_zero: 'Event full',
     closed: 'Registration has closed',
     registered: {
       self: 'You’re going',

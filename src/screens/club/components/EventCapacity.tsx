@@ -19,9 +19,7 @@ export function EventCapacity({event, tone}: EventCapacityProps) {
     if (event.remaining_capacity === null) {
       return t('club.events.unlimited', {count});
     }
-    return event.remaining_capacity === 0
-      ? t('club.events.full')
-      : t('club.events.remaining', {count: event.remaining_capacity});
+    return t('club.events.remaining', {count: event.remaining_capacity});
   }
 
   return (

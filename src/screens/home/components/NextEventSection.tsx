@@ -51,12 +51,10 @@ function EventRow({event}: {event: NonNullable<Home['next_event']>}) {
   const navigation = useNavigation();
   const {formatTime} = useFormatters();
 
-  const formatCapacity = (count: number) =>
-    count === 0 ? t('club.events.full') : t('club.events.remaining', {count});
   const detail =
     event.remaining_capacity === null
       ? event.location
-      : formatCapacity(event.remaining_capacity);
+      : t('club.events.remaining', {count: event.remaining_capacity});
 
   return (
     <ListRow
