@@ -17,6 +17,11 @@ const defaultConfig = getDefaultConfig(__dirname);
 const serverDirectory = path.join(__dirname, 'server', path.sep);
 
 const config = mergeConfig(defaultConfig, {
+  // Cached modules contain absolute paths, and NativeWind's transformer leaves the project root
+  // out of the cache key, so two checkouts cannot share Metro's default cache directory.
+  cacheStores: ({FileStore}) => [
+    new FileStore({root: path.join(__dirname, 'node_modules/.cache/metro')}),
+  ],
   // Babel inlines these settings into the entry points, and Metro caches the result.
   cacheVersion: ['API_PORT', ...URL_SETTING_NAMES]
     .map(name => process.env[name])
