@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pennant.clubs.models import Club
 from pennant.core.clock import get_current_time
-from pennant.events.capacity import promote_waitlist
+from pennant.events.capacity import lock_future_events, promote_waitlist
 from pennant.events.models import Event, EventRegistration
 from pennant.events.schemas import EventRegistrationExport
 from pennant.members.models import Person
@@ -31,18 +31,7 @@ async def cancel_future_registrations(
 ) -> None:
     """Delete them and promote each waitlist. The caller holds the locks on `person_ids`."""
     is_affected = EventRegistration.person_id.in_(person_ids)
-    events = await session.scalars(
-        select(Event)
-        .where(
-            Event.id.in_(select(EventRegistration.event_id).where(is_affected)),
-            Event.club_id == club.id,
-            Event.start > get_current_time(),
-        )
-        # A fixed lock order prevents a deadlock between two families.
-        .order_by(Event.id)
-        .with_for_update(key_share=True)
-    )
-    for event in events:
+    for event in await lock_future_events(session, club, is_affected):
         await session.execute(
             delete(EventRegistration).where(EventRegistration.event_id == event.id, is_affected)
         )

@@ -9,6 +9,7 @@ from tests.events.factories import (
     create_waitlist_entry,
 )
 from tests.events.requests import get_event, join_waitlist, register_person, unregister_person
+from tests.family.requests import change_status, update_member
 
 
 @pytest.fixture
@@ -97,6 +98,49 @@ async def test_person_who_left_the_section_is_not_promoted(
     await unregister_person(client, registered_member, event)
 
     assert (await factory.reload_row(entry)).status == "waitlisted"
+
+
+async def test_reinstated_member_takes_a_free_place(client, factory, club):
+    event = await create_event(factory, club, capacity=1)
+    member = await factory.create_member(club, status="suspended")
+    await create_waitlist_entry(factory, event, member)
+
+    await change_status(client, await factory.create_admin(club), member, "reinstate")
+
+    assert await get_own_state(client, member, event) == ("registered", None)
+
+
+async def test_dependant_of_reinstated_manager_takes_a_free_place(client, factory, club):
+    event = await create_event(factory, club, capacity=1)
+    manager = await factory.create_member(club, status="suspended")
+    entry = await create_waitlist_entry(factory, event, await factory.create_dependant(manager))
+
+    await change_status(client, await factory.create_admin(club), manager, "reinstate")
+
+    assert (await factory.reload_row(entry)).status == "registered"
+
+
+async def test_reinstated_member_stays_on_the_waitlist_of_a_full_event(
+    client, factory, club, full_event
+):
+    member = await factory.create_member(club, status="suspended")
+    await create_waitlist_entry(factory, full_event, member)
+
+    await change_status(client, await factory.create_admin(club), member, "reinstate")
+
+    assert await get_own_state(client, member, full_event) == ("waitlisted", 1)
+
+
+async def test_member_who_returns_to_the_section_takes_a_free_place(client, factory, club):
+    tennis = await factory.create_section(club)
+    event = await create_event(factory, club, capacity=1, section_id=tennis.id)
+    member = await factory.create_member(club)
+    await create_waitlist_entry(factory, event, member)
+    admin = await factory.create_admin(club)
+
+    await update_member(client, admin, member, section_ids=[str(tennis.id)])
+
+    assert await get_own_state(client, member, event) == ("registered", None)
 
 
 @pytest.mark.parametrize(

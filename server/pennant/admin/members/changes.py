@@ -10,6 +10,7 @@ from pennant.admin.members.schemas import MemberResponse, MemberUpdateRequest
 from pennant.admin.members.search import get_member
 from pennant.clubs.models import Club
 from pennant.core.errors import NotFoundError
+from pennant.events.capacity import promote_skipped_persons
 from pennant.family.messages import CHANGE_APPROVED, CHANGE_REJECTED
 from pennant.family.notifications import format_section_names, notify_manager, publish_family_update
 from pennant.family.plans import get_assignable_plan, schedule_plan, update_billing
@@ -35,6 +36,7 @@ async def change_plan_and_sections(
     plan = await get_assignable_plan(session, family, member, plan_id)
     schedule_plan(member, plan)
     await replace_sections(session, member.membership, section_ids)
+    await promote_skipped_persons(session, family.club, family.person_ids)
     await update_billing(session, family)
     await notify_manager(
         session,

@@ -6,6 +6,7 @@ from pennant.admin.members.roles import protect_last_admin
 from pennant.admin.members.schemas import MemberResponse
 from pennant.admin.members.search import get_member
 from pennant.clubs.models import Club
+from pennant.events.capacity import promote_skipped_persons
 from pennant.family.ending import end_membership_as_club
 from pennant.family.messages import MEMBERSHIP_ENDED, MEMBERSHIP_REINSTATED, MEMBERSHIP_SUSPENDED
 from pennant.family.notifications import notify_manager, publish_family_update
@@ -39,6 +40,7 @@ async def reinstate_membership(
     await update_billing(session, family)
     member.membership.status = MembershipStatus.ACTIVE
     await notify_manager(session, family, member, MEMBERSHIP_REINSTATED)
+    await promote_skipped_persons(session, club, family.person_ids)
     await update_billing(session, family)
     publish_family_update(session, family)
     return await get_member(session, club, membership_id)
