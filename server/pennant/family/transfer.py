@@ -16,13 +16,16 @@ from pennant.payments.models import Payment
 
 
 async def detach_dependant(session: AsyncSession, family: Family, dependant: Member) -> None:
-    """Make the membership independent of the manager's plan, from the next period."""
+    """Make the membership independent of the manager's plan. Covered days are not billed again."""
     membership = dependant.membership
     await update_billing(session, family)
+    await end_family_cover(session, dependant)
     if (await session.get_one(FeePlan, membership.plan_id)).family:
         # The manager's later payment for these days would no longer reach this membership.
         membership.extend_validity(membership.last_billed_date)
-    await end_family_cover(session, dependant)
+        # An account holder on a family plan covers dependants, so the change cannot wait.
+        membership.plan_id = membership.upcoming_plan_id
+        membership.next_plan_id = None
     # Approving a request for family cover would now bill the family plan in full.
     await delete_change_request(session, membership)
 

@@ -4,10 +4,19 @@ from datetime import date
 
 import pytest
 
+from pennant.dues.jobs import generate_periodic_dues
+from pennant.dues.models import Due
 from pennant.payments.models import Payment
+from tests.api import send_request
 from tests.dues.factories import create_one_off_due
 from tests.family.factories import create_paid_booking
-from tests.family.requests import accept_invitation, invite_dependant, request_change
+from tests.family.requests import (
+    MIA,
+    accept_invitation,
+    invite_dependant,
+    request_change,
+    update_member,
+)
 from tests.payments.clients import ClubClient, Payer
 
 
@@ -57,6 +66,40 @@ async def test_request_for_family_cover_is_withdrawn(
     membership = await transfer_adult()
 
     assert membership["change_request"] is None
+
+
+async def test_covered_days_are_not_billed_again(context, factory, adult, transfer_adult):
+    await transfer_adult()
+
+    await generate_periodic_dues(context)
+
+    assert await factory.list_rows(Due, Due.membership_id == adult.membership.id) == []
+
+
+async def test_invitees_new_dependant_is_billed_on_the_default_plan(
+    client, factory, club, invitee, transfer_adult
+):
+    admin = await factory.create_admin(club)
+    await transfer_adult()
+    url = f"/clubs/{club.id}/dependants"
+    child = (await client.post(url, json=MIA, headers=invitee.auth_headers)).json()
+    membership_id = child["membership"]["id"]
+
+    await send_request(client, admin, "POST", f"/admin/applications/{membership_id}/approve", {})
+
+    [due] = await factory.list_rows(Due, Due.membership_id == membership_id)
+    assert (due.title, due.period_start) == ("Adult", date(2027, 5, 14))
+
+
+async def test_invitees_own_family_plan_starts_with_the_next_period(
+    client, factory, club, family_plan, adult, transfer_adult
+):
+    admin = await factory.create_admin(club)
+    await transfer_adult()
+
+    await update_member(client, admin, adult, plan_id=str(family_plan.id))
+
+    assert (await factory.reload_row(adult.membership)).next_plan_id == family_plan.id
 
 
 async def test_card_is_valid_for_days_billed_to_former_manager(factory, adult, transfer_adult):
