@@ -7,6 +7,7 @@ from datetime import UTC, timedelta
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
+from pennant.admin.files.jobs import delete_unused_files
 from pennant.auth.jobs import delete_expired_credentials
 from pennant.bookings.jobs import delete_past_alerts, expire_holds, send_reminders
 from pennant.core.clock import get_current_time
@@ -35,6 +36,7 @@ JOB_INTERVALS: dict[Job, timedelta] = {
     apply_membership_changes: timedelta(minutes=5),
     delete_expired_credentials: timedelta(hours=1),
     delete_expired_notifications: timedelta(hours=1),
+    delete_unused_files: timedelta(hours=1),
 }
 
 

@@ -4,6 +4,7 @@ from uuid import uuid4
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed.crests import render_crest
+from dev.seed.files import save_sample_file
 from dev.seed.sample_club import SampleClub
 from pennant.clubs.models import BillingInterval, Club, FeePlan, Section
 from pennant.integrations.file_storage import FileStorage
@@ -45,8 +46,8 @@ async def insert_club(
         name=profile.name,
         city=profile.city,
         active=profile.active,
-        logo_key=await file_storage.save_file(
-            render_crest(profile.initials, profile.color), ".png"
+        logo_key=await save_sample_file(
+            file_storage, render_crest(profile.initials, profile.color), ".png"
         ),
         contact_email=f"board@{profile.initials.lower()}.example.org",
         postal_address=f"Am Sportpark 12, {profile.city}",

@@ -6,6 +6,7 @@ from fpdf import FPDF, TextStyle
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed.content import read_content_file
+from dev.seed.files import save_sample_file
 from dev.seed.sample_club import SampleClub
 from pennant.core.clock import get_current_time
 from pennant.core.file_types import CSV, HTML, JPEG, PDF, FileType
@@ -76,7 +77,7 @@ async def seed_documents(
                 section_id=sample.sections[profile.section].id if profile.section else None,
                 title=profile.title,
                 is_public=profile.is_public,
-                file_key=await file_storage.save_file(content, profile.file_type.suffix),
+                file_key=await save_sample_file(file_storage, content, profile.file_type.suffix),
                 mime=profile.file_type.mime,
                 size_bytes=len(content),
                 updated_at=get_current_time() - timedelta(days=profile.age_days),

@@ -5,6 +5,7 @@ from datetime import timedelta
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed.content import load_tables, read_content_file
+from dev.seed.files import save_sample_file
 from dev.seed.sample_club import SampleClub
 from pennant.core.clock import get_current_time
 from pennant.integrations.file_storage import FileStorage
@@ -32,7 +33,9 @@ async def build_post(
         title=profile.title,
         body=profile.body,
         image_keys=[
-            await file_storage.save_file(read_content_file(f"illustrations/{stem}.jpg"), ".jpg")
+            await save_sample_file(
+                file_storage, read_content_file(f"illustrations/{stem}.jpg"), ".jpg"
+            )
             for stem in profile.illustrations
         ],
         published_at=get_current_time() - timedelta(hours=profile.age_hours),

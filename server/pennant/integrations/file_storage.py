@@ -3,6 +3,11 @@ from pathlib import Path
 from uuid import uuid4
 
 
+def generate_file_key(suffix: str) -> str:
+    """`suffix`, such as ".png", must not come from user input."""
+    return f"{uuid4().hex}{suffix}"
+
+
 class FileStorage:
     """Stores immutable files under generated keys, in a directory that all workers share."""
 
@@ -13,11 +18,8 @@ class FileStorage:
     def get_path(self, key: str) -> Path:
         return self._directory / key
 
-    async def save_file(self, content: bytes, suffix: str = "") -> str:
-        """Return the new file's key. `suffix`, such as ".png", must not come from user input."""
-        key = f"{uuid4().hex}{suffix}"
+    async def write_file(self, key: str, content: bytes) -> None:
         await asyncio.to_thread(self.get_path(key).write_bytes, content)
-        return key
 
     async def delete_file(self, key: str) -> None:
         await asyncio.to_thread(self.get_path(key).unlink, missing_ok=True)

@@ -1,5 +1,6 @@
 import pytest
 
+from dev.seed.files import save_sample_file
 from tests.api import send_request
 from tests.documents.factories import create_document
 
@@ -31,7 +32,7 @@ async def test_public_section_document_is_visible_to_other_sections(client, fact
 
 async def test_html_is_served_as_a_sandboxed_attachment(client, context, factory):
     member = await factory.create_member()
-    file_key = await context.integrations.file_storage.save_file(b"<p>Hello</p>", ".html")
+    file_key = await save_sample_file(context.integrations.file_storage, b"<p>Hello</p>", ".html")
     document = await create_document(factory, member.club, title="Guide", file_key=file_key)
 
     headers = (await download_document(client, member, document)).headers
@@ -42,7 +43,7 @@ async def test_html_is_served_as_a_sandboxed_attachment(client, context, factory
 
 async def test_download_has_content_length_for_progress(client, context, factory):
     member = await factory.create_member()
-    file_key = await context.integrations.file_storage.save_file(b"x" * 200_000, ".txt")
+    file_key = await save_sample_file(context.integrations.file_storage, b"x" * 200_000, ".txt")
     document = await create_document(factory, member.club, file_key=file_key)
 
     response = await download_document(client, member, document)

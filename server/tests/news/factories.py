@@ -1,5 +1,6 @@
 from datetime import timedelta
 
+from dev.seed.files import save_sample_file
 from pennant.news.models import NewsPost
 from tests.factory import NOW
 from tests.sample_files import create_jpeg
@@ -16,5 +17,7 @@ async def create_post(factory, club, **values):
 
 
 async def create_post_with_image(factory, club, **values):
-    image_key = await factory.context.integrations.file_storage.save_file(create_jpeg(), ".jpg")
+    image_key = await save_sample_file(
+        factory.context.integrations.file_storage, create_jpeg(), ".jpg"
+    )
     return await create_post(factory, club, image_keys=[image_key], **values)

@@ -7,6 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pennant.admin.documents.schemas import DocumentCreateRequest, DocumentUpdateRequest
+from pennant.admin.files.service import commit_and_delete_files, reserve_file_key, store_file
 from pennant.admin.publications import validate_publication
 from pennant.clubs.models import Club
 from pennant.core.clock import get_current_time
@@ -33,8 +34,8 @@ async def lock_document(session: AsyncSession, club: Club, document_id: UUID) ->
     return document
 
 
-async def attach_file(file_storage: FileStorage, document: Document, file: TypedFile) -> None:
-    document.file_key = await file_storage.save_file(file.content, file.file_type.suffix)
+def attach_file(document: Document, file_key: str, file: TypedFile) -> None:
+    document.file_key = file_key
     document.mime = file.file_type.mime
     document.size_bytes = len(file.content)
     document.updated_at = get_current_time()
@@ -51,9 +52,11 @@ async def create_document(
     session: AsyncSession, file_storage: FileStorage, club: Club, request: DocumentCreateRequest
 ) -> DocumentResponse:
     file = await read_upload(request.file, DOCUMENT_TYPES, MAX_IMAGE_SIDE)
+    file_key = await reserve_file_key(session, file)
     await validate_publication(session, club.id, request)
     document = Document(club_id=club.id, **request.model_dump(exclude={"file"}))
-    await attach_file(file_storage, document, file)
+    await store_file(session, file_storage, file_key, file)
+    attach_file(document, file_key, file)
     session.add(document)
     await session.flush()
     publish_club_update(session, club.id, LiveTopic.DOCUMENTS)
@@ -79,13 +82,13 @@ async def replace_file(
     upload: UploadFile,
 ) -> DocumentResponse:
     file = await read_upload(upload, DOCUMENT_TYPES, MAX_IMAGE_SIDE)
+    file_key = await reserve_file_key(session, file)
     document = await lock_document(session, club, document_id)
     previous_key = document.file_key
-    await attach_file(file_storage, document, file)
+    await store_file(session, file_storage, file_key, file)
+    attach_file(document, file_key, file)
     publish_club_update(session, club.id, LiveTopic.DOCUMENTS)
-    # Committing first means that a failure cannot leave a document without its file.
-    await session.commit()
-    await file_storage.delete_file(previous_key)
+    await commit_and_delete_files(session, file_storage, [previous_key])
     return build_document_response(club, document, ROUTE)
 
 
@@ -95,5 +98,4 @@ async def delete_document(
     document = await lock_document(session, club, document_id)
     await session.delete(document)
     publish_club_update(session, club.id, LiveTopic.DOCUMENTS)
-    await session.commit()
-    await file_storage.delete_file(document.file_key)
+    await commit_and_delete_files(session, file_storage, [document.file_key])

@@ -6,6 +6,7 @@ from fastapi import UploadFile
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pennant.admin.files.service import commit_and_delete_files, reserve_file_key, store_file
 from pennant.admin.news.schemas import PostCreateRequest, PostUpdateRequest
 from pennant.admin.publications import validate_publication
 from pennant.clubs.models import Club
@@ -92,22 +93,20 @@ async def delete_post(
     await session.delete(post)
     await withdraw_pushes(session, [post.id])
     publish_club_update(session, club.id, LiveTopic.NEWS)
-    # Committing first means that a failure cannot leave a post without its files.
-    await session.commit()
-    for image_key in post.image_keys:
-        await file_storage.delete_file(image_key)
+    await commit_and_delete_files(session, file_storage, post.image_keys)
 
 
 async def add_image(
     session: AsyncSession, file_storage: FileStorage, club: Club, post_id: UUID, upload: UploadFile
 ) -> PostContentResponse:
     image = await read_upload(upload, IMAGE_TYPES, MAX_IMAGE_SIDE)
+    image_key = await reserve_file_key(session, image)
     post = await lock_post(session, club, post_id)
     if len(post.image_keys) >= MAX_IMAGES_PER_POST:
         raise ConflictError(
             "image_limit_reached", f"post_id={post_id} already has {MAX_IMAGES_PER_POST} images"
         )
-    image_key = await file_storage.save_file(image.content, image.file_type.suffix)
+    await store_file(session, file_storage, image_key, image)
     post.image_keys = [*post.image_keys, image_key]
     publish_club_update(session, club.id, LiveTopic.NEWS)
     return build_content_response(club, post)
@@ -126,5 +125,4 @@ async def delete_image(
     require_image(post, image_key)
     post.image_keys = [key for key in post.image_keys if key != image_key]
     publish_club_update(session, club.id, LiveTopic.NEWS)
-    await session.commit()
-    await file_storage.delete_file(image_key)
+    await commit_and_delete_files(session, file_storage, [image_key])
