@@ -8,8 +8,11 @@ from PIL import ExifTags, Image
 
 from pennant.core.errors import InvalidInputError, PayloadTooLargeError
 from pennant.core.file_types import JPEG, PNG, TypedFile
+from pennant.core.image_scaling import reduce_to_rgb
 
 MAX_IMAGE_PIXELS = 50_000_000
+# The limit of the JPEG format. Row pointers and filter weights grow with the length of a side.
+MAX_SOURCE_SIDE = 65_535
 DECODER_NAMES = ("JPEG", "PNG", "WEBP")
 JPEG_QUALITY = 85
 TRANSPOSITIONS_BY_ORIENTATION = {
@@ -25,7 +28,10 @@ TRANSPOSITIONS_BY_ORIENTATION = {
 
 class ImageTooLargeError(PayloadTooLargeError):
     def __init__(self) -> None:
-        super().__init__("image_too_large", f"the image has more than {MAX_IMAGE_PIXELS} pixels")
+        super().__init__(
+            "image_too_large",
+            f"the image has more than {MAX_IMAGE_PIXELS} pixels, or {MAX_SOURCE_SIDE} on one side",
+        )
 
 
 def apply_orientation(image: Image.Image) -> Image.Image:
@@ -36,38 +42,30 @@ def apply_orientation(image: Image.Image) -> Image.Image:
 
 
 def decode_image(content: bytes, max_side: int) -> Image.Image:
+    # Image.open reads only the header, so the size is checked before pixels are allocated.
+    image = Image.open(BytesIO(content), formats=DECODER_NAMES)
+    if image.width * image.height > MAX_IMAGE_PIXELS or max(image.size) > MAX_SOURCE_SIDE:
+        raise ImageTooLargeError
+    # A JPEG is decoded at a reduced scale, which saves most of the time and memory.
+    scale = max_side / max(image.size)
+    image.draft(None, (ceil(image.width * scale), ceil(image.height * scale)))
+    image.load()
+    return image
+
+
+def load_upright_image(content: bytes, max_side: int) -> Image.Image:
     try:
-        # Image.open reads only the header, so the size is checked before pixels are allocated.
-        image = Image.open(BytesIO(content), formats=DECODER_NAMES)
-        if image.width * image.height > MAX_IMAGE_PIXELS:
-            raise ImageTooLargeError
-        # A JPEG is decoded at a reduced scale, which saves most of the time and memory.
-        scale = max_side / max(image.size)
-        image.draft(None, (ceil(image.width * scale), ceil(image.height * scale)))
-        image.load()
-        return apply_orientation(image)
+        # Reducing comes first, because a rotation copies the image.
+        return apply_orientation(reduce_to_rgb(decode_image(content, max_side), max_side))
     except Image.DecompressionBombError as error:
         raise ImageTooLargeError from error
     except (OSError, SyntaxError, ValueError, struct.error) as error:
         raise InvalidInputError("invalid_image", "the image is damaged or incomplete") from error
 
 
-def convert_to_rgb(image: Image.Image) -> Image.Image:
-    """Return `image` in RGB, or in RGBA if it has transparency."""
-    if image.mode == "I;16":
-        # Image.convert would clip 16-bit values instead of scaling them.
-        image = image.point(lambda value: value / 256)
-    mode = "RGBA" if image.has_transparency_data else "RGB"
-    if image.mode != mode:
-        image = image.convert(mode)
-        image.info.pop("icc_profile", None)
-    return image
-
-
 def reencode_image(content: bytes, max_side: int) -> TypedFile:
     """Return an upright image within `max_side` pixels: a PNG if transparent, otherwise a JPEG."""
-    image = convert_to_rgb(decode_image(content, max_side))
-    image.thumbnail((max_side, max_side), Image.Resampling.LANCZOS)
+    image = load_upright_image(content, max_side)
     icc_profile = image.info.get("icc_profile")
     # The encoders copy comments and other metadata from `info`.
     image.info = {}

@@ -42,6 +42,14 @@ def test_exif_orientation_is_applied(orientation):
     assert open_reencoded_image(content).tobytes() == expected_image.tobytes()
 
 
+def test_exif_orientation_is_applied_to_a_reduced_image():
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    content = encode_image(Image.new("RGB", (2000, 1000)), exif=exif)
+
+    assert open_reencoded_image(content).size == (800, 1600)
+
+
 def test_malformed_exif_tag_is_ignored():
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = 6
@@ -103,6 +111,13 @@ def test_opaque_image_becomes_rgb_jpeg(mode, image_format):
 def test_image_over_50_megapixels_is_refused(size):
     with pytest.raises(ApiError) as raised:
         reencode_image(create_jpeg_header(size), 1600)
+
+    assert raised.value.code == "image_too_large"
+
+
+def test_image_with_a_side_over_65535_pixels_is_refused():
+    with pytest.raises(ApiError) as raised:
+        reencode_image(encode_image(Image.new("RGBA", (65_536, 1)), "PNG"), 1600)
 
     assert raised.value.code == "image_too_large"
 
