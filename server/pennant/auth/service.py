@@ -113,6 +113,12 @@ async def confirm_email(session: AsyncSession, settings: Settings, user: User, c
     user.email_verified_at = get_current_time()
 
 
+async def require_verified_user(session: AsyncSession, user_id: str) -> None:
+    user = await session.get_one(User, user_id)
+    if not user.is_email_verified:
+        raise ForbiddenError("email_not_verified", "the user has not confirmed their email")
+
+
 async def is_recent_code_sign_in(session: AsyncSession, session_id: UUID) -> bool:
     verified_at = await session.scalar(
         select(AuthSession.code_verified_at).where(AuthSession.id == session_id)

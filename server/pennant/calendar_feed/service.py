@@ -4,6 +4,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pennant.auth.service import require_verified_user
 from pennant.calendar_feed.entries import list_booking_entries, list_event_entries
 from pennant.calendar_feed.icalendar import render_calendar
 from pennant.calendar_feed.models import CalendarFeed
@@ -22,6 +23,8 @@ async def get_feed(session: AsyncSession, scope: MemberScope) -> CalendarFeedRes
 
 
 async def enable_feed(session: AsyncSession, scope: MemberScope) -> CalendarFeedResponse:
+    # The token outlives sessions, so it must not go to someone who only registered the address.
+    await require_verified_user(session, scope.user_id)
     token = secrets.token_urlsafe(TOKEN_BYTES)
     await session.execute(
         insert(CalendarFeed)

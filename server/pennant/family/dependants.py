@@ -2,9 +2,9 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pennant.auth.models import User
+from pennant.auth.service import require_verified_user
 from pennant.clubs.models import Club
-from pennant.core.errors import ConflictError, ForbiddenError
+from pennant.core.errors import ConflictError
 from pennant.family.applications import create_member, submit_application
 from pennant.family.models import Invitation
 from pennant.family.notifications import publish_family_update
@@ -91,9 +91,7 @@ def set_personal_data(person: Person, request: DependantRequest) -> None:
 async def validate_new_dependant(
     session: AsyncSession, family: Family, request: DependantRequest
 ) -> None:
-    user = await session.get_one(User, family.user_id)
-    if not user.is_email_verified:
-        raise ForbiddenError("email_not_verified", "adding a dependant needs a verified email")
+    await require_verified_user(session, family.user_id)
     if find_same_person([family.manager, *family.current_dependants], request):
         raise ConflictError(
             "dependant_exists", "a family member already has this name and date_of_birth"

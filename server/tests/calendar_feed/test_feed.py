@@ -42,6 +42,16 @@ async def test_feed_is_off_by_default(client, member):
     assert await get_json(client, member, "/calendar-feed") == {"feed_url": None}
 
 
+async def test_unverified_account_cannot_enable_the_feed(client, factory):
+    """The feed would outlive the code sign-in with which the address's owner takes the account."""
+    user = await factory.create_user(email_verified_at=None)
+    applicant = await factory.create_member(user=user, status="pending")
+
+    response = await send_request(client, applicant, "PUT", "/calendar-feed")
+
+    assert get_error(response) == (403, "email_not_verified")
+
+
 async def test_enabling_twice_keeps_address(client, member):
     feed_url = await enable_feed(client, member)
 
