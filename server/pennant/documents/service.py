@@ -28,6 +28,7 @@ VISIBLE_DOCUMENTS_QUERY = (
     .where(or_(Document.is_public, IS_IN_DOCUMENT_AUDIENCE))
     .order_by(Document.updated_at.desc(), Document.id)
 )
+DOCUMENT_BY_ID_QUERY = VISIBLE_DOCUMENTS_QUERY.where(Document.id == bindparam("document_id"))
 
 
 class DocumentNotFoundError(NotFoundError):
@@ -60,9 +61,8 @@ async def list_visible_documents(
 async def get_visible_document(
     session: AsyncSession, scope: MemberScope, document_id: UUID
 ) -> Document:
-    document = await session.scalar(
-        VISIBLE_DOCUMENTS_QUERY.where(Document.id == document_id), {"person_id": scope.person.id}
-    )
+    parameters = {"person_id": scope.person.id, "document_id": document_id}
+    document = await session.scalar(DOCUMENT_BY_ID_QUERY, parameters)
     if document is None:
         raise DocumentNotFoundError(document_id)
     return document

@@ -1,20 +1,26 @@
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Select, Text, and_, any_, delete, literal, or_, select
+from sqlalchemy import ARRAY, Text, and_, any_, bindparam, delete, literal, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pennant.core.clock import get_current_time
+from pennant.core.query_parameters import CURRENT_TIME
 from pennant.notifications.models import DeviceToken, QueuedPush
 from pennant.notifications.schemas import DeviceRequest, PushMessage
 
 MAX_LISTED_MESSAGES = 100
 
-
-def select_own_token(user_id: str, token: str) -> Select[str]:
-    return select(DeviceToken.token).where(
-        DeviceToken.token == token, DeviceToken.user_id == user_id
+IS_FOR_OWN_DEVICE = QueuedPush.device_token.in_(
+    select(DeviceToken.token).where(
+        DeviceToken.token == bindparam("token"), DeviceToken.user_id == bindparam("user_id")
     )
+)
+QUEUED_MESSAGES_QUERY = (
+    select(QueuedPush.payload)
+    .where(IS_FOR_OWN_DEVICE, QueuedPush.expires_at > CURRENT_TIME)
+    .order_by(QueuedPush.created_at)
+    .limit(MAX_LISTED_MESSAGES)
+)
 
 
 async def register_device(
@@ -42,15 +48,7 @@ async def unregister_device(session: AsyncSession, user_id: str, token: str) -> 
 async def list_queued_messages(
     session: AsyncSession, user_id: str, token: str
 ) -> list[PushMessage]:
-    payloads = await session.scalars(
-        select(QueuedPush.payload)
-        .where(
-            QueuedPush.device_token.in_(select_own_token(user_id, token)),
-            QueuedPush.expires_at > get_current_time(),
-        )
-        .order_by(QueuedPush.created_at)
-        .limit(MAX_LISTED_MESSAGES)
-    )
+    payloads = await session.scalars(QUEUED_MESSAGES_QUERY, {"user_id": user_id, "token": token})
     return [PushMessage.model_validate_json(payload) for payload in payloads]
 
 
@@ -59,7 +57,7 @@ async def acknowledge_messages(
 ) -> None:
     await session.execute(
         delete(QueuedPush).where(
-            QueuedPush.device_token.in_(select_own_token(user_id, token)),
-            QueuedPush.message_id == any_(literal(message_ids, ARRAY(Text))),
-        )
+            IS_FOR_OWN_DEVICE, QueuedPush.message_id == any_(literal(message_ids, ARRAY(Text)))
+        ),
+        {"user_id": user_id, "token": token},
     )
