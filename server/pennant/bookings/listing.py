@@ -30,7 +30,6 @@ from pennant.members.scope import IS_FAMILY_PERSON, MemberScope
 MAX_DATE_RANGE_DAYS = 100
 
 UPCOMING_QUERY = FAMILY_BOOKING_QUERY.where(IS_UPCOMING).order_by(Booking.start, Booking.id)
-NEXT_BOOKING_QUERY = UPCOMING_QUERY.limit(1)
 PAST_QUERY = FAMILY_BOOKING_QUERY.where(~IS_UPCOMING)
 DATE_RANGE_QUERY = FAMILY_BOOKING_QUERY.where(
     IS_CONFIRMED, Booking.start >= bindparam("start"), Booking.start < bindparam("end")
@@ -56,12 +55,6 @@ async def get_booking(
 ) -> BookingResponse:
     booking = await get_family_booking(session, scope, booking_id)
     return await build_booking_response(session, scope, booking)
-
-
-async def get_next_booking(session: AsyncSession, scope: MemberScope) -> BookingResponse | None:
-    """Return the family's running or next booking, which can be a hold."""
-    booking = await session.scalar(NEXT_BOOKING_QUERY, scope.family_parameters)
-    return await build_booking_response(session, scope, booking) if booking else None
 
 
 async def list_bookings(

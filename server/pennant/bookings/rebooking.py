@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pennant.bookings.models import Booking
 from pennant.bookings.occupancy import is_slot_free, list_occupancies
-from pennant.bookings.queries import FAMILY_BOOKING_QUERY, IS_CONFIRMED, get_family_booking
+from pennant.bookings.queries import get_family_booking
 from pennant.bookings.schemas import RebookingSuggestion
 from pennant.bookings.slots import (
     DAYS_PER_WEEK,
@@ -17,32 +17,17 @@ from pennant.bookings.slots import (
     get_booking_window,
 )
 from pennant.clubs.models import Club
-from pennant.core.query_parameters import CURRENT_TIME
 from pennant.members.scope import MemberScope
-
-LATEST_BOOKING_QUERY = (
-    FAMILY_BOOKING_QUERY.where(IS_CONFIRMED, Booking.end <= CURRENT_TIME)
-    .order_by(Booking.start.desc())
-    .limit(1)
-)
 
 
 async def get_rebooking_suggestion(
     session: AsyncSession, scope: MemberScope, booking_id: UUID
 ) -> RebookingSuggestion | None:
     booking = await get_family_booking(session, scope, booking_id)
-    return await _find_suggestion(session, scope, booking)
+    return await find_suggestion(session, scope, booking)
 
 
-async def get_latest_rebooking_suggestion(
-    session: AsyncSession, scope: MemberScope
-) -> RebookingSuggestion | None:
-    """Return the suggestion for the family's most recently completed booking."""
-    booking = await session.scalar(LATEST_BOOKING_QUERY, scope.family_parameters)
-    return await _find_suggestion(session, scope, booking) if booking else None
-
-
-async def _find_suggestion(
+async def find_suggestion(
     session: AsyncSession, scope: MemberScope, booking: Booking
 ) -> RebookingSuggestion | None:
     club, resource = scope.club, booking.resource

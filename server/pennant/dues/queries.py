@@ -1,8 +1,9 @@
 """Reads dues together with their person and payment."""
 
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Result, Select, bindparam, exists, select
+from sqlalchemy import Result, Row, Select, bindparam, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pennant.clubs.models import Club
@@ -31,10 +32,18 @@ FAMILY_DUES_QUERY = DUES_QUERY.where(IS_FAMILY_PERSON)
 FAMILY_DUE_QUERY = FAMILY_DUES_QUERY.where(Due.id == bindparam("due_id"))
 HISTORY_QUERY = FAMILY_DUES_QUERY.where(~UNPAID_CONDITION)
 UNPAID_QUERY = FAMILY_DUES_QUERY.where(UNPAID_CONDITION).order_by(Due.due_date, Due.id)
+# The earliest outstanding due, with the count and total of all of them; no row if there is none.
 OUTSTANDING_QUERY = (
-    FAMILY_DUES_QUERY.with_only_columns(Due.id, Due.title, Due.due_date, Due.amount_cents)
+    FAMILY_DUES_QUERY.with_only_columns(
+        Due.id,
+        Due.title,
+        Due.due_date,
+        func.count().over().label("due_count"),
+        func.sum(Due.amount_cents).over().label("total_cents"),
+    )
     .where(OUTSTANDING_CONDITION)
     .order_by(Due.due_date, Due.id)
+    .limit(1)
 )
 
 OUTSTANDING_STATES = (DueState.OPEN, DueState.NOT_COMPLETED, DueState.FAILED)
@@ -96,16 +105,14 @@ async def get_due(session: AsyncSession, club: Club, due_id: UUID) -> DueRespons
     return dues[0]
 
 
-async def get_outstanding_dues(session: AsyncSession, scope: MemberScope) -> OutstandingDues | None:
-    dues = (await session.execute(OUTSTANDING_QUERY, scope.family_parameters)).all()
-    if not dues:
-        return None
+def build_outstanding_dues(scope: MemberScope, row: Row[*tuple[Any, ...]]) -> OutstandingDues:
+    """`row` has the columns of OUTSTANDING_QUERY."""
     return OutstandingDues(
-        total_cents=sum(due.amount_cents for due in dues),
+        total_cents=row.total_cents,
         currency=scope.club.currency,
-        count=len(dues),
+        count=row.due_count,
         can_pay=_is_payment_allowed(scope),
-        earliest_due=DueSummary.model_validate(dues[0]),
+        earliest_due=DueSummary.model_validate(row),
     )
 
 

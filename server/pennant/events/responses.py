@@ -41,9 +41,9 @@ def select_waitlist_position() -> ScalarSelect[int]:
 
 SUMMARY_QUERY = select(
     Event,
-    Section.name,
-    select_registration_count(RegistrationStatus.REGISTERED),
-    select_registration_count(RegistrationStatus.WAITLISTED),
+    Section.name.label("section_name"),
+    select_registration_count(RegistrationStatus.REGISTERED).label("registration_count"),
+    select_registration_count(RegistrationStatus.WAITLISTED).label("waitlist_count"),
 ).outerjoin_from(Event, Section)
 
 # One row for each registration of a family member, or one without if they have none.
@@ -73,8 +73,9 @@ FAMILY_QUERY = (
 )
 
 
-def build_summary(club: Club, row: SummaryRow) -> EventSummary:
-    event, section_name, registration_count, waitlist_count = row
+def build_summary(
+    club: Club, event: Event, section_name: str | None, registration_count: int, waitlist_count: int
+) -> EventSummary:
     return EventSummary(
         id=event.id,
         section_id=event.section_id,
@@ -96,7 +97,7 @@ def build_summary(club: Club, row: SummaryRow) -> EventSummary:
 async def build_responses(
     session: AsyncSession, scope: MemberScope, rows: Sequence[SummaryRow]
 ) -> list[EventResponse]:
-    summaries = [build_summary(scope.club, row) for row in rows]
+    summaries = [build_summary(scope.club, *row) for row in rows]
     parameters = {
         **scope.family_parameters,
         "event_ids": [summary.id for summary in summaries],

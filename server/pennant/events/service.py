@@ -10,8 +10,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pennant.core.pagination import Page, PageRequest, build_page
 from pennant.core.query_parameters import CURRENT_TIME
 from pennant.events.models import Event, EventKind
-from pennant.events.responses import SUMMARY_QUERY, build_responses, build_summary
-from pennant.events.schemas import EventResponse, EventSummary
+from pennant.events.responses import SUMMARY_QUERY, build_responses
+from pennant.events.schemas import EventResponse
 from pennant.events.visibility import IS_EVENT_VISIBLE, EventNotFoundError
 from pennant.members.models import Membership, Person
 from pennant.members.scope import MemberScope
@@ -76,8 +76,3 @@ async def get_visible_event(
     if not events:
         raise EventNotFoundError(event_id)
     return events[0]
-
-
-async def find_next_event(session: AsyncSession, scope: MemberScope) -> EventSummary | None:
-    row = (await session.execute(NEXT_EVENT_QUERY, {"person_id": scope.person.id})).first()
-    return build_summary(scope.club, row) if row else None

@@ -38,7 +38,9 @@ POST_QUERY = (
 )
 POST_BY_ID_QUERY = POST_QUERY.where(NewsPost.id == bindparam("post_id"))
 UNREAD_COUNT_QUERY = (
-    select(func.count()).join_from(NewsPost, Membership, IS_READABLE).where(IS_UNREAD)
+    select(func.count().label("unread_count"))
+    .join_from(NewsPost, Membership, IS_READABLE)
+    .where(IS_UNREAD)
 )
 
 
@@ -103,10 +105,6 @@ async def authorize_image_download(
 ) -> None:
     post, _, _ = await get_visible_row(session, scope, post_id)
     require_image(post, image_key)
-
-
-async def count_unread_posts(session: AsyncSession, scope: MemberScope) -> int:
-    return (await session.execute(UNREAD_COUNT_QUERY, build_parameters(scope))).scalar_one()
 
 
 async def mark_posts_read(

@@ -2,8 +2,6 @@ from datetime import datetime, timedelta
 
 import pytest
 
-from pennant.events.service import find_next_event
-from pennant.members.scope import MemberScope
 from tests.api import send_request
 from tests.events.factories import TOMORROW, create_event, create_registration
 from tests.events.requests import get_event
@@ -120,15 +118,13 @@ async def test_detail_is_in_club_time(client, factory):
     assert (await get_event(client, member, event))["start"] == "2027-05-15T09:00:00+01:00"
 
 
-async def test_next_event_skips_appointments_and_running_events(context, factory):
+async def test_next_event_skips_appointments_and_running_events(client, factory):
     member = await factory.create_member()
     await create_event(factory, member.club, NOW, title="Running")
     await create_event(factory, member.club, NOW + timedelta(hours=1), kind="appointment")
     await create_event(factory, member.club, NOW + timedelta(days=2), title="Later")
     await create_event(factory, member.club, NOW + timedelta(days=1), title="Next")
-    scope = MemberScope(member.user.id, member.club, member.person, member.membership)
 
-    async with context.session_factory() as session:
-        next_event = await find_next_event(session, scope)
+    response = await send_request(client, member, "GET", "/home")
 
-    assert next_event.title == "Next"
+    assert response.json()["next_event"]["title"] == "Next"

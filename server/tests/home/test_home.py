@@ -1,3 +1,5 @@
+from datetime import date
+
 from pennant.members.models import MembershipStatus
 from tests.bookings.factories import build_time, create_booking, create_resource
 from tests.dues.factories import create_due, create_one_off_due
@@ -40,6 +42,16 @@ async def test_outstanding_dues_cover_the_family(client, factory):
     assert (dues["count"], dues["total_cents"]) == (2, 16500)
 
 
+async def test_outstanding_dues_name_the_earliest_due(client, factory):
+    member = await factory.create_member()
+    await create_one_off_due(factory, member, title="Camp", due_date=date(2027, 6, 1))
+    await create_one_off_due(factory, member, title="Key deposit", due_date=date(2027, 5, 20))
+
+    dues = (await get_home(client, member))["outstanding_dues"]
+
+    assert dues["earliest_due"]["title"] == "Key deposit"
+
+
 async def test_suspended_member_sees_dues_but_cannot_pay(client, factory):
     member = await factory.create_member(status=MembershipStatus.SUSPENDED)
     await create_due(factory, member)
@@ -70,6 +82,18 @@ async def test_home_suggests_the_weekday_and_time_of_the_last_booking(client, fa
 
     home = await get_home(client, member)
 
+    assert home["rebooking_suggestion"]["start"] == "2027-05-18T18:00:00+02:00"
+
+
+async def test_home_separates_the_next_booking_from_the_last_one(client, factory):
+    member = await factory.create_member()
+    court = await create_resource(factory, member.club)
+    await create_booking(factory, member, court, start=build_time(18, day=11))
+    await create_booking(factory, member, court, start=build_time(9, day=16))
+
+    home = await get_home(client, member)
+
+    assert home["next_booking"]["start"] == "2027-05-16T09:00:00+02:00"
     assert home["rebooking_suggestion"]["start"] == "2027-05-18T18:00:00+02:00"
 
 

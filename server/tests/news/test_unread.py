@@ -1,20 +1,16 @@
 import asyncio
 from datetime import timedelta
 
-from pennant.members.scope import MemberScope
-from pennant.news.service import count_unread_posts
 from tests.api import send_request
 from tests.factory import NOW
 from tests.news.factories import create_post
 
 
-async def get_unread_count(context, member):
-    scope = MemberScope(member.user.id, member.club, member.person, member.membership)
-    async with context.session_factory() as session:
-        return await count_unread_posts(session, scope)
+async def get_unread_count(client, member):
+    return (await send_request(client, member, "GET", "/home")).json()["unread_count"]
 
 
-async def test_unread_count_includes_only_visible_posts(context, factory):
+async def test_unread_count_includes_only_visible_posts(client, factory):
     member = await factory.create_member()
     football = await factory.create_section(member.club, "Football")
     await factory.create_member(member.club, sections=[football])
@@ -23,10 +19,10 @@ async def test_unread_count_includes_only_visible_posts(context, factory):
     await create_post(factory, member.club, published_at=NOW + timedelta(seconds=1))
     await create_post(factory, await factory.create_club())
 
-    assert await get_unread_count(context, member) == 1
+    assert await get_unread_count(client, member) == 1
 
 
-async def test_post_from_before_joining_is_not_unread(client, context, factory):
+async def test_post_from_before_joining_is_not_unread(client, factory):
     member = await factory.create_member()
     published_at = member.membership.joined_at - timedelta(seconds=1)
     post = await create_post(factory, member.club, published_at=published_at)
@@ -34,10 +30,10 @@ async def test_post_from_before_joining_is_not_unread(client, context, factory):
     response = await send_request(client, member, "GET", f"/news/{post.id}")
 
     assert response.json()["is_unread"] is False
-    assert await get_unread_count(context, member) == 0
+    assert await get_unread_count(client, member) == 0
 
 
-async def test_mark_read_affects_one_post_of_one_member(client, context, factory):
+async def test_mark_read_affects_one_post_of_one_member(client, factory):
     member = await factory.create_member()
     other_member = await factory.create_member(member.club)
     post = await create_post(factory, member.club)
@@ -45,8 +41,8 @@ async def test_mark_read_affects_one_post_of_one_member(client, context, factory
 
     await send_request(client, member, "POST", f"/news/{post.id}/read")
 
-    assert await get_unread_count(context, member) == 1
-    assert await get_unread_count(context, other_member) == 2
+    assert await get_unread_count(client, member) == 1
+    assert await get_unread_count(client, other_member) == 2
 
 
 async def test_simultaneous_mark_read_requests_all_succeed(client, factory):
@@ -69,7 +65,7 @@ async def test_mark_read_returns_404_for_scheduled_post(client, factory):
     assert response.status_code == 404
 
 
-async def test_mark_all_read_leaves_a_scheduled_post_unread(client, context, factory, clock):
+async def test_mark_all_read_leaves_a_scheduled_post_unread(client, factory, clock):
     member = await factory.create_member()
     await create_post(factory, member.club)
     await create_post(factory, member.club)
@@ -78,7 +74,7 @@ async def test_mark_all_read_leaves_a_scheduled_post_unread(client, context, fac
     await send_request(client, member, "POST", "/news/read")
     clock.shift(timedelta(hours=1))
 
-    assert await get_unread_count(context, member) == 1
+    assert await get_unread_count(client, member) == 1
 
 
 async def test_mark_read_updates_only_the_readers_devices(client, factory, live_updates):

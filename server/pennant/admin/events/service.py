@@ -33,13 +33,13 @@ async def get_summary(session: AsyncSession, club: Club, event_id: UUID) -> Even
     row = (await session.execute(query)).first()
     if row is None:
         raise EventNotFoundError(event_id)
-    return build_summary(club, row)
+    return build_summary(club, *row)
 
 
 async def list_events(session: AsyncSession, club: Club, page: PageRequest) -> Page[EventSummary]:
     query = SUMMARY_QUERY.where(Event.club_id == club.id)
     rows = await session.execute(paginate_query(query, page, Event.start, Event.id))
-    events = [build_summary(club, row) for row in rows]
+    events = [build_summary(club, *row) for row in rows]
     return build_page(events, page, lambda event: (event.start, event.id))
 
 
