@@ -4,16 +4,21 @@ import {useEffect, useState} from 'react';
 
 import type {Adapters} from './adapters/Adapters';
 import {AdaptersProvider} from './adapters/AdaptersContext';
-import {ScreenBannerContext} from './components/Screen';
+import {ScreenBannersContext} from './components/Screen';
 import type {AppConfig} from './config';
 import {ConfigContext} from './hooks/app/useConfig';
 import {useConnectionMonitor} from './hooks/connection/useConnectionMonitor';
 import {initializeApp} from './initializeApp';
+import {
+  subscribeToDeepLinks,
+  subscribeToNotificationPresses,
+} from './navigation/incomingLinks';
 import {RootNavigator} from './navigation/RootNavigator';
 import {queryClient} from './services/cache/queryClient';
 import {persistOptions} from './services/cache/queryPersistence';
 import {ConnectionBanner} from './shell/ConnectionBanner';
 import {ErrorBoundary} from './shell/ErrorBoundary';
+import {PushBanner} from './shell/PushBanner';
 import {UiProviders} from './shell/UiProviders';
 import {UserLocaleSync} from './shell/UserLocaleSync';
 import {useSessionStore} from './store/sessionStore';
@@ -23,7 +28,10 @@ interface AppProps {
   config: AppConfig;
 }
 
-const connectionBanner = <ConnectionBanner />;
+const screenBanners = {
+  aboveHeader: <ConnectionBanner />,
+  belowHeader: <PushBanner />,
+};
 
 function AppContent() {
   const isRestoringCache = useIsRestoring();
@@ -34,10 +42,10 @@ function AppContent() {
     return null;
   }
   return (
-    <ScreenBannerContext value={connectionBanner}>
+    <ScreenBannersContext value={screenBanners}>
       <RootNavigator />
       {isSignedIn && <UserLocaleSync />}
-    </ScreenBannerContext>
+    </ScreenBannersContext>
   );
 }
 
@@ -45,9 +53,20 @@ function AppContent() {
 export function App({adapters, config}: AppProps) {
   const [isInitialized, setIsInitialized] = useState(false);
 
+  // Above the error boundary, so that a reload does not open the launch link again.
+  useEffect(subscribeToDeepLinks, []);
+
   useEffect(() => {
     void initializeApp(adapters, config).finally(() => setIsInitialized(true));
   }, [adapters, config]);
+
+  useEffect(() => {
+    // A notification selects its club, which restoring the club store would overwrite.
+    if (!isInitialized) {
+      return undefined;
+    }
+    return subscribeToNotificationPresses(adapters.localNotifications);
+  }, [adapters, isInitialized]);
 
   if (!isInitialized) {
     return null;

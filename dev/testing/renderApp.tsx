@@ -10,6 +10,7 @@ import {
 } from '@testing-library/react-native';
 
 import {App} from '../../src/App';
+import {clearPendingLink} from '../../src/navigation/incomingLinks';
 import {navigationRef} from '../../src/navigation/navigationRef';
 import {queryClient} from '../../src/services/cache/queryClient';
 import {persistOptions} from '../../src/services/cache/queryPersistence';
@@ -48,6 +49,7 @@ const TAB_NAMES = ['Home', 'Bookings', 'News', 'Club', 'Profile'];
 async function stopApp(): Promise<void> {
   await cleanupAsync();
   queryClient.clear();
+  clearPendingLink();
   useSessionStore.setState(useSessionStore.getInitialState());
   useConnectionStore.setState(useConnectionStore.getInitialState());
 }

@@ -38,6 +38,22 @@ test('denied permission and in-app banner', async ({
   await captureScreen(page, 'notifications-banner');
 });
 
+test('toast', async ({memberPage: page}) => {
+  await openProfile(page, 'Personal data');
+  await page.context().setOffline(true);
+  const retryButton = await page
+    .getByRole('button', {name: 'Retry'})
+    .elementHandle();
+
+  // A toast hides before every variant is captured, so each variant shows a new one.
+  await captureScreen(page, 'toast', async () => {
+    await retryButton?.click();
+    await page
+      .getByText(/^(Still no connection|Immer noch keine Verbindung)$/)
+      .waitFor();
+  });
+});
+
 test('calendar sync', async ({memberPage: page}) => {
   await openProfile(page, 'Calendar sync');
   const shareButton = page.getByRole('button', {

@@ -2,7 +2,6 @@ import type {Locator, Page} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
 
 import {addDays, getTodayInTimeZone} from '../../src/formatters/calendarDates';
-import {pressHeaderButton} from './commonSteps';
 import {type Account, connectApi, type SampleClub} from './devApi';
 
 /**
@@ -56,7 +55,7 @@ export async function openDayGrid(
 
 export async function openMyBookings(page: Page): Promise<void> {
   await openBookingsTab(page);
-  await pressHeaderButton(page, 'My bookings');
+  await page.getByRole('button', {name: 'My bookings', exact: true}).click();
 }
 
 export async function openConfirmSheet(

@@ -1,4 +1,4 @@
-import {createContext, useContext, type ReactNode} from 'react';
+import {createContext, useContext, useState, type ReactNode} from 'react';
 import {Platform, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -7,6 +7,7 @@ import {useTheme} from '../theme/ThemeProvider';
 import type {Tone} from '../theme/tones';
 import {Glow} from './Artwork';
 import {useIsAnySheetOpen} from './openSheets';
+import {useRegisterToastTop} from './toastPosition';
 
 const MIN_TOP_INSET = 12;
 
@@ -19,22 +20,31 @@ const statusGlowColors: Record<Tone, string> = {
   error: brandColors.red,
 };
 
-/** The element that every screen shows above its header: the offline banner. */
-export const ScreenBannerContext = createContext<ReactNode>(null);
+interface ScreenBanners {
+  aboveHeader?: ReactNode;
+  belowHeader?: ReactNode;
+}
+
+/** The banners of every screen. They take their own space, so they cover no control. */
+export const ScreenBannersContext = createContext<ScreenBanners>({});
 
 interface ScreenProps {
+  /** Toasts and push banners appear below it. */
+  header?: ReactNode;
   /** Replaces the two corner glows with one glow in a status colour. */
   glowTone?: Tone;
   children?: ReactNode;
 }
 
 /** The root of every screen. Its scroll container adds the bottom inset. */
-export function Screen({glowTone, children}: ScreenProps) {
+export function Screen({header, glowTone, children}: ScreenProps) {
   const insets = useSafeAreaInsets();
-  const banner = useContext(ScreenBannerContext);
+  const banners = useContext(ScreenBannersContext);
   // Android has no accessibilityViewIsModal, which confines VoiceOver to a sheet on iOS.
   const isCovered = useIsAnySheetOpen() && Platform.OS === 'android';
   const opacity = useTheme().colorScheme === 'dark' ? 0.28 : 0.5;
+  const [headerBottom, setHeaderBottom] = useState<number>();
+  useRegisterToastTop(headerBottom);
 
   return (
     <View
@@ -78,7 +88,14 @@ export function Screen({glowTone, children}: ScreenProps) {
           </>
         )}
       </View>
-      {banner}
+      <View
+        onLayout={({nativeEvent: {layout}}) =>
+          setHeaderBottom(layout.y + layout.height)
+        }>
+        {banners.aboveHeader}
+        {header}
+      </View>
+      {banners.belowHeader}
       {children}
     </View>
   );

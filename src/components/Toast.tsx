@@ -1,6 +1,5 @@
 import {useEffect} from 'react';
-import {View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {StyleSheet, View} from 'react-native';
 import Toast, {
   type ToastConfig,
   type ToastConfigParams,
@@ -13,11 +12,10 @@ import type {IconName} from './Icon';
 import {IconCircle} from './IconCircle';
 import {toneIcons} from './Notice';
 import {Text} from './Text';
-import {Touchable} from './Touchable';
+import {useToastTop} from './toastPosition';
 import {useAnnouncement} from './useAnnouncement';
 
 const VISIBILITY_MS = 4500;
-const TOP_GAP = 8;
 
 export interface ToastOptions {
   title: string;
@@ -42,6 +40,7 @@ function ToastCard({
   tone = 'success',
   icon = toneIcons[tone],
 }: ToastOptions) {
+  const top = useToastTop();
   useAnnouncement(message ? `${title}. ${message}` : title);
 
   useEffect(() => {
@@ -50,9 +49,10 @@ function ToastCard({
   }, []);
 
   return (
-    <View role="status" className="w-full px-4">
-      <Touchable
-        onPress={() => Toast.hide()}
+    <View className="w-full px-5" style={[styles.overlay, {paddingTop: top}]}>
+      <View
+        role="status"
+        accessible
         className="flex-row items-center gap-3 rounded-3xl border border-card-border bg-surface p-3"
         style={shadows.floating}>
         <IconCircle icon={icon} tone={tone} />
@@ -64,7 +64,7 @@ function ToastCard({
             </Text>
           ) : null}
         </View>
-      </Touchable>
+      </View>
     </View>
   );
 }
@@ -75,15 +75,18 @@ const toastConfig: ToastConfig = {
     isVisible && <ToastCard {...props} />,
 };
 
+/** A toast floats below the focused screen's header, and touches pass through it. */
 export function ToastHost() {
-  const insets = useSafeAreaInsets();
-
   return (
     <Toast
       type="themed"
       config={toastConfig}
-      topOffset={insets.top + TOP_GAP}
+      // The library reads topOffset once per toast, but the screen can change while one shows.
+      topOffset={0}
+      swipeable={false}
       visibilityTime={VISIBILITY_MS}
     />
   );
 }
+
+const styles = StyleSheet.create({overlay: {pointerEvents: 'none'}});

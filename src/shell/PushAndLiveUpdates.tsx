@@ -1,13 +1,14 @@
 import {useLiveUpdates} from '../hooks/live/useLiveUpdates';
 import {usePushMessages} from '../hooks/notifications/usePushMessages';
 import {useReminderSync} from '../hooks/notifications/useReminderSync';
-import {useIncomingLinks} from '../navigation/useIncomingLinks';
+import {useOpenPendingLink} from '../navigation/useOpenPendingLink';
 import {useSessionStore} from '../store/sessionStore';
-import {PushBanner} from './PushBanner';
+import {usePushBannerQueue} from './usePushBanner';
 
 function UserSubscriptions() {
   useLiveUpdates();
   usePushMessages();
+  usePushBannerQueue();
   useReminderSync();
   return null;
 }
@@ -15,15 +16,7 @@ function UserSubscriptions() {
 /** Everything that reaches the app from outside: links, push messages and live updates. */
 export function PushAndLiveUpdates() {
   const userId = useSessionStore(state => state.session?.userId);
-  const openTarget = useIncomingLinks();
+  useOpenPendingLink();
 
-  if (userId === undefined) {
-    return null;
-  }
-  return (
-    <>
-      <UserSubscriptions key={userId} />
-      <PushBanner onOpen={openTarget} />
-    </>
-  );
+  return userId === undefined ? null : <UserSubscriptions key={userId} />;
 }

@@ -1,42 +1,63 @@
 import {QueryClient, QueryClientProvider} from '@tanstack/react-query';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 
 import {createInMemoryAdapters} from '../../dev/adapters/memory/createInMemoryAdapters';
 import {createPushMessage} from '../../dev/api/notificationFixtures';
 import {AdaptersProvider} from '../adapters/AdaptersContext';
+import {Sheet} from '../components/Sheet';
 import {showToast} from '../components/Toast';
+import {usePendingLinkStore} from '../navigation/incomingLinks';
 import {usePushBannerStore} from '../store/pushBannerStore';
 import {PushBanner} from './PushBanner';
 import {UiProviders} from './UiProviders';
+import {usePushBannerQueue} from './usePushBanner';
 
 jest.useFakeTimers();
+
+function setKeyboardVisible(isVisible: boolean) {
+  jest
+    .mocked(useKeyboardState)
+    .mockImplementation(select => select({isVisible}));
+}
+
+beforeEach(() => setKeyboardVisible(false));
+
+function QueuedBanner() {
+  usePushBannerQueue();
+  return <PushBanner />;
+}
 
 async function renderBanners(...titles: string[]) {
   const adapters = createInMemoryAdapters();
   adapters.localNotifications.permission = 'denied';
-  const onOpen = jest.fn();
+  const queryClient = new QueryClient();
   usePushBannerStore.setState({
     messages: titles.map(title => createPushMessage({id: title, title})),
   });
-  render(
+  const wrapper = ({children}) => (
     <AdaptersProvider adapters={adapters}>
-      <QueryClientProvider client={new QueryClient()}>
+      <QueryClientProvider client={queryClient}>
         <UiProviders>
-          <PushBanner onOpen={onOpen} />
+          <QueuedBanner />
+          {children}
         </UiProviders>
       </QueryClientProvider>
-    </AdaptersProvider>,
+    </AdaptersProvider>
   );
+  render(<></>, {wrapper});
   await act(() => jest.advanceTimersByTimeAsync(0));
-  return {adapters, onOpen};
+  return {adapters};
 }
 
 test('a tap opens the item and hides the banner', async () => {
-  const {onOpen} = await renderBanners('Court closed');
+  await renderBanners('Court closed');
 
   fireEvent.press(screen.getByText('Court closed'));
 
-  expect(onOpen.mock.calls).toMatchObject([[{id: 'Court closed'}]]);
+  expect(usePendingLinkStore.getState().action).toMatchObject({
+    payload: {name: 'BookingDetail', params: {bookingId: 'booking-1'}},
+  });
   expect(screen.queryByText('Court closed')).not.toBeOnTheScreen();
 });
 
@@ -71,6 +92,29 @@ test('waits while a toast is visible', async () => {
   act(() => showToast({title: 'Saved'}));
   expect(screen.queryByText('Court closed')).not.toBeOnTheScreen();
 
-  fireEvent.press(screen.getByText('Saved'));
+  await act(() => jest.advanceTimersByTimeAsync(4500));
+  expect(screen.getByText('Court closed')).toBeOnTheScreen();
+});
+
+test('waits while a sheet is open', async () => {
+  await renderBanners('Court closed');
+
+  screen.rerender(<Sheet title="Confirm" onClose={jest.fn()} />);
+  expect(screen.queryByText('Court closed')).not.toBeOnTheScreen();
+  await act(() => jest.advanceTimersByTimeAsync(6000));
+
+  screen.rerender(<></>);
+  expect(screen.getByText('Court closed')).toBeOnTheScreen();
+});
+
+test('waits while the keyboard is open', async () => {
+  setKeyboardVisible(true);
+  await renderBanners('Court closed');
+  expect(screen.queryByText('Court closed')).not.toBeOnTheScreen();
+  await act(() => jest.advanceTimersByTimeAsync(6000));
+
+  setKeyboardVisible(false);
+  screen.rerender(<></>);
+
   expect(screen.getByText('Court closed')).toBeOnTheScreen();
 });

@@ -30,8 +30,7 @@ export function BookingDetailScreen({
 
   if (!booking) {
     return (
-      <Screen>
-        <BackHeader title={t('bookings.details.title')} />
+      <Screen header={<BackHeader title={t('bookings.details.title')} />}>
         <QueryFallback query={query} />
       </Screen>
     );
@@ -41,13 +40,15 @@ export function BookingDetailScreen({
   const canBookAgain = !isUpcoming(booking) && membership.status === 'active';
 
   return (
-    <Screen>
-      <BackHeader
-        title={t('bookings.details.title')}
-        action={
-          phase === 'confirmed' && <ShareBookingButton booking={booking} />
-        }
-      />
+    <Screen
+      header={
+        <BackHeader
+          title={t('bookings.details.title')}
+          action={
+            phase === 'confirmed' && <ShareBookingButton booking={booking} />
+          }
+        />
+      }>
       <ScrollContainer onRefresh={query.refetch}>
         <BookingHero booking={booking} />
         <BookingStatusNotice booking={booking} />

@@ -83,8 +83,7 @@ export function BookingResultScreen({
 
   if (!booking) {
     return (
-      <Screen>
-        <BackHeader />
+      <Screen header={<BackHeader />}>
         <QueryFallback query={query} />
       </Screen>
     );

@@ -39,11 +39,13 @@ export function BookingsScreen() {
   const {status} = useMembership();
 
   return (
-    <Screen>
-      <TabHeader
-        title={t('bookings.title')}
-        action={status !== 'pending' && <MyBookingsButton />}
-      />
+    <Screen
+      header={
+        <TabHeader
+          title={t('bookings.title')}
+          action={status !== 'pending' && <MyBookingsButton />}
+        />
+      }>
       {status === 'active' ? <AvailabilityOverview /> : <BookingRestriction />}
     </Screen>
   );

@@ -20,8 +20,7 @@ export function MyBookingsScreen({navigation}: RootScreenProps<'MyBookings'>) {
   };
 
   return (
-    <Screen>
-      <BackHeader title={t('bookings.mine.title')} />
+    <Screen header={<BackHeader title={t('bookings.mine.title')} />}>
       <SegmentedControl
         options={SEGMENTS.map(value => ({
           value,

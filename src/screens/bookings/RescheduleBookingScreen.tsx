@@ -74,8 +74,7 @@ export function RescheduleBookingScreen({
   const query = useBookingQuery(route.params.bookingId);
 
   return (
-    <Screen>
-      <BackHeader title={t('bookings.reschedule.action')} />
+    <Screen header={<BackHeader title={t('bookings.reschedule.action')} />}>
       {query.data ? (
         <SlotPicker booking={query.data} />
       ) : (

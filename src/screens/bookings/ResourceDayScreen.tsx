@@ -34,8 +34,7 @@ function ResourceDay({navigation, route}: RootScreenProps<'ResourceDay'>) {
   );
 
   return (
-    <Screen>
-      <BackHeader title={resource?.name} />
+    <Screen header={<BackHeader title={resource?.name} />}>
       <DayStrip
         value={date}
         onChange={nextDate => navigation.setParams({date: nextDate})}
@@ -59,8 +58,7 @@ export function ResourceDayScreen(props: RootScreenProps<'ResourceDay'>) {
 
   if (status !== 'active') {
     return (
-      <Screen>
-        <BackHeader />
+      <Screen header={<BackHeader />}>
         <BookingRestriction />
       </Screen>
     );

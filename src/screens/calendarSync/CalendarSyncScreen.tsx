@@ -18,8 +18,7 @@ export function CalendarSyncScreen() {
   const query = useCalendarFeedUrlQuery();
 
   return (
-    <Screen>
-      <BackHeader title={t('calendarSync.title')} />
+    <Screen header={<BackHeader title={t('calendarSync.title')} />}>
       <ScrollContainer>
         <HeroCard className="gap-4">
           <IconCircle icon="calendarTick" tone="accent" />

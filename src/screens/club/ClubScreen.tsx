@@ -31,8 +31,7 @@ export function ClubScreen({
     status === 'ended' || (status === 'pending' && viewName !== 'documents');
 
   return (
-    <Screen>
-      <TabHeader title={t('club.title')} />
+    <Screen header={<TabHeader title={t('club.title')} />}>
       {status !== 'ended' && (
         <SegmentedControl
           className="mx-5 mb-3.5"

@@ -25,19 +25,21 @@ function DocumentViewer({clubDocument}: {clubDocument: ClubDocument}) {
   const file = fileQuery.data;
 
   return (
-    <Screen>
-      <BackHeader
-        title={clubDocument.title}
-        action={
-          file && (
-            <IconButton
-              icon="share"
-              label={t('club.documents.share')}
-              onPress={() => shareFile(file)}
-            />
-          )
-        }
-      />
+    <Screen
+      header={
+        <BackHeader
+          title={clubDocument.title}
+          action={
+            file && (
+              <IconButton
+                icon="share"
+                label={t('club.documents.share')}
+                onPress={() => shareFile(file)}
+              />
+            )
+          }
+        />
+      }>
       {file ? (
         <FileViewer key={file.uri} file={file} title={clubDocument.title} />
       ) : (
@@ -69,8 +71,7 @@ export function DocumentViewerScreen({
     return <DocumentViewer clubDocument={clubDocument} />;
   }
   return (
-    <Screen>
-      <BackHeader title={t('club.documents.title')} />
+    <Screen header={<BackHeader title={t('club.documents.title')} />}>
       {documents.data || isRefused ? (
         <UnavailableState message={t('club.documents.unavailable')} />
       ) : (

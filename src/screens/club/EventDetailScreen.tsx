@@ -119,8 +119,12 @@ export function EventDetailScreen({route}: RootScreenProps<'EventDetail'>) {
   const eventQuery = useEventQuery(route.params.eventId);
 
   return (
-    <Screen>
-      <BackHeader title={t(`club.kinds.${eventQuery.data?.kind ?? 'event'}`)} />
+    <Screen
+      header={
+        <BackHeader
+          title={t(`club.kinds.${eventQuery.data?.kind ?? 'event'}`)}
+        />
+      }>
       <EventContent query={eventQuery} />
     </Screen>
   );

@@ -38,8 +38,7 @@ export function AcceptInvitationScreen({
   });
 
   return (
-    <Screen>
-      <BackHeader />
+    <Screen header={<BackHeader />}>
       <FormContainer>
         <ScreenIntro
           title={t('profile.acceptance.title')}

@@ -87,11 +87,14 @@ export function DependantFormScreen({route}: RootScreenProps<'DependantForm'>) {
   const personId = route.params?.personId;
 
   return (
-    <Screen>
-      <BackHeader
-        title={personId ? t('profile.dependant.edit') : t('profile.family.add')}
-      />
-
+    <Screen
+      header={
+        <BackHeader
+          title={
+            personId ? t('profile.dependant.edit') : t('profile.family.add')
+          }
+        />
+      }>
       {personId ? (
         <DependantLoader personId={personId}>
           {dependant => <DependantForm dependant={dependant} />}

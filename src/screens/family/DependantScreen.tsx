@@ -89,9 +89,7 @@ export function DependantScreen({route}: RootScreenProps<'Dependant'>) {
   const {t} = useTranslation();
 
   return (
-    <Screen>
-      <BackHeader title={t('profile.dependant.title')} />
-
+    <Screen header={<BackHeader title={t('profile.dependant.title')} />}>
       <DependantLoader personId={route.params.personId}>
         {dependant => (
           <ScrollContainer>

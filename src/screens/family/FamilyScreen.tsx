@@ -90,8 +90,7 @@ export function FamilyScreen() {
   const dependantsQuery = useDependantsQuery();
 
   return (
-    <Screen>
-      <BackHeader title={t('profile.family.title')} />
+    <Screen header={<BackHeader title={t('profile.family.title')} />}>
       {dependantsQuery.data ? (
         <ScrollContainer onRefresh={dependantsQuery.refetch}>
           <ConfirmEmailNotice />

@@ -107,9 +107,7 @@ export function InviteDependantScreen({
   const {t} = useTranslation();
 
   return (
-    <Screen>
-      <BackHeader title={t('profile.invitation.title')} />
-
+    <Screen header={<BackHeader title={t('profile.invitation.title')} />}>
       <DependantLoader personId={route.params.personId}>
         {dependant => (
           <FormContainer>

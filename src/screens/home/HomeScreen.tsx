@@ -19,15 +19,13 @@ export function HomeScreen() {
 
   if (!home) {
     return (
-      <Screen>
-        <HomeHeader />
+      <Screen header={<HomeHeader />}>
         <QueryFallback query={homeQuery} skeleton={<HomeSkeleton />} />
       </Screen>
     );
   }
   return (
-    <Screen>
-      <HomeHeader />
+    <Screen header={<HomeHeader />}>
       <ScrollContainer onRefresh={homeQuery.refetch}>
         {home.next_booking && <NextBookingCard booking={home.next_booking} />}
         {(status !== 'active' || !home.next_booking) && <NextStepCard />}

@@ -87,9 +87,7 @@ export function ChangeRequestScreen({route}: RootScreenProps<'ChangeRequest'>) {
   const {t} = useTranslation();
 
   return (
-    <Screen>
-      <BackHeader title={t('profile.change.title')} />
-
+    <Screen header={<BackHeader title={t('profile.change.title')} />}>
       <MembershipLoader personId={route.params?.personId}>
         {membership => (
           <ScrollContainer>

@@ -18,8 +18,7 @@ export function MembershipCardScreen({
   const {data: dependants = []} = useDependantsQuery();
 
   return (
-    <Screen>
-      <BackHeader title={t('profile.card.title')} />
+    <Screen header={<BackHeader title={t('profile.card.title')} />}>
       <ScrollContainer>
         <CardPager
           memberships={[

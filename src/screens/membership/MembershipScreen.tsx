@@ -131,9 +131,7 @@ export function MembershipScreen({
   const invalidateTopics = useInvalidateTopics();
 
   return (
-    <Screen>
-      <BackHeader title={t('profile.membership.title')} />
-
+    <Screen header={<BackHeader title={t('profile.membership.title')} />}>
       <MembershipLoader personId={route.params?.personId}>
         {membership => (
           <ScrollContainer onRefresh={() => invalidateTopics('membership')}>

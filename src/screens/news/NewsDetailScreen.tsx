@@ -66,8 +66,7 @@ export function NewsDetailScreen({route}: RootScreenProps<'NewsDetail'>) {
   const {t} = useTranslation();
 
   return (
-    <Screen>
-      <BackHeader title={t('news.title')} />
+    <Screen header={<BackHeader title={t('news.title')} />}>
       <PostContent postId={route.params.postId} />
     </Screen>
   );

@@ -18,8 +18,7 @@ export function NewsScreen() {
 
   if (membership.status === 'ended') {
     return (
-      <Screen>
-        <TabHeader title={t('news.title')} />
+      <Screen header={<TabHeader title={t('news.title')} />}>
         <ScrollContainer>
           <MembershipRestriction requirement={t('club.needsMembership.news')} />
         </ScrollContainer>
@@ -39,8 +38,10 @@ export function NewsScreen() {
     : null;
 
   return (
-    <Screen>
-      <TabHeader title={t('news.title')} action={<MarkAllReadLink />} />
+    <Screen
+      header={
+        <TabHeader title={t('news.title')} action={<MarkAllReadLink />} />
+      }>
       {sections.length > 0 && (
         <ChipRow
           accessibilityLabel={t('news.sectionFilter')}

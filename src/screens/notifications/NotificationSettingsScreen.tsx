@@ -70,8 +70,7 @@ export function NotificationSettingsScreen() {
   } = useNotificationPermission();
 
   return (
-    <Screen>
-      <BackHeader title={t('notifications.title')} />
+    <Screen header={<BackHeader title={t('notifications.title')} />}>
       <ScrollContainer>
         {permission === 'undetermined' && (
           <PermissionCard

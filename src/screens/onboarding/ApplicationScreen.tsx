@@ -27,23 +27,25 @@ export function ApplicationScreen({
   );
 
   return (
-    <Screen>
-      {isFirstScreen ? (
-        <View className="px-5">
-          <RowContent
-            title={club.name}
-            subtitle={club.city}
-            leading={<ClubCrest name={club.name} logoUrl={club.logo_url} />}>
-            <IconButton
-              icon="swap"
-              label={t('onboarding.switchClub.title')}
-              onPress={() => navigation.navigate('SwitchClub')}
-            />
-          </RowContent>
-        </View>
-      ) : (
-        <BackHeader title={club.name} />
-      )}
+    <Screen
+      header={
+        isFirstScreen ? (
+          <View className="px-5">
+            <RowContent
+              title={club.name}
+              subtitle={club.city}
+              leading={<ClubCrest name={club.name} logoUrl={club.logo_url} />}>
+              <IconButton
+                icon="swap"
+                label={t('onboarding.switchClub.title')}
+                onPress={() => navigation.navigate('SwitchClub')}
+              />
+            </RowContent>
+          </View>
+        ) : (
+          <BackHeader title={club.name} />
+        )
+      }>
       <ScrollContainer>
         <ScreenIntro
           title={t('onboarding.application.title')}

@@ -29,8 +29,7 @@ export function CompleteProfileScreen({
   const {submitForm, formError} = useFormSubmit(form, completeRegistration);
 
   return (
-    <Screen>
-      <BackHeader />
+    <Screen header={<BackHeader />}>
       <FormContainer>
         <ScreenIntro
           title={t('onboarding.completeProfile.title')}

@@ -66,15 +66,17 @@ export function ConfirmEmailScreen({
     : navigation.goBack;
 
   return (
-    <Screen>
-      {followsApplication ? (
-        <StepHeader
-          completedStep={t('onboarding.application.sent')}
-          onSkip={closeScreen}
-        />
-      ) : (
-        <BackHeader />
-      )}
+    <Screen
+      header={
+        followsApplication ? (
+          <StepHeader
+            completedStep={t('onboarding.application.sent')}
+            onSkip={closeScreen}
+          />
+        ) : (
+          <BackHeader />
+        )
+      }>
       <FormContainer>
         {isPending && <SkeletonList count={1} />}
         {!isPending && !user && <ErrorState onRetry={refetch} />}

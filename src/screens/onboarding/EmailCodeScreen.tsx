@@ -27,8 +27,7 @@ export function EmailCodeScreen({
   };
 
   return (
-    <Screen>
-      <BackHeader />
+    <Screen header={<BackHeader />}>
       <FormContainer>
         <ScreenIntro
           title={t('onboarding.code.title')}

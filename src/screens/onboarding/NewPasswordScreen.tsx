@@ -31,11 +31,13 @@ export function NewPasswordScreen() {
   });
 
   return (
-    <Screen>
-      <StepHeader
-        completedStep={t('onboarding.newPassword.signedIn')}
-        onSkip={() => setOnboardingStep(null)}
-      />
+    <Screen
+      header={
+        <StepHeader
+          completedStep={t('onboarding.newPassword.signedIn')}
+          onSkip={() => setOnboardingStep(null)}
+        />
+      }>
       <FormContainer>
         <ScreenIntro
           title={t('onboarding.newPassword.title')}

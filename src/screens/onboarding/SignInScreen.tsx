@@ -55,8 +55,8 @@ export function SignInScreen({navigation}: RootScreenProps<'SignIn'>) {
   };
 
   return (
-    <Screen>
-      <BackHeader onBack={() => navigation.popTo('ClubPicker')} />
+    <Screen
+      header={<BackHeader onBack={() => navigation.popTo('ClubPicker')} />}>
       <FormContainer>
         <ClubHeading />
         {club?.active === false && (

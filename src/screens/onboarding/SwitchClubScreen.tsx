@@ -62,8 +62,7 @@ export function SwitchClubScreen({navigation}: RootScreenProps<'SwitchClub'>) {
   };
 
   return (
-    <Screen>
-      <BackHeader title={t('onboarding.switchClub.title')} />
+    <Screen header={<BackHeader title={t('onboarding.switchClub.title')} />}>
       <ClubSearchList
         idleContent={<OwnClubs onSelect={switchClub} />}
         onSelect={switchClub}

@@ -109,8 +109,7 @@ export function FeesScreen() {
   const {t} = useTranslation();
 
   return (
-    <Screen>
-      <BackHeader title={t('payments.title')} />
+    <Screen header={<BackHeader title={t('payments.title')} />}>
       <FeeList />
     </Screen>
   );

@@ -71,8 +71,7 @@ export function ReceiptScreen({route}: RootScreenProps<'Receipt'>) {
   const payment = paymentQuery.data;
 
   return (
-    <Screen>
-      <BackHeader title={t('payments.receipt.title')} />
+    <Screen header={<BackHeader title={t('payments.receipt.title')} />}>
       {payment ? (
         <ReceiptDocument payment={payment} />
       ) : (

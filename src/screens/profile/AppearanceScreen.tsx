@@ -16,8 +16,7 @@ export function AppearanceScreen() {
   const {appearance, language} = useSettingsStore();
 
   return (
-    <Screen>
-      <BackHeader title={t('profile.appearance.title')} />
+    <Screen header={<BackHeader title={t('profile.appearance.title')} />}>
       <ScrollContainer>
         <RadioGroup
           title={t('profile.appearance.theme')}

@@ -82,9 +82,7 @@ export function ChangePasswordScreen() {
   const userQuery = useCurrentUserQuery();
 
   return (
-    <Screen>
-      <BackHeader title={t('onboarding.fields.password')} />
-
+    <Screen header={<BackHeader title={t('onboarding.fields.password')} />}>
       {userQuery.data ? (
         <FormContainer>
           <PasswordForm user={userQuery.data} />

@@ -81,8 +81,8 @@ export function DeleteAccountScreen() {
   const previewQuery = useDeletionPreviewQuery();
 
   return (
-    <Screen>
-      <BackHeader title={t('onboarding.account.deleteAccount')} />
+    <Screen
+      header={<BackHeader title={t('onboarding.account.deleteAccount')} />}>
       {previewQuery.data ? (
         <ScrollContainer>
           <Text variant="article" tone="secondary">

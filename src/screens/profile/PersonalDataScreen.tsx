@@ -109,9 +109,7 @@ export function PersonalDataScreen() {
   const userQuery = useCurrentUserQuery();
 
   return (
-    <Screen>
-      <BackHeader title={t('profile.personalData.title')} />
-
+    <Screen header={<BackHeader title={t('profile.personalData.title')} />}>
       {userQuery.data ? (
         <FormContainer>
           <PersonalDataForm user={userQuery.data} />

@@ -20,8 +20,7 @@ export function ProfileScreen() {
   const invalidateTopics = useInvalidateTopics();
 
   return (
-    <Screen>
-      <TabHeader title={t('common.tabs.profile')} />
+    <Screen header={<TabHeader title={t('common.tabs.profile')} />}>
       <ScrollContainer onRefresh={() => invalidateTopics('membership', 'dues')}>
         <CompactCard
           membership={membership}

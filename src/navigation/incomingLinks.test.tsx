@@ -3,8 +3,10 @@ import {Linking} from 'react-native';
 
 import {createInMemoryAdapters} from '../../dev/adapters/memory/createInMemoryAdapters';
 import {SESSION} from '../../dev/api/accountFixtures';
+import {createDuePage} from '../../dev/api/paymentFixtures';
+import {pressButton} from '../../dev/testing/interactions';
 import {renderApp} from '../../dev/testing/renderApp';
-import {saveSession} from '../services/http/session';
+import {endSession, saveSession} from '../services/http/session';
 import {selectClub, useClubStore} from '../store/clubStore';
 import {getLinkAction, getPushAction} from './linking';
 import {navigationRef} from './navigationRef';
@@ -20,6 +22,34 @@ async function expectRouteAboveTabs(route) {
     ]),
   );
 }
+
+function emitUrl(url) {
+  jest
+    .mocked(Linking.addEventListener)
+    .mock.calls.forEach(([, listener]) => listener({url}));
+}
+
+async function showRecoveryScreen(server) {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  server.setResponse(
+    'get',
+    '/clubs/{club_id}/dues',
+    createDuePage([], {currency: 'not a currency'}),
+  );
+  await act(async () => navigationRef.navigate('Fees'));
+  await screen.findByRole('button', {name: 'Reload the app'});
+  consoleError.mockRestore();
+}
+
+async function expectOnlyTabs() {
+  await screen.findByRole('tab', {name: 'Home'});
+  expect(navigationRef.getRootState().routes).toMatchObject([{name: 'Tabs'}]);
+}
+
+beforeEach(() => {
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
+  jest.mocked(Linking.addEventListener).mockClear();
+});
 
 describe('a tapped notification', () => {
   test.each([
@@ -71,6 +101,18 @@ describe('a tapped notification', () => {
     expect(useClubStore.getState().clubId).toBe('club-2');
   });
 
+  test('that started the app is not opened again by a reload', async () => {
+    const adapters = createInMemoryAdapters();
+    adapters.localNotifications.getInitialTarget = async () => NEWS_TARGET;
+    const {server} = await renderApp({adapters});
+    await expectRouteAboveTabs(NEWS_ROUTE);
+    await showRecoveryScreen(server);
+
+    await pressButton('Reload the app');
+
+    await expectOnlyTabs();
+  });
+
   test('opens the item of another club whose data is cached', async () => {
     const {adapters} = await renderApp({clubId: 'club-1'});
     await screen.findByRole('tab', {name: 'Home'});
@@ -92,7 +134,7 @@ describe('a deep link', () => {
   test('opens its screen on a cold start', async () => {
     jest
       .mocked(Linking.getInitialURL)
-      .mockResolvedValueOnce('pennant://news/post-1');
+      .mockResolvedValue('pennant://news/post-1');
 
     await renderApp();
 
@@ -102,7 +144,7 @@ describe('a deep link', () => {
   test('waits for the sign-in', async () => {
     jest
       .mocked(Linking.getInitialURL)
-      .mockResolvedValueOnce('pennant://news/post-1');
+      .mockResolvedValue('pennant://news/post-1');
     await renderApp({session: null});
 
     await act(() => saveSession(SESSION));
@@ -110,15 +152,59 @@ describe('a deep link', () => {
     await expectRouteAboveTabs(NEWS_ROUTE);
   });
 
+  test('that started the app is not opened again by a reload', async () => {
+    jest
+      .mocked(Linking.getInitialURL)
+      .mockResolvedValue('pennant://news/post-1');
+    const {server} = await renderApp();
+    await expectRouteAboveTabs(NEWS_ROUTE);
+    await showRecoveryScreen(server);
+
+    await pressButton('Reload the app');
+
+    await expectOnlyTabs();
+  });
+
+  test('that started the app is not opened again by a new sign-in', async () => {
+    jest
+      .mocked(Linking.getInitialURL)
+      .mockResolvedValue('pennant://news/post-1');
+    await renderApp();
+    await expectRouteAboveTabs(NEWS_ROUTE);
+    await act(() => endSession());
+
+    await act(() => saveSession(SESSION));
+
+    await expectOnlyTabs();
+  });
+
+  test('opens if it arrives while the session is being restored', async () => {
+    const adapters = createInMemoryAdapters();
+    const {credentialStore} = adapters;
+    jest.spyOn(credentialStore, 'getItem').mockImplementationOnce(async key => {
+      emitUrl('pennant://news/post-1');
+      return credentialStore.getItem(key);
+    });
+
+    await renderApp({adapters});
+
+    await expectRouteAboveTabs(NEWS_ROUTE);
+  });
+
+  test('that waits for the sign-in survives a URL that names no screen', async () => {
+    await renderApp({session: null});
+    await act(async () => emitUrl('pennant://news/post-1'));
+    await act(async () => emitUrl('pennant://stripe-redirect'));
+
+    await act(() => saveSession(SESSION));
+
+    await expectRouteAboveTabs(NEWS_ROUTE);
+  });
+
   test('to a tab closes the screens above the tabs', async () => {
-    const {mock} = jest.mocked(Linking.addEventListener).mockClear();
     await renderApp({route: {name: 'NotificationSettings'}});
 
-    await act(async () =>
-      mock.calls.forEach(([, listener]) =>
-        listener({url: 'pennant://profile'}),
-      ),
-    );
+    await act(async () => emitUrl('pennant://profile'));
 
     expect(navigationRef.getRootState().routes).toHaveLength(1);
     expect(navigationRef.getCurrentRoute().name).toBe('Profile');
