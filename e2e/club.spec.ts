@@ -1,7 +1,7 @@
 import {addHours} from 'date-fns';
 
 import {goBack} from './support/commonSteps';
-import {openClubTab} from './support/contentSteps';
+import {expectNoStoredFiles, openClubTab} from './support/contentSteps';
 import {listMail} from './support/devApi';
 import {expect, test} from './support/fixtures';
 
@@ -79,4 +79,24 @@ test('a PDF opens in the app, and again offline', async ({
   await card.click();
 
   await expect(page.getByTestId('pdf-page')).toHaveCount(2);
+});
+
+test('a document that the board deletes leaves the device', async ({
+  club,
+  connectApi,
+  memberPage: page,
+}) => {
+  await openClubTab(page, 'Documents');
+  const download = page.waitForRequest(/\/documents\/.+\/file$/);
+  await page.getByRole('button', {name: 'Club statutes'}).click();
+  await page.getByTestId('pdf-page').first().waitFor();
+  const [documentId] = (await download).url().split('/').slice(-2);
+  const adminApi = await connectApi(club.accounts.admin);
+
+  await adminApi.delete('/clubs/{club_id}/admin/documents/{document_id}', {
+    path: {club_id: club.club_id, document_id: documentId},
+  });
+
+  await expect(page.getByText('No longer available')).toBeVisible();
+  await expectNoStoredFiles(page);
 });

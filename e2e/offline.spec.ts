@@ -2,7 +2,11 @@ import type {Page} from '@playwright/test';
 
 import {openTomorrowsAvailability} from './support/bookingSteps';
 import {confirmSignOut, goBack} from './support/commonSteps';
-import {openClubTab, openNewsTab} from './support/contentSteps';
+import {
+  expectNoStoredFiles,
+  openClubTab,
+  openNewsTab,
+} from './support/contentSteps';
 import {API_PORT, PREVIEW_URL} from './support/environment';
 import {expect, test} from './support/fixtures';
 import {publishPost} from './support/notificationSteps';
@@ -150,7 +154,5 @@ test('signing out offline deletes the cache and the stored files', async ({
   await confirmSignOut(page);
 
   await expect.poll(() => readLocalStorage(page)).not.toContain('Keller');
-  await expect
-    .poll(() => page.context().storageState({indexedDB: true}))
-    .toMatchObject({origins: [{indexedDB: [{stores: [{records: []}]}]}]});
+  await expectNoStoredFiles(page);
 });

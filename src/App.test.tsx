@@ -205,6 +205,7 @@ describe('end of a session', () => {
     const {server, adapters} = await openSignOut();
     const scope = {userId: 'user-1', clubId: 'club-1'};
     const descriptor = {
+      category: 'documents',
       id: 'file-1',
       version: '1',
       name: 'Statutes.pdf',

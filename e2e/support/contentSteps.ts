@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
 
 export async function openNewsTab(page: Page): Promise<void> {
   await page.getByRole('tab', {name: /^News/}).click();
@@ -10,4 +10,10 @@ export async function openClubTab(
 ): Promise<void> {
   await page.getByRole('tab', {name: 'Club'}).click();
   await page.getByRole('tab', {name: view}).click();
+}
+
+export async function expectNoStoredFiles(page: Page): Promise<void> {
+  await expect
+    .poll(() => page.context().storageState({indexedDB: true}))
+    .toMatchObject({origins: [{indexedDB: [{stores: [{records: []}]}]}]});
 }

@@ -3,8 +3,11 @@ export interface FileScope {
   clubId: string;
 }
 
+export type FileCategory = 'documents' | 'postImages' | 'receipts';
+
 export interface FileDescriptor {
-  /** Unique within a scope, for example a document's id. */
+  category: FileCategory;
+  /** Unique within a scope and category, for example a document's id. */
   id: string;
   /** Any string that changes with the content, for example `updated_at`. */
   version: string;
@@ -50,6 +53,12 @@ export interface FileStore {
     scope: FileScope,
     descriptor: FileDescriptor,
   ): Promise<{file: StoredFile; isCurrent: boolean} | null>;
+  /** Deletes the files of `category` in `scope` whose id is not in `retainedIds`. */
+  pruneFiles(
+    scope: FileScope,
+    category: FileCategory,
+    retainedIds: string[],
+  ): Promise<void>;
   /** Writes a temporary UTF-8 file, for sharing. */
   writeTextFile(
     name: string,

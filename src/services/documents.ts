@@ -13,6 +13,7 @@ export async function listDocuments(clubId: string): Promise<ClubDocument[]> {
 
 export function describeDocumentFile(clubDocument: ClubDocument): RemoteFile {
   return {
+    category: 'documents',
     id: clubDocument.id,
     version: clubDocument.updated_at,
     name: clubDocument.file_name,

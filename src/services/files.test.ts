@@ -18,6 +18,7 @@ function loadDocument({
     fileStore,
     {userId, clubId: 'club-1'},
     {
+      category: 'documents',
       id: 'rules',
       name: 'Rules.pdf',
       mimeType: 'application/pdf',
@@ -58,7 +59,7 @@ test('downloads again when the version changes', async () => {
 
   const file = await loadDocument({version: 'v2'});
 
-  expect(file.uri).toBe('memory://user-1/club-1/rules/v2');
+  expect(file.uri).toBe('memory://user-1/club-1/documents/rules/v2');
 });
 
 test('repeats the download with a refreshed token after a 401', async () => {
@@ -77,7 +78,7 @@ test('returns the older version when the server is unreachable', async () => {
 
   const file = await loadDocument({version: 'v2'});
 
-  expect(file.uri).toBe('memory://user-1/club-1/rules/v1');
+  expect(file.uri).toBe('memory://user-1/club-1/documents/rules/v1');
 });
 
 test('does not return the file of another user when the server is unreachable', async () => {

@@ -38,5 +38,12 @@ export function markAllPostsRead(clubId: string): Promise<void> {
 /** An image's file name is unique and its content never changes. */
 export function describePostImage(imageUrl: string): RemoteFile {
   const name = imageUrl.slice(imageUrl.lastIndexOf('/') + 1);
-  return {id: name, version: '1', name, mimeType: 'image/*', path: imageUrl};
+  return {
+    category: 'postImages',
+    id: name,
+    version: '1',
+    name,
+    mimeType: 'image/*',
+    path: imageUrl,
+  };
 }

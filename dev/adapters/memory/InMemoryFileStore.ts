@@ -1,12 +1,13 @@
 import type {
   DownloadError,
   DownloadRequest,
+  FileCategory,
   FileDescriptor,
   FileScope,
   FileStore,
   StoredFile,
 } from '../../../src/adapters/FileStore';
-import {buildFileKey} from '../buildFileKey';
+import {buildFileKey, selectKeysToPrune} from '../fileKeys';
 
 export class InMemoryFileStore implements FileStore {
   /** The content of every download. */
@@ -48,6 +49,17 @@ export class InMemoryFileStore implements FileStore {
       file: download.file,
       isCurrent: download.version === descriptor.version,
     };
+  }
+
+  async pruneFiles(
+    scope: FileScope,
+    category: FileCategory,
+    retainedIds: string[],
+  ): Promise<void> {
+    const keys = [...this.downloads.keys()];
+    for (const key of selectKeysToPrune(keys, scope, category, retainedIds)) {
+      this.downloads.delete(key);
+    }
   }
 
   async writeTextFile(

@@ -6,7 +6,7 @@ import {
   type FileStore,
   type StoredFile,
 } from '../../../src/adapters/FileStore';
-import {buildFileKey} from '../buildFileKey';
+import {buildFileKey, selectKeysToPrune} from '../fileKeys';
 import {saveFile} from './browserSharing';
 
 const STORE_NAME = 'files';
@@ -83,6 +83,13 @@ export const indexedDbFileStore: FileStore = {
       file: buildStoredFile(record.content, descriptor),
       isCurrent: record.version === descriptor.version,
     };
+  },
+
+  async pruneFiles(scope, category, retainedIds) {
+    const keys = (await runRequest(store => store.getAllKeys())).map(String);
+    for (const key of selectKeysToPrune(keys, scope, category, retainedIds)) {
+      await runRequest(store => store.delete(key));
+    }
   },
 
   writeTextFile: async (name, mimeType, content) =>

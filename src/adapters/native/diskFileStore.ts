@@ -4,6 +4,7 @@ import BlobUtil from 'react-native-blob-util';
 import {
   DownloadError,
   type DownloadRequest,
+  type FileCategory,
   type FileDescriptor,
   type FileScope,
   type FileStore,
@@ -14,7 +15,9 @@ import {
   convertUriToPath,
   createNamedCopy,
   createTemporaryPath,
+  getCopyDirectory,
   getExtension,
+  removeIfExists,
   TEMPORARY_DIRECTORY,
 } from './temporaryFiles';
 
@@ -25,10 +28,20 @@ function encodeSegment(value: string): string {
   return value.replace(/[^\w-]/g, '_');
 }
 
-/** The directory that holds the one stored version of a file. */
-function getDirectory(scope: FileScope, descriptor: FileDescriptor): string {
-  const segments = [scope.userId, scope.clubId, descriptor.id];
+function getCategoryDirectory(
+  scope: FileScope,
+  category: FileCategory,
+): string {
+  const segments = [scope.userId, scope.clubId, category];
   return [DOWNLOAD_DIRECTORY, ...segments.map(encodeSegment)].join('/');
+}
+
+/** The directory that holds the one stored version of a file. */
+function getDirectory(
+  scope: FileScope,
+  {category, id}: FileDescriptor,
+): string {
+  return `${getCategoryDirectory(scope, category)}/${encodeSegment(id)}`;
 }
 
 // iOS looks for "<path>.png" when an image's path has no extension.
@@ -43,10 +56,8 @@ function buildStoredFile(
   return {uri: convertPathToUri(path), name, mimeType};
 }
 
-async function removeIfExists(path: string): Promise<void> {
-  if (await fs.exists(path)) {
-    await fs.unlink(path);
-  }
+async function listEntries(directory: string): Promise<string[]> {
+  return (await fs.exists(directory)) ? fs.ls(directory) : [];
 }
 
 async function downloadToPath(
@@ -89,9 +100,7 @@ export const diskFileStore: FileStore = {
 
   async findFile(scope, descriptor) {
     const directory = getDirectory(scope, descriptor);
-    const [fileName] = (await fs.exists(directory))
-      ? await fs.ls(directory)
-      : [];
+    const [fileName] = await listEntries(directory);
     if (fileName === undefined) {
       return null;
     }
@@ -99,6 +108,18 @@ export const diskFileStore: FileStore = {
       file: buildStoredFile(`${directory}/${fileName}`, descriptor),
       isCurrent: fileName === getFileName(descriptor),
     };
+  },
+
+  async pruneFiles(scope, category, retainedIds) {
+    const categoryDirectory = getCategoryDirectory(scope, category);
+    const retainedEntries = new Set(retainedIds.map(encodeSegment));
+    for (const entry of await listEntries(categoryDirectory)) {
+      if (!retainedEntries.has(entry)) {
+        const directory = `${categoryDirectory}/${entry}`;
+        await removeIfExists(getCopyDirectory(directory));
+        await removeIfExists(directory);
+      }
+    }
   },
 
   async writeTextFile(name, mimeType, content) {

@@ -23,21 +23,44 @@ export function getExtension(name: string): string {
   return /\.\w{1,8}$/.exec(name)?.[0] ?? '';
 }
 
-export async function createTemporaryPath(name: string): Promise<string> {
+export async function removeIfExists(path: string): Promise<void> {
+  if (await fs.exists(path)) {
+    await fs.unlink(path);
+  }
+}
+
+async function createPathInNewDirectory(
+  parentDirectory: string,
+  name: string,
+): Promise<string> {
   const extension = getExtension(name);
   const stem = name
     .slice(0, name.length - extension.length)
     .replace(/[\s/\\:*?"<>|#%.]+/g, ' ')
     .trim();
   const shortStem = Array.from(stem).slice(0, MAX_NAME_LENGTH).join('');
-  const directory = `${TEMPORARY_DIRECTORY}/${createUuid()}`;
+  const directory = `${parentDirectory}/${createUuid()}`;
   await fs.mkdir(directory);
   return `${directory}/${shortStem || 'file'}${extension}`;
 }
 
+export function createTemporaryPath(name: string): Promise<string> {
+  return createPathInNewDirectory(TEMPORARY_DIRECTORY, name);
+}
+
 /** Other apps show a file's name on disk, and Android shares only from the cache directory. */
 export async function createNamedCopy(file: StoredFile): Promise<string> {
-  const path = await createTemporaryPath(file.name);
-  await fs.cp(convertUriToPath(file.uri), path);
+  const sourcePath = convertUriToPath(file.uri);
+  const copyDirectory = getCopyDirectory(
+    sourcePath.slice(0, sourcePath.lastIndexOf('/')),
+  );
+  const path = await createPathInNewDirectory(copyDirectory, file.name);
+  await fs.cp(sourcePath, path);
   return path;
+}
+
+/** Holds the named copies of the files in `sourceDirectory`, whose last segment is an id. */
+export function getCopyDirectory(sourceDirectory: string): string {
+  const id = sourceDirectory.slice(sourceDirectory.lastIndexOf('/') + 1);
+  return `${TEMPORARY_DIRECTORY}/copies/${id}`;
 }

@@ -7,15 +7,26 @@ import {
   describeDocumentFile,
   listDocuments,
 } from '../../services/documents';
-import {useIsFileStored, useStoredFile} from '../files/useStoredFile';
+import {
+  useIsFileStored,
+  usePruneFiles,
+  useStoredFile,
+} from '../files/useStoredFile';
 import {useClubScope} from '../session/useClubScope';
 
+/** Each response is the complete list, so the files of all other documents are deleted. */
 export function useDocumentsQuery() {
   const {clubId, createQueryKey} = useClubScope();
+  const pruneFiles = usePruneFiles('documents');
 
   return useQuery({
     queryKey: createQueryKey('documents'),
-    queryFn: () => listDocuments(clubId),
+    queryFn: async () => {
+      const documents = await listDocuments(clubId);
+      // The next response repeats a failed deletion.
+      await pruneFiles(documents.map(({id}) => id)).catch(() => undefined);
+      return documents;
+    },
   });
 }
 

@@ -2,7 +2,11 @@ import {type QueryKey, useQuery, useQueryClient} from '@tanstack/react-query';
 import {useState} from 'react';
 
 import {useAdapters} from '../../adapters/AdaptersContext';
-import type {FileDescriptor, FileScope} from '../../adapters/FileStore';
+import type {
+  FileCategory,
+  FileDescriptor,
+  FileScope,
+} from '../../adapters/FileStore';
 import {loadFile, type RemoteFile} from '../../services/files';
 import {useClubScope} from '../session/useClubScope';
 
@@ -13,12 +17,19 @@ const FILE_QUERY_OPTIONS = {
   meta: {isPersisted: false},
 };
 
-function createFileKey(
+function createCategoryKey(
   {userId, clubId}: FileScope,
-  {id, version}: FileDescriptor,
+  category: FileCategory,
+): QueryKey {
+  return [userId, clubId, 'files', category];
+}
+
+function createFileKey(
+  scope: FileScope,
+  {category, id, version}: FileDescriptor,
   property: 'content' | 'isStored',
 ): QueryKey {
-  return [userId, clubId, 'files', id, version, property];
+  return [...createCategoryKey(scope, category), id, version, property];
 }
 
 /** The query for a file on disk, with its download `progress` from 0 to 1. */
@@ -60,4 +71,21 @@ export function useIsFileStored(descriptor: FileDescriptor): boolean {
     queryFn: async () => (await fileStore.findFile(scope, descriptor)) !== null,
   });
   return data;
+}
+
+/** Returns a function that deletes the club's files of `category`, except `retainedIds`. */
+export function usePruneFiles(category: FileCategory) {
+  const {fileStore} = useAdapters();
+  const queryClient = useQueryClient();
+  const scope = useClubScope();
+  const categoryKey = createCategoryKey(scope, category);
+
+  return async (retainedIds: string[]): Promise<void> => {
+    await fileStore.pruneFiles(scope, category, retainedIds);
+    queryClient.removeQueries({
+      queryKey: categoryKey,
+      predicate: ({queryKey}) =>
+        !retainedIds.includes(String(queryKey[categoryKey.length])),
+    });
+  };
 }

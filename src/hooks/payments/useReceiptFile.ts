@@ -9,6 +9,7 @@ export function useReceiptFile(payment: Payment) {
   const {data: user} = useCurrentUserQuery();
 
   return useStoredFile({
+    category: 'receipts',
     id: payment.id,
     // The server renders these three into the PDF.
     version: `${user?.locale}-${payment.refund_status}-${payment.is_reversed}`,
