@@ -1,5 +1,7 @@
-import {beforeEach, jest} from '@jest/globals';
+import {afterAll, beforeEach, jest} from '@jest/globals';
 import {configure} from '@testing-library/react-native';
+
+import {clearQueryTimeouts, trackQueryTimeouts} from './queryTimeouts';
 
 // Each mock is the test set-up that the library ships.
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -15,6 +17,9 @@ jest.mock(
 );
 
 configure({asyncUtilTimeout: 20000});
+
+trackQueryTimeouts();
+afterAll(clearQueryTimeouts);
 
 // The app runs on real timers, so libraries update state between a test's
 // steps. Tests wait for results with findBy and waitFor instead of act().
