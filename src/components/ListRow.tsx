@@ -8,6 +8,8 @@ import {Touchable} from './Touchable';
 export interface RowContentProps {
   title: string;
   subtitle?: string;
+  /** Shortens a subtitle that has no space to wrap at, such as an e-mail address. */
+  isSubtitleSingleLine?: boolean;
   icon?: IconName;
   /** An Avatar, IconCircle, DateTile or ClubCrest. It makes the title larger. */
   leading?: ReactNode;
@@ -18,6 +20,7 @@ export interface RowContentProps {
 export function RowContent({
   title,
   subtitle,
+  isSubtitleSingleLine = false,
   icon,
   leading,
   tone = 'primary',
@@ -31,7 +34,14 @@ export function RowContent({
         <Text variant={leading ? 'subheading' : 'label'} tone={tone}>
           {title}
         </Text>
-        {subtitle ? <Text tone="secondary">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text
+            tone="secondary"
+            numberOfLines={isSubtitleSingleLine ? 1 : undefined}
+            ellipsizeMode="middle">
+            {subtitle}
+          </Text>
+        ) : null}
       </View>
       {children}
     </View>

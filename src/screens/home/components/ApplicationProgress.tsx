@@ -29,6 +29,7 @@ export function ApplicationProgress() {
             leading={completedIcon}
             title={t('home.application.addressConfirmed')}
             subtitle={user.email}
+            isSubtitleSingleLine
           />
         )}
         <ListRow

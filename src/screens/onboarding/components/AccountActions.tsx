@@ -19,6 +19,7 @@ export function AccountActions() {
         icon="logout"
         title={t('onboarding.account.signOut')}
         subtitle={user?.email}
+        isSubtitleSingleLine
         disabled={signOut.isPending}
         onPress={signOut.mutate}
       />
