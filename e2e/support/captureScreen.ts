@@ -14,7 +14,7 @@ interface Variant {
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/screenshots');
 // Layout callbacks and image decoding finish without an event that a test could await.
-const SETTLE_DELAY_MS = 500;
+export const SETTLE_DELAY_MS = 500;
 
 const LIGHT: Variant = {
   name: 'light',
@@ -44,18 +44,26 @@ async function applyVariant(page: Page, variant: Variant): Promise<void> {
   await page.waitForTimeout(SETTLE_DELAY_MS);
 }
 
+/** The card pager's chips scroll it, so the pager itself needs no keyboard focus. */
+function isExempt(ruleId: string, html: string): boolean {
+  return (
+    ruleId === 'scrollable-region-focusable' &&
+    html.includes('data-testid="card-pager"')
+  );
+}
+
 async function listSeriousViolations(page: Page): Promise<string[]> {
   const {violations} = await new AxeBuilder({page})
     // Legacy mode skips frames, where uploaded HTML runs without JavaScript.
     .setLegacyMode()
     .options({resultTypes: ['violations'], iframes: false})
-    // A phone scrolls by touch, so its scroll views need no keyboard focus.
-    .disableRules(['scrollable-region-focusable'])
     .analyze();
   return violations
     .filter(({impact}) => impact === 'serious' || impact === 'critical')
     .flatMap(({id, nodes}) =>
-      nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`),
+      nodes
+        .filter(node => !isExempt(id, node.html))
+        .map(node => `${id}: ${node.html}\n${node.failureSummary}`),
     );
 }
 
