@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 
+import {getToast} from './support/commonSteps';
 import {expect, test} from './support/fixtures';
 import {getVerticalGap, tapImmediately} from './support/hitTesting';
 import {
@@ -48,9 +49,7 @@ test.describe('a toast', () => {
   async function showRetryToast(page: Page) {
     await page.context().setOffline(true);
     await page.getByRole('button', {name: 'Retry'}).click();
-    const toast = page
-      .getByRole('status')
-      .filter({hasText: 'Still no connection'});
+    const toast = getToast(page, 'Still no connection');
     await expect(toast).toBeInViewport({ratio: 1});
     return toast;
   }

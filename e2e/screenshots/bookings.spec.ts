@@ -10,6 +10,7 @@ import {
   openMyBookings,
 } from '../support/bookingSteps';
 import {captureLoadingAndError, captureScreen} from '../support/captureScreen';
+import {waitUntilToastHides} from '../support/commonSteps';
 import {test} from '../support/fixtures';
 import {
   closePaymentSheet,
@@ -176,7 +177,7 @@ test('slot alerts', async ({club, openApp}) => {
   await captureScreen(page, 'bookings-alert');
 
   await getSheetButton(page, 'Tell me if it frees up').click();
-  await page.getByRole('button', {name: 'Alert set'}).click();
+  await waitUntilToastHides(page, 'Alert set');
   await page.getByRole('button', {name: 'Back'}).click();
   await openMyBookings(page);
   await page.getByRole('heading', {name: 'Nothing booked yet'}).waitFor();

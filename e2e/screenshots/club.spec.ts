@@ -1,5 +1,5 @@
 import {captureScreen} from '../support/captureScreen';
-import {goBack} from '../support/commonSteps';
+import {goBack, waitUntilToastHides} from '../support/commonSteps';
 import {openClubTab} from '../support/contentSteps';
 import {expect, test} from '../support/fixtures';
 
@@ -19,7 +19,7 @@ test('events, registration and waitlist', async ({memberPage: page}) => {
   await goBack(page);
   await page.getByRole('button', {name: 'Join waiting list: Padel'}).click();
   await page.getByRole('button', {name: 'Join waiting list: Anna'}).click();
-  await page.getByRole('button', {name: 'On the waiting list'}).click();
+  await waitUntilToastHides(page, 'On the waiting list');
   await expect(page.getByText('No. 2 on the waiting list')).toBeVisible();
   await captureScreen(page, 'event-waitlist');
 });

@@ -1,5 +1,5 @@
 import {captureScreen} from '../support/captureScreen';
-import {fillField, goBack} from '../support/commonSteps';
+import {fillField, goBack, waitUntilToastHides} from '../support/commonSteps';
 import {test} from '../support/fixtures';
 import {createAdultDependant, openProfile} from '../support/profileSteps';
 
@@ -32,7 +32,7 @@ test('invitation', async ({club, openApp}) => {
   await fillField(page, 'Nora’s e-mail', 'nora@example.org');
   await captureScreen(page, 'family-invitation');
   await page.getByRole('button', {name: 'Send invitation'}).click();
-  await page.getByRole('button', {name: 'Invitation sent'}).click();
+  await waitUntilToastHides(page, 'Invitation sent');
   await page.getByRole('button', {name: 'Sent to nora@example.org'}).click();
   await captureScreen(page, 'family-invitation-sent');
 });

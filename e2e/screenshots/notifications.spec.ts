@@ -1,4 +1,4 @@
-import {captureScreen} from '../support/captureScreen';
+import {captureScreen, SETTLE_DELAY_MS} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 import {
   denyNotificationPermission,
@@ -51,6 +51,7 @@ test('toast', async ({memberPage: page}) => {
     await page
       .getByText(/^(Still no connection|Immer noch keine Verbindung)$/)
       .waitFor();
+    await page.waitForTimeout(SETTLE_DELAY_MS);
   });
 });
 

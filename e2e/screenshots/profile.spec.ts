@@ -1,5 +1,5 @@
 import {captureFormErrors, captureScreen} from '../support/captureScreen';
-import {fillField, goBack} from '../support/commonSteps';
+import {fillField, goBack, waitUntilToastHides} from '../support/commonSteps';
 import {test} from '../support/fixtures';
 import {endMembership, openProfile} from '../support/profileSteps';
 
@@ -41,11 +41,11 @@ test('membership changes', async ({memberPage: page}) => {
   await page.getByRole('radio', {name: 'Adult'}).click();
   await captureScreen(page, 'membership-change-request');
   await page.getByRole('button', {name: 'Send request'}).click();
-  await page.getByRole('button', {name: 'Request sent'}).click();
+  await waitUntilToastHides(page, 'Request sent');
   await page.getByRole('button', {name: 'Give notice'}).click();
   await captureScreen(page, 'membership-notice-sheet');
   await page.getByRole('button', {name: 'Give notice now'}).click();
-  await page.getByRole('button', {name: 'Notice sent'}).click();
+  await waitUntilToastHides(page, 'Notice sent');
   await page.getByText('Notice given').waitFor();
   await captureScreen(page, 'membership-upcoming-changes');
 });

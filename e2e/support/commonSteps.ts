@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import type {Locator, Page} from '@playwright/test';
 
 export async function fillField(
   page: Page,
@@ -10,6 +10,18 @@ export async function fillField(
 
 export async function goBack(page: Page): Promise<void> {
   await page.getByRole('button', {name: 'Back', exact: true}).click();
+}
+
+export function getToast(page: Page, title: string): Locator {
+  return page.getByRole('status').filter({hasText: title});
+}
+
+export async function waitUntilToastHides(
+  page: Page,
+  title: string,
+): Promise<void> {
+  await getToast(page, title).waitFor();
+  await getToast(page, title).waitFor({state: 'hidden'});
 }
 
 export async function confirmSignOut(page: Page): Promise<void> {

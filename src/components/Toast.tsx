@@ -49,7 +49,7 @@ function ToastCard({
   }, []);
 
   return (
-    <View className="w-full px-5" style={[styles.overlay, {paddingTop: top}]}>
+    <View className="w-full px-3" style={[styles.overlay, {paddingTop: top}]}>
       <View
         role="status"
         accessible
