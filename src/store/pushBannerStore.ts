@@ -7,9 +7,21 @@ export const usePushBannerStore = create<{messages: PushMessage[]}>(() => ({
   messages: [],
 }));
 
+/** Only a booking's latest state matters. Messages about one event can concern different people. */
+function isSuperseded(older: PushMessage, newer: PushMessage): boolean {
+  return (
+    newer.kind === 'booking' &&
+    older.refId === newer.refId &&
+    older.slotStart === newer.slotStart
+  );
+}
+
 export function showPushBanner(message: PushMessage): void {
   usePushBannerStore.setState(({messages}) => ({
-    messages: [...messages, message],
+    messages: [
+      ...messages.filter(older => !isSuperseded(older, message)),
+      message,
+    ],
   }));
 }
 
