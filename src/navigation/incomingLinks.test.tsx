@@ -88,6 +88,19 @@ describe('a tapped notification', () => {
     });
   });
 
+  test('does not open its item a second time', async () => {
+    const {adapters} = await renderApp({route: NEWS_ROUTE});
+
+    await act(async () =>
+      adapters.localNotifications.pressNotification(NEWS_TARGET),
+    );
+
+    expect(navigationRef.getRootState().routes).toMatchObject([
+      {name: 'Tabs'},
+      NEWS_ROUTE,
+    ]);
+  });
+
   test('switches club and opens the item on a cold start', async () => {
     const adapters = createInMemoryAdapters();
     adapters.localNotifications.initialTarget = {

@@ -1,3 +1,4 @@
+import type {NavigationAction} from '@react-navigation/native';
 import {useEffect, useSyncExternalStore} from 'react';
 
 import {useNavigationGate} from '../hooks/session/useNavigationGate';
@@ -12,6 +13,15 @@ function hasMemberRoutes(): boolean {
   return (
     navigationRef.isReady() &&
     navigationRef.getRootState()?.routeNames.includes('Tabs') === true
+  );
+}
+
+/** Pushing the current screen again would make the first Back seem to do nothing. */
+function isCurrentRoute({payload}: NavigationAction): boolean {
+  const route = navigationRef.getCurrentRoute();
+  return (
+    JSON.stringify(payload) ===
+    JSON.stringify({name: route?.name, params: route?.params})
   );
 }
 
@@ -34,7 +44,9 @@ export function useOpenPendingLink(): void {
     }
     if (gate === 'member' && isNavigatorReady) {
       clearPendingLink();
-      navigationRef.dispatch(action);
+      if (!isCurrentRoute(action)) {
+        navigationRef.dispatch(action);
+      }
     } else if (gate === 'application' || gate === 'clubDeactivated') {
       clearPendingLink();
     }
