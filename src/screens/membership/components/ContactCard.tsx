@@ -9,7 +9,13 @@ export function ContactCard() {
 
   return (
     <ListGroup>
-      <ListRow icon="mail" title={label} subtitle={email} onPress={onPress} />
+      <ListRow
+        icon="mail"
+        title={label}
+        subtitle={email}
+        isSubtitleSingleLine
+        onPress={onPress}
+      />
     </ListGroup>
   );
 }
