@@ -1,20 +1,12 @@
-"""The day view of all resources, which is the API's most frequent read. It takes two queries."""
+"""The day view of all resources, which is the API's most frequent read. It takes one query."""
 
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import (
-    CompoundSelect,
-    Uuid,
-    bindparam,
-    column,
-    func,
-    null,
-    select,
-    true,
-    union_all,
-)
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from pydantic import BaseModel
+from sqlalchemy import Uuid, bindparam, func, null, select, true, union_all
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from pennant.bookings.alerts import ALERT_COVERS_RESOURCE
 from pennant.bookings.models import Booking, Resource, ResourceBlock, SlotAlert
@@ -35,21 +27,28 @@ from pennant.core.query_parameters import CURRENT_TIME
 from pennant.members.models import Person
 from pennant.members.scope import IS_FAMILY_PERSON, MemberScope
 
-BOOKED_TIMES = (
-    select(func.array_agg(Booking.start).label("starts"), func.array_agg(Booking.end).label("ends"))
-    .where(Booking.resource_id == Resource.id, BOOKING_OCCUPIES_PERIOD)
-    .lateral()
-)
-# One row per resource is much cheaper to read than one per booking.
-BOOKED_RESOURCES_QUERY = CLUB_RESOURCES_QUERY.add_columns(BOOKED_TIMES).join(BOOKED_TIMES, true())
+
+class SlotDetail(BaseModel):
+    """A row of SLOT_DETAILS: a block, a booking of the family or an alert of the member."""
+
+    start: datetime
+    end: datetime
+    block_reason: str | None
+    booking_id: UUID | None
+    person_id: UUID | None
+    alert_id: UUID | None
+
 
 NO_ID = null().cast(Uuid)
-# Columns: resource_id, start, end, block_reason, booking_id, person_id, alert_id.
-# Alerts are last, because they mark only slots that are already occupied.
-SLOT_DETAILS_QUERY: CompoundSelect[UUID, datetime, datetime, str, UUID, UUID, UUID] = union_all(
-    select(Resource.id, ResourceBlock.start, ResourceBlock.end)
-    .add_columns(ResourceBlock.reason, NO_ID, NO_ID, NO_ID.label("alert_id"))
-    .join_from(Resource, ResourceBlock)
+SLOT_DETAILS = union_all(
+    select(ResourceBlock.resource_id, ResourceBlock.start, ResourceBlock.end)
+    .add_columns(
+        ResourceBlock.reason.label("block_reason"),
+        NO_ID.label("booking_id"),
+        NO_ID.label("person_id"),
+        NO_ID.label("alert_id"),
+    )
+    .join(Resource)
     .where(Resource.club_id == bindparam("club_id"), BLOCK_OCCUPIES_PERIOD),
     select(Booking.resource_id, Booking.start, Booking.end)
     .add_columns(null(), Booking.id, Booking.person_id, NO_ID)
@@ -63,7 +62,29 @@ SLOT_DETAILS_QUERY: CompoundSelect[UUID, datetime, datetime, str, UUID, UUID, UU
         SlotAlert.person_id == bindparam("person_id"),
         SlotAlert.start > CURRENT_TIME,
     ),
-).order_by(column("alert_id").nulls_first())
+).subquery()
+DETAILS_BY_RESOURCE = (
+    select(
+        SLOT_DETAILS.c.resource_id,
+        # Alerts are last, because they mark only slots that are already occupied.
+        func.json_agg(
+            aggregate_order_by(SLOT_DETAILS.table_valued(), SLOT_DETAILS.c.alert_id.nulls_first())
+        ).label("details"),
+    )
+    .group_by(SLOT_DETAILS.c.resource_id)
+    .subquery()
+)
+BOOKED_TIMES = (
+    select(func.array_agg(Booking.start).label("starts"), func.array_agg(Booking.end).label("ends"))
+    .where(Booking.resource_id == Resource.id, BOOKING_OCCUPIES_PERIOD)
+    .lateral()
+)
+# One row per resource is much cheaper to read than one per booking.
+DAY_QUERY = (
+    CLUB_RESOURCES_QUERY.add_columns(BOOKED_TIMES, DETAILS_BY_RESOURCE.c.details)
+    .join(BOOKED_TIMES, true())
+    .outerjoin(DETAILS_BY_RESOURCE, DETAILS_BY_RESOURCE.c.resource_id == Resource.id)
+)
 
 
 async def get_availability(
@@ -83,42 +104,30 @@ async def get_availability(
     # The rows are plain tuples, so the session's entity loading would be overhead.
     connection = await session.connection()
     grid_factory = SlotGridFactory(club, window, day)
-    resources, grids = [], {}
-    for row in await connection.execute(BOOKED_RESOURCES_QUERY, parameters):
+    items = []
+    for row in await connection.execute(DAY_QUERY, parameters):
         resource = ResourceResponse.model_validate(row._asdict())
-        grid = grids[resource.id] = grid_factory.create_free_grid(resource)
+        grid = grid_factory.create_free_grid(resource)
         for start, end in zip(row.starts or [], row.ends or [], strict=True):
-            grid.mark_occupied(start, end, "booked")
+            grid.mark_booked(start, end)
         if resource.blocked:
             grid.mark_occupied(*day_period, "blocked")
-        resources.append(resource)
-    await _mark_slot_details(connection, grids, parameters)
+        for detail in row.details or []:
+            _mark_detail(grid, SlotDetail.model_validate(detail))
+        # Validation would copy every slot.
+        items.append(ResourceAvailability.model_construct(resource=resource, slots=grid.slots))
 
     return AvailabilityResponse(
-        date=day,
-        first_date=today,
-        last_date=club.to_local_time(window.end).date(),
-        items=[
-            ResourceAvailability(resource=resource, slots=grids[resource.id].slots)
-            for resource in resources
-        ],
+        date=day, first_date=today, last_date=club.to_local_time(window.end).date(), items=items
     )
 
 
-async def _mark_slot_details(
-    connection: AsyncConnection, grids: dict[UUID, SlotGrid], parameters: dict[str, object]
-) -> None:
-    rows = await connection.execute(SLOT_DETAILS_QUERY, parameters)
-    for resource_id, start, end, block_reason, booking_id, person_id, alert_id in rows:
-        grid = grids.get(resource_id)
-        if grid is None:
-            # The resource was created between the two queries.
-            continue
-        if alert_id:
-            grid.mark_alert(start, alert_id)
-        elif booking_id:
-            for slot in grid.mark_occupied(start, end, "mine"):
-                slot["booking_id"], slot["person_id"] = booking_id, person_id
-        else:
-            for slot in grid.mark_occupied(start, end, "blocked"):
-                slot["block_reason"] = block_reason
+def _mark_detail(grid: SlotGrid, detail: SlotDetail) -> None:
+    if detail.alert_id:
+        grid.mark_alert(detail.start, detail.alert_id)
+    elif detail.booking_id and detail.person_id:
+        for slot in grid.mark_occupied(detail.start, detail.end, "mine"):
+            slot["booking_id"], slot["person_id"] = detail.booking_id, detail.person_id
+    elif detail.block_reason is not None:
+        for slot in grid.mark_occupied(detail.start, detail.end, "blocked"):
+            slot["block_reason"] = detail.block_reason

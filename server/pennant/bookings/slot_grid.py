@@ -22,21 +22,26 @@ class SlotGrid:
     starts: list[datetime]
     ends: list[datetime]
     slots: list[SlotResponse]
+    booked_slots: list[SlotResponse]
+
+    def mark_booked(self, start: datetime, end: datetime) -> None:
+        overlap = self._find_overlap(start, end)
+        self.slots[overlap] = self.booked_slots[overlap]
 
     def mark_occupied(self, start: datetime, end: datetime, state: SlotState) -> list[SlotResponse]:
         """Replace the slots that overlap [start, end), and return the replacements."""
-        overlap = slice(bisect_right(self.ends, start), bisect_left(self.starts, end))
-        self.slots[overlap] = [
-            {"start": slot["start"], "end": slot["end"], "state": state, "is_bookable": False}
-            for slot in self.slots[overlap]
-        ]
+        overlap = self._find_overlap(start, end)
+        self.slots[overlap] = [_build_occupied_slot(slot, state) for slot in self.slots[overlap]]
         return self.slots[overlap]
 
     def mark_alert(self, start: datetime, alert_id: UUID) -> None:
         if start in self.starts:
-            slot = self.slots[self.starts.index(start)]
-            if slot["state"] in ("booked", "blocked"):
-                slot["alert_id"] = alert_id
+            index = self.starts.index(start)
+            if self.slots[index]["state"] in ("booked", "blocked"):
+                self.slots[index] = {**self.slots[index], "alert_id": alert_id}
+
+    def _find_overlap(self, start: datetime, end: datetime) -> slice:
+        return slice(bisect_right(self.ends, start), bisect_left(self.starts, end))
 
 
 @dataclass(frozen=True)
@@ -52,14 +57,22 @@ class SlotGridFactory:
         key = (hours.open_from, hours.open_to, hours.slot_minutes)
         if key not in self._templates:
             periods = generate_slots(self.club, hours, self.day)
+            slots = [_build_free_slot(self.club, self.window, period) for period in periods]
             self._templates[key] = SlotGrid(
                 starts=[period.start for period in periods],
                 ends=[period.end for period in periods],
-                slots=[_build_free_slot(self.club, self.window, period) for period in periods],
+                slots=slots,
+                booked_slots=[_build_occupied_slot(slot, "booked") for slot in slots],
             )
         template = self._templates[key]
-        # Grids can share the free slots, because SlotGrid never mutates one.
-        return SlotGrid(template.starts, template.ends, template.slots.copy())
+        # Grids can share the free and booked slots, because SlotGrid never mutates one.
+        return SlotGrid(
+            template.starts, template.ends, template.slots.copy(), template.booked_slots
+        )
+
+
+def _build_occupied_slot(slot: SlotResponse, state: SlotState) -> SlotResponse:
+    return {"start": slot["start"], "end": slot["end"], "state": state, "is_bookable": False}
 
 
 def _build_free_slot(club: Club, window: BookingWindow, period: Period) -> SlotResponse:
