@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import or_, update
+from sqlalchemy import select, union, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pennant.clubs.models import Club
@@ -16,10 +16,15 @@ ANONYMIZED_DESCRIPTION = "–"
 
 
 async def export_payments(session: AsyncSession, user_id: str) -> list[PaymentResponse]:
+    # An OR across the two tables could use neither index, and would scan every club's payments.
+    payment_ids = union(
+        select(Payment.id).where(Payment.payer_user_id == user_id),
+        select(Payment.id).join(Person).where(Person.manager_user_id == user_id),
+    )
     rows = await session.execute(
         SUCCEEDED_PAYMENTS_QUERY.add_columns(Club)
         .join_from(Payment, Club)
-        .where(or_(Payment.payer_user_id == user_id, Person.manager_user_id == user_id))
+        .where(Payment.id.in_(payment_ids))
         .order_by(Payment.paid_at)
     )
     return [build_payment_response(payment, club) for payment, club in rows]

@@ -23,6 +23,31 @@ async def test_export_lists_dues_of_every_club_and_payments(payer, context, fact
     assert [payment.amount_cents for payment in payments] == [12000]
 
 
+async def test_export_keeps_a_payment_for_a_person_who_left_the_family(
+    payer, context, factory, member
+):
+    child = await factory.create_dependant(member)
+    await payer.complete_payment(await create_one_off_due(factory, child, amount_cents=4500))
+    new_manager = await factory.create_member(member.club)
+    await factory.update_row(child.person, manager_user_id=new_manager.user.id)
+
+    async with context.session_factory() as session:
+        payments = await export_payments(session, member.user.id)
+
+    assert [payment.amount_cents for payment in payments] == [4500]
+
+
+async def test_export_lists_a_family_payment_by_another_payer(payer, context, factory, member, due):
+    await payer.complete_payment(due)
+    [payment] = await factory.list_rows(Payment)
+    await factory.update_row(payment, payer_user_id=None)
+
+    async with context.session_factory() as session:
+        payments = await export_payments(session, member.user.id)
+
+    assert [payment.amount_cents for payment in payments] == [12000]
+
+
 async def test_anonymization_erases_names_and_keeps_amounts(payer, factory, member):
     due = await create_one_off_due(factory, member, title="Lesson for Anna", amount_cents=4500)
     await payer.complete_payment(due)
