@@ -95,7 +95,7 @@ async def test_file_of_an_open_transaction_is_kept(context, run_job_an_hour_late
         assert list_stored_keys(context) == [key]
 
 
-async def test_file_that_the_database_never_knew_is_kept(context, run_job_an_hour_later):
+async def test_file_without_a_database_row_is_kept(context, run_job_an_hour_later):
     await context.integrations.file_storage.write_file("restored.pdf", PDF_CONTENT)
 
     await run_job_an_hour_later()

@@ -9,7 +9,7 @@ from tests.events.factories import (
     create_waitlist_entry,
 )
 from tests.events.requests import get_event, join_waitlist, register_person, unregister_person
-from tests.family.requests import change_status, update_member
+from tests.family.requests import approve_application, change_status, update_member
 
 
 @pytest.fixture
@@ -100,7 +100,7 @@ async def test_person_who_left_the_section_is_not_promoted(
     assert (await factory.reload_row(entry)).status == "waitlisted"
 
 
-async def test_reinstated_member_takes_a_free_place(client, factory, club):
+async def test_reinstated_member_is_promoted(client, factory, club):
     event = await create_event(factory, club, capacity=1)
     member = await factory.create_member(club, status="suspended")
     await create_waitlist_entry(factory, event, member)
@@ -110,7 +110,7 @@ async def test_reinstated_member_takes_a_free_place(client, factory, club):
     assert await get_own_state(client, member, event) == ("registered", None)
 
 
-async def test_dependant_of_reinstated_manager_takes_a_free_place(client, factory, club):
+async def test_dependant_of_reinstated_manager_is_promoted(client, factory, club):
     event = await create_event(factory, club, capacity=1)
     manager = await factory.create_member(club, status="suspended")
     entry = await create_waitlist_entry(factory, event, await factory.create_dependant(manager))
@@ -131,7 +131,7 @@ async def test_reinstated_member_stays_on_the_waitlist_of_a_full_event(
     assert await get_own_state(client, member, full_event) == ("waitlisted", 1)
 
 
-async def test_member_who_returns_to_the_section_takes_a_free_place(client, factory, club):
+async def test_member_who_returns_to_the_section_is_promoted(client, factory, club):
     tennis = await factory.create_section(club)
     event = await create_event(factory, club, capacity=1, section_id=tennis.id)
     member = await factory.create_member(club)
@@ -141,6 +141,19 @@ async def test_member_who_returns_to_the_section_takes_a_free_place(client, fact
     await update_member(client, admin, member, section_ids=[str(tennis.id)])
 
     assert await get_own_state(client, member, event) == ("registered", None)
+
+
+async def test_manager_is_promoted_when_an_approval_adds_the_section(client, factory, club):
+    tennis = await factory.create_section(club)
+    event = await create_event(factory, club, capacity=1, section_id=tennis.id)
+    manager = await factory.create_member(club)
+    child = await factory.create_dependant(manager, status="pending")
+    entry = await create_waitlist_entry(factory, event, manager)
+    admin = await factory.create_admin(club)
+
+    await approve_application(client, admin, child, section_ids=[str(tennis.id)])
+
+    assert (await factory.reload_row(entry)).status == "registered"
 
 
 @pytest.mark.parametrize(

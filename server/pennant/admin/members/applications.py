@@ -10,6 +10,7 @@ from pennant.auth.models import User
 from pennant.clubs.models import Club
 from pennant.core.errors import ConflictError, InvalidInputError
 from pennant.core.search import list_spellings
+from pennant.events.capacity import promote_skipped_persons
 from pennant.family.ending import end_membership_as_club
 from pennant.family.messages import APPLICATION_APPROVED, APPLICATION_REJECTED
 from pennant.family.notifications import notify_manager, publish_family_update
@@ -113,6 +114,7 @@ async def approve_application(
     await notify_manager(
         session, family, member, APPLICATION_APPROVED, number=number, plan=plan.name
     )
+    await promote_skipped_persons(session, club, family.person_ids)
     await update_billing(session, family)
     publish_family_update(session, family)
     return await get_member(session, club, membership_id)
