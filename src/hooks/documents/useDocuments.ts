@@ -2,6 +2,7 @@ import {useQuery} from '@tanstack/react-query';
 
 import {useAdapters} from '../../adapters/AdaptersContext';
 import type {StoredFile} from '../../adapters/FileStore';
+import {getErrorCode} from '../../services/ApiError';
 import {
   type ClubDocument,
   describeDocumentFile,
@@ -18,14 +19,23 @@ import {useClubScope} from '../session/useClubScope';
 export function useDocumentsQuery() {
   const {clubId, createQueryKey} = useClubScope();
   const pruneFiles = usePruneFiles('documents');
+  // The next response repeats a failed deletion.
+  const retainFiles = (documents: ClubDocument[]) =>
+    pruneFiles(documents.map(({id}) => id)).catch(() => undefined);
 
   return useQuery({
     queryKey: createQueryKey('documents'),
     queryFn: async () => {
-      const documents = await listDocuments(clubId);
-      // The next response repeats a failed deletion.
-      await pruneFiles(documents.map(({id}) => id)).catch(() => undefined);
-      return documents;
+      try {
+        const documents = await listDocuments(clubId);
+        await retainFiles(documents);
+        return documents;
+      } catch (error) {
+        if (getErrorCode(error) === 'membership_not_active') {
+          await retainFiles([]);
+        }
+        throw error;
+      }
     },
   });
 }

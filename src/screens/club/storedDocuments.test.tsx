@@ -44,6 +44,15 @@ test('deletes the file of a document that the list no longer names', async () =>
   expect(listStoredKeys(fileStore)).toEqual([]);
 });
 
+test('deletes the file when the membership has ended', async () => {
+  const {server, fileStore} = await renderWithStoredRules();
+  server.setError('get', DOCUMENTS_PATH, 403, 'membership_not_active');
+
+  await refetchDocuments();
+
+  expect(listStoredKeys(fileStore)).toEqual([]);
+});
+
 test('keeps the file when the list fails to load', async () => {
   const {server, fileStore} = await renderWithStoredRules();
   server.setError('get', DOCUMENTS_PATH, 500, 'unknown');
