@@ -81,7 +81,7 @@ test('a PDF opens in the app, and again offline', async ({
   await expect(page.getByTestId('pdf-page')).toHaveCount(2);
 });
 
-test('a document that the board deletes leaves the device', async ({
+test('a document that the board deletes is deleted from the device', async ({
   club,
   connectApi,
   memberPage: page,

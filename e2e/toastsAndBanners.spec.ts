@@ -23,7 +23,7 @@ test.describe('a push banner', () => {
     await restartUntilRegistered(page);
   });
 
-  test('leaves Back to be tapped', async ({club, memberPage: page}) => {
+  test('does not cover the Back button', async ({club, memberPage: page}) => {
     await openProfile(page, 'Personal data');
     await publishPost(club, 'Floodlights repaired');
     await getPushBanner(page).waitFor();

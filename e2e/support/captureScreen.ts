@@ -45,7 +45,7 @@ async function applyVariant(page: Page, variant: Variant): Promise<void> {
 }
 
 /** The card pager's chips scroll it, so the pager itself needs no keyboard focus. */
-function isExempt(ruleId: string, html: string): boolean {
+function isViolationExempt(ruleId: string, html: string): boolean {
   return (
     ruleId === 'scrollable-region-focusable' &&
     html.includes('data-testid="card-pager"')
@@ -62,7 +62,7 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
     .filter(({impact}) => impact === 'serious' || impact === 'critical')
     .flatMap(({id, nodes}) =>
       nodes
-        .filter(node => !isExempt(id, node.html))
+        .filter(node => !isViolationExempt(id, node.html))
         .map(node => `${id}: ${node.html}\n${node.failureSummary}`),
     );
 }

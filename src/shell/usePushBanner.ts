@@ -10,7 +10,7 @@ import {dismissPushBanner, usePushBannerStore} from '../store/pushBannerStore';
 const VISIBILITY_MS = 6000;
 
 /**
- * The oldest queued message. It waits while a toast has the member's attention,
+ * The oldest queued message. It waits while a toast is visible,
  * a sheet would cover it, or the keyboard leaves no room for it.
  */
 export function useVisiblePushMessage(): PushMessage | undefined {
