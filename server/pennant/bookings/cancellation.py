@@ -4,6 +4,7 @@ from collections.abc import Collection, Mapping, Sequence
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pennant.bookings import messages
@@ -37,6 +38,9 @@ from pennant.payments.service import request_intent_cancellation, request_refund
 
 # A hold stays payable after its slot has started.
 ENDS_WITH_MEMBERSHIP = IS_ACTIVE_IN_FUTURE | IS_HELD
+ENDING_BOOKINGS_QUERY = BOOKING_WITH_CLUB_QUERY.where(
+    Booking.person_id.in_(bindparam("person_ids")), ENDS_WITH_MEMBERSHIP
+).order_by(Booking.start, Booking.id)
 
 
 async def cancel_booking(
@@ -59,7 +63,7 @@ async def preview_member_cancellation(
 ) -> list[CancellationPreview]:
     """Describe what cancel_future_bookings_as_member would do."""
     now = get_current_time()
-    query = BOOKING_WITH_CLUB_QUERY.where(Booking.person_id.in_(person_ids), ENDS_WITH_MEMBERSHIP)
+    bookings = await session.scalars(ENDING_BOOKINGS_QUERY, {"person_ids": list(person_ids)})
     return [
         CancellationPreview(
             booking_id=booking.id,
@@ -69,7 +73,7 @@ async def preview_member_cancellation(
             paid_cents=booking.paid_cents,
             refund_cents=_get_member_refund_cents(booking, now),
         )
-        for booking in await session.scalars(query.order_by(Booking.start, Booking.id))
+        for booking in bookings
     ]
 
 

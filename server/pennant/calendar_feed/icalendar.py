@@ -61,6 +61,8 @@ def escape_text(text: str) -> str:
 
 def fold_line(line: str) -> str:
     """Fold line at MAX_LINE_OCTETS without splitting a UTF-8 sequence."""
+    if len(line.encode()) <= MAX_LINE_OCTETS:
+        return line
     segments = [""]
     for character in line:
         if len((segments[-1] + character).encode()) > MAX_LINE_OCTETS:

@@ -3,11 +3,11 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pennant.clubs.models import Club
-from pennant.core.clock import get_current_time
+from pennant.core.query_parameters import CURRENT_TIME
 from pennant.events.capacity import lock_future_events, promote_waitlist
 from pennant.events.models import Event, EventRegistration
 from pennant.events.schemas import EventRegistrationExport
@@ -15,15 +15,17 @@ from pennant.members.models import Person
 from pennant.notifications.schemas import LiveTopic
 from pennant.notifications.updates import publish_club_update
 
+FUTURE_COUNT_QUERY = (
+    select(func.count())
+    .join_from(EventRegistration, Event)
+    .where(EventRegistration.person_id.in_(bindparam("person_ids")), Event.start > CURRENT_TIME)
+)
+
 
 async def count_future_registrations(session: AsyncSession, person_ids: Collection[UUID]) -> int:
     """Count the registrations and waitlist entries that cancel_future_registrations deletes."""
-    query = (
-        select(func.count())
-        .join_from(EventRegistration, Event)
-        .where(EventRegistration.person_id.in_(person_ids), Event.start > get_current_time())
-    )
-    return (await session.execute(query)).scalar_one()
+    result = await session.execute(FUTURE_COUNT_QUERY, {"person_ids": list(person_ids)})
+    return result.scalar_one()
 
 
 async def cancel_future_registrations(

@@ -4,7 +4,7 @@ import logging
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pennant.bookings.cancellation import (
@@ -23,6 +23,12 @@ from pennant.members.models import Membership, MembershipStatus, Role
 from pennant.members.service import delete_change_request, select_admin_user_ids
 
 logger = logging.getLogger(__name__)
+
+UNPAID_TOTAL_QUERY = (
+    select(func.sum(Due.amount_cents))
+    .join(Membership)
+    .where(Membership.person_id.in_(bindparam("person_ids")), UNPAID_CONDITION)
+)
 
 
 async def warn_if_no_admin_remains(session: AsyncSession, club_id: UUID) -> None:
@@ -71,11 +77,7 @@ async def end_membership_as_member(session: AsyncSession, family: Family, member
 
 async def preview_ending(session: AsyncSession, person_ids: Collection[UUID]) -> EndingPreview:
     """Describe what end_membership_as_member would do to these persons of one club."""
-    unpaid_cents = await session.scalar(
-        select(func.sum(Due.amount_cents))
-        .join(Membership)
-        .where(Membership.person_id.in_(person_ids), UNPAID_CONDITION)
-    )
+    unpaid_cents = await session.scalar(UNPAID_TOTAL_QUERY, {"person_ids": list(person_ids)})
     return EndingPreview(
         bookings=await preview_member_cancellation(session, person_ids),
         registration_count=await count_future_registrations(session, person_ids),
